@@ -1,0 +1,154 @@
+import * as z from "zod/mini";
+
+import { MAX_ADDRESS_LENGTH } from "./address";
+import { MAX_CENTS } from "./money";
+
+export const PARKING_TYPES = ["street", "garage", "lot", "other"] as const;
+export const UNITS = ["metric", "imperial"] as const;
+export const MAX_LENGTH = { vehicleName: 30, plate: 15, note: 500, name: 60, credit: 200, url: 2000 };
+export const MAX_PHOTOS = 5;
+
+const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
+const wholeBetween = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
+const text = (max: number) => z.string().check(z.minLength(1), z.maxLength(max));
+const { nullable } = z;
+
+// Ids and photo paths become file names, so they hold nothing that could leave a folder.
+const id = z.guid();
+const photoPath = z.string().check(z.regex(/^photos\/[0-9a-f-]{36}\.jpg$/i));
+const instant = wholeBetween(0, Date.UTC(9999, 0));
+const latitude = between(-90, 90);
+const longitude = between(-180, 180);
+const currency = z.string().check(z.regex(/^[A-Z]{3}$/));
+const cents = wholeBetween(0, MAX_CENTS);
+const parkingType = z.enum(PARKING_TYPES);
+const address = nullable(text(MAX_ADDRESS_LENGTH));
+const zoomLevel = wholeBetween(0, 22);
+
+export const vehicleRecord = z.object({
+  id,
+  name: text(MAX_LENGTH.vehicleName),
+  plate: nullable(text(MAX_LENGTH.plate)),
+  color: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
+  createdAt: instant,
+  archivedAt: nullable(instant),
+});
+
+export const sessionRecord = z
+  .object({
+    id,
+    vehicleId: id,
+    placeId: nullable(id),
+    lat: latitude,
+    lng: longitude,
+    accuracyM: nullable(z.number().check(z.gt(0))),
+    source: z.enum(["gps", "manual"]),
+    address,
+    addressPending: z.boolean(),
+    type: parkingType,
+    costCents: nullable(cents),
+    costCurrency: nullable(currency),
+    note: nullable(text(MAX_LENGTH.note)),
+    /** When a reused note was written, until the user edits or confirms it. */
+    noteFrom: nullable(instant),
+    status: z.enum(["active", "ended"]),
+    startedAt: instant,
+    endedAt: nullable(instant),
+    timeZone: text(64),
+  })
+  .check(
+    z.refine((row) => (row.costCents === null) === (row.costCurrency === null), { path: ["costCurrency"] }),
+    z.refine((row) => (row.status === "active" ? row.endedAt === null : (row.endedAt ?? -1) >= row.startedAt), {
+      path: ["endedAt"],
+    }),
+  );
+
+export const placeRecord = z.object({
+  id,
+  lat: latitude,
+  lng: longitude,
+  name: nullable(text(MAX_LENGTH.name)),
+  note: nullable(text(MAX_LENGTH.note)),
+  pinned: z.boolean(),
+  /** A merged place stays as a second anchor, so that new visits there join the place that it became. */
+  mergedIntoId: nullable(id),
+  createdAt: instant,
+});
+
+/** Worked out from a place's visits, and stored so that lists need not read them. */
+const placeFigures = z.object({
+  address,
+  visitCount: z.int(),
+  lastVisitAt: nullable(instant),
+  lastVisitZone: nullable(text(64)),
+  usualType: nullable(parkingType),
+  usualStayMs: nullable(z.int()),
+  lastCents: nullable(cents),
+  usualCents: nullable(cents),
+  currency: nullable(currency),
+  habit: z.number(),
+});
+export const knownPlaceRecord = z.extend(placeRecord, placeFigures.shape);
+
+export const photoRecord = z.object({
+  id,
+  sessionId: id,
+  fileUri: photoPath,
+  takenAt: instant,
+  width: wholeBetween(1, 65_535),
+  height: wholeBetween(1, 65_535),
+});
+
+export const timerRecord = z.object({
+  id,
+  sessionId: id,
+  expiresAt: instant,
+  leadMin: wholeBetween(0, 1440),
+  notificationIds: z.array(z.string()),
+  state: z.enum(["scheduled", "warned", "expired", "cancelled"]),
+});
+
+export const regionRecord = z.object({
+  id,
+  name: text(MAX_LENGTH.name),
+  bounds: z.object({ n: latitude, s: latitude, e: longitude, w: longitude }),
+  minZoom: zoomLevel,
+  maxZoom: zoomLevel,
+  tilePx: wholeBetween(1, 4096),
+  credit: z.string().check(z.maxLength(MAX_LENGTH.credit)),
+  sizeBytes: z.int().check(z.gte(0)),
+  state: z.enum(["downloading", "ready", "failed"]),
+  /** Why a failed area failed. Null on one that came from a backup without its tiles. */
+  failure: nullable(z.string()),
+  createdAt: instant,
+});
+
+export const setAsideRecord = z.object({ id: z.int(), kind: z.string(), content: z.string() });
+
+/** The settings that a backup carries. Any can be unset. */
+export const portableSettings = z.partial(
+  z.object({
+    units: z.enum(UNITS),
+    defaultLeadMin: z.literal([5, 10, 15]),
+    chosenVehicleId: id,
+    lastBackupAt: instant,
+  }),
+);
+
+export const storedSettings = z.extend(portableSettings, {
+  tileSource: z.optional(nullable(z.object({ url: text(MAX_LENGTH.url), credit: text(MAX_LENGTH.credit) }))),
+  offlineMapOnly: z.optional(z.boolean()),
+  setAsideSeen: z.optional(z.int()),
+});
+
+export type ParkingType = (typeof PARKING_TYPES)[number];
+export type Units = (typeof UNITS)[number];
+export type Vehicle = z.infer<typeof vehicleRecord>;
+export type Session = z.infer<typeof sessionRecord>;
+export type Place = z.infer<typeof placeRecord>;
+export type PlaceFigures = z.infer<typeof placeFigures>;
+export type KnownPlace = z.infer<typeof knownPlaceRecord>;
+export type Photo = z.infer<typeof photoRecord>;
+export type Timer = z.infer<typeof timerRecord>;
+export type Region = z.infer<typeof regionRecord>;
+export type StoredSettings = z.infer<typeof storedSettings>;

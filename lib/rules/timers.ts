@@ -1,0 +1,42 @@
+import type { Timer } from "./records";
+import { refuse } from "./refusal";
+import { plainDigits } from "./text";
+import { addDays, DAY_MS, instantsAt, MINUTE_MS, wallTime } from "./zoned-time";
+
+export const TIMER_PRESETS_MIN = [15, 30, 60, 120];
+export const LEADS_MIN = [5, 10, 15];
+
+export const leadFits = (leadMin: number, durationMs: number): boolean => leadMin * MINUTE_MS < durationMs;
+
+/** The wanted lead, or the longest shorter one that fits. 0 means the expiry notice alone. */
+export const fittingLead = (wantedMin: number, durationMs: number): number =>
+  Math.max(0, ...LEADS_MIN.filter((lead) => lead <= wantedMin && leadFits(lead, durationMs)));
+
+export function checkDuration(durationMs: number): number {
+  if (durationMs <= MINUTE_MS) refuse("timer.tooShort");
+  if (durationMs > DAY_MS) refuse("timer.tooLong");
+  return durationMs;
+}
+
+/** Takes "90", "90 min", "1:30", "1h 30" and "1,5 h". */
+export function readDuration(typed: string): number {
+  const text = plainDigits(typed).toLowerCase().replace(",", ".");
+  const [, hours, minutes] = /^(?:(\d+(?:\.\d+)?)\s*(?:h[a-z]*|:))?\s*(?:(\d+)\s*(?:m[a-z]*)?)?$/.exec(text) ?? [];
+  if (!hours && !minutes) refuse("timer.notMinutes");
+  return Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0)) * MINUTE_MS;
+}
+
+/** The next time that the clock shows `time`: today, or else tomorrow. */
+export function nextClockTime(time: string, now: number, zone: string): number {
+  const today = wallTime(now, zone).date;
+  const instants = [today, addDays(today, 1)].flatMap((date) => instantsAt({ date, time }, zone));
+  return instants.find((at) => at > now) ?? refuse("timer.noEndTime");
+}
+
+export const warningAt = (timer: Timer): number => timer.expiresAt - timer.leadMin * MINUTE_MS;
+
+export function timerStateAt(timer: Timer, now: number): Timer["state"] {
+  if (timer.state === "cancelled") return "cancelled";
+  if (now >= timer.expiresAt) return "expired";
+  return now >= warningAt(timer) ? "warned" : "scheduled";
+}
