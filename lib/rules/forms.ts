@@ -1,5 +1,5 @@
 import { readCents, readCurrency } from "./money";
-import { MAX_LENGTH, type Session } from "./records";
+import { MAX_LENGTH, MAX_PHOTOS, type Session } from "./records";
 import { refuse } from "./refusal";
 import { readText } from "./text";
 import { instantsAt, wallTime, type WallTime } from "./zoned-time";
@@ -31,4 +31,8 @@ export function checkStay(startedAt: number, endedAt: number, now: number): { st
   if (endedAt < startedAt) refuse("visit.endsBeforeStart");
   if (endedAt > now) refuse("visit.endsInFuture");
   return { startedAt, endedAt };
+}
+
+export function checkRoomForPhoto(count: number): void {
+  if (count >= MAX_PHOTOS) refuse("photo.limit", { max: MAX_PHOTOS });
 }

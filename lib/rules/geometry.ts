@@ -54,3 +54,5 @@ export function nearestFirst<T extends Point>(points: T[], origin: Point): T[] {
     .sort((a, b) => a.away - b.away)
     .map(({ point }) => point);
 }
+
+export const middleOf = ({ n, s, e, w }: Bounds): Point => ({ lat: (n + s) / 2, lng: shortTurn(w + onCircle(e - w) / 2) });

@@ -1,0 +1,8 @@
+import { check } from "@/lib/rules/refusal";
+import { readTileSource, type TileSource } from "@/lib/rules/tile-source";
+
+/** The map source that the app was built with. app.config.ts has refused a malformed one by then. */
+export function buildTileSource(): TileSource | null {
+  const [url, credit] = [process.env.EXPO_PUBLIC_TILE_URL, process.env.EXPO_PUBLIC_TILE_CREDIT];
+  return url ? (check(() => readTileSource(url, credit ?? "")).value ?? null) : null;
+}

@@ -1,0 +1,84 @@
+import { create } from "zustand";
+
+import { writeBackup } from "@/lib/actions/backup";
+import type { Context } from "@/lib/actions/context";
+import { eraseEverything } from "@/lib/actions/housekeeping";
+import { inspectBackup, restoreBackup, type CheckedBackup } from "@/lib/actions/restore";
+import { t, type StringKey } from "@/lib/strings";
+import { momentText } from "@/lib/strings/format";
+
+import { ask, dismissToast, showError, showToast } from "./feedback";
+import { useCommand } from "./use-command";
+import { forgetDrafts } from "./use-draft";
+import { useRoutes } from "./use-routes";
+
+/** The long job that is running. The app takes no other taps meanwhile, since a restore would wipe what they saved. */
+export const useLongJob = create<{ job: { label: string; share: number } | null }>(() => ({ job: null }));
+
+async function withProgress<T>(key: StringKey, job: (onProgress: (share: number) => void) => Promise<T>): Promise<T> {
+  let shown = -1;
+  function report(share: number): void {
+    if (share - shown >= 0.02) useLongJob.setState({ job: { label: t(key), share: (shown = share) } });
+  }
+  report(0);
+  return job(report).finally(() => useLongJob.setState({ job: null }));
+}
+
+function describe({ backup, missingPhotos }: CheckedBackup, zone: string): string {
+  const summary = t("restore.confirmBody", {
+    time: momentText(backup.createdAt, zone),
+    vehicles: t("restore.vehicles", { count: backup.vehicles.length }),
+    sessions: t("restore.sessions", { count: backup.sessions.length }),
+    places: t("restore.places", { count: backup.places.filter((place) => !place.mergedIntoId).length }),
+    photos: t("restore.photos", { count: backup.photos.length }),
+  });
+  return missingPhotos ? `${summary}\n\n${t("restore.missingPhotos", { count: missingPhotos })}` : summary;
+}
+
+/** An undo or a draft from before would act on data that is no longer there. */
+function forgetPendingEdits(): void {
+  dismissToast();
+  forgetDrafts();
+}
+
+async function backUp(context: Context): Promise<void> {
+  const { path, missingPhotos } = await withProgress("backup.working", (report) => writeBackup(context, report));
+  if (missingPhotos) showToast({ message: t("backup.missingPhotos", { count: missingPhotos }), isError: true });
+  // Not awaited: on iOS the share sheet may never report back.
+  context.documents.share(path, "zip").catch(showError);
+}
+
+async function restore(context: Context): Promise<boolean> {
+  const file = await context.documents.pick();
+  if (!file) return false;
+  try {
+    const checked = await withProgress("restore.checking", (report) => inspectBackup(file, report));
+    const body = describe(checked, context.clock.timeZone());
+    if (!(await ask({ title: t("restore.confirmTitle"), body, confirm: t("restore.confirm"), isDestructive: true }))) return false;
+    forgetPendingEdits();
+    await withProgress("restore.working", (report) => restoreBackup(context, checked, report));
+    showToast({ message: t("restore.done") });
+    return true;
+  } finally {
+    file.close();
+  }
+}
+
+async function erase(context: Context): Promise<boolean> {
+  const question = { title: t("erase.confirmTitle"), body: t("erase.confirmBody"), confirm: t("erase.confirm") };
+  if (!(await ask({ ...question, isDestructive: true }))) return false;
+  forgetPendingEdits();
+  await withProgress("erase.working", () => eraseEverything(context));
+  showToast({ message: t("erase.done") });
+  return true;
+}
+
+export function useDataCommands(): { backUp(): void; restore(): void; erase(): void } {
+  const run = useCommand();
+  const routes = useRoutes();
+  return {
+    backUp: () => run(backUp),
+    restore: () => run(restore, routes.home),
+    erase: () => run(erase, routes.home),
+  };
+}

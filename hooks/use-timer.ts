@@ -1,0 +1,39 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useState } from "react";
+
+import { cancelTimer, extendTimer, setTimer } from "@/lib/actions/timers";
+import type { Timer } from "@/lib/rules/records";
+import { explain } from "@/lib/rules/refusal";
+
+import { useApp } from "./use-app";
+import { useCommand } from "./use-command";
+
+export function useAreRemindersDenied(): boolean {
+  const { reminders } = useApp();
+  return useQuery({ queryKey: ["reminder access"], queryFn: reminders.access }).data === "denied";
+}
+
+interface TimerCommands {
+  error: string | null;
+  /** The end is worked out at the tap, so that a duration counts from then. */
+  start(endFrom: (now: number) => number, leadMin: number): void;
+  extend(timer: Timer, minutes: number, leadMin: number): void;
+  cancel(): void;
+}
+
+export function useTimerCommands(sessionId: string, onDone: () => void): TimerCommands {
+  const queries = useQueryClient();
+  const [error, setError] = useState<string | null>(null);
+  // The sheet covers the toast, so it shows its own errors.
+  const run = useCommand(useCallback((failure: unknown) => setError(explain(failure)), []));
+  function finish(): void {
+    void queries.invalidateQueries({ queryKey: ["reminder access"] });
+    onDone();
+  }
+  return {
+    error,
+    start: (endFrom, leadMin) => run((context) => setTimer(context, sessionId, endFrom(context.clock.now()), leadMin), finish),
+    extend: (timer, minutes, leadMin) => run((context) => extendTimer(context, timer, minutes, leadMin), finish),
+    cancel: () => run((context) => cancelTimer(context, sessionId), finish),
+  };
+}

@@ -1,0 +1,43 @@
+import { clearContents } from "@/lib/db/contents";
+import { REGIONS_FOLDER } from "@/lib/rules/tiles";
+
+import { stopDownloads, sweepAreas } from "./areas";
+import type { Context } from "./context";
+import { PHOTOS_FOLDER, sweepPhotos } from "./photos";
+
+export const STAGING_FOLDER = "staging";
+
+/** Removes the files that interrupted work left behind. */
+export async function sweepLeftovers(context: Context): Promise<void> {
+  await context.files.remove(STAGING_FOLDER);
+  await sweepPhotos(context);
+  await sweepAreas(context);
+}
+
+/** Exports wait for a launch, since a drive may read one long after the share sheet has closed. */
+export async function tidyAtLaunch(context: Context): Promise<void> {
+  await context.files.clearCaches();
+  await sweepLeftovers(context);
+}
+
+/** Retries pending addresses now, and whenever the connection returns. */
+export function followConnection({ network, addresses }: Context): () => void {
+  let wasOnline = true;
+  void network.isOnline().then((isOnline) => (wasOnline = isOnline));
+  void addresses.retryPending();
+  return network.onChange((isOnline) => {
+    if (isOnline && !wasOnline) void addresses.retryPending();
+    wasOnline = isOnline;
+  });
+}
+
+/** The files go before the file is rewritten, which needs free space. If this is cut short, a launch sweeps the rest. */
+export async function eraseEverything(context: Context): Promise<void> {
+  const { store, files, reminders } = context;
+  await stopDownloads(context);
+  await files.clearCaches();
+  await store.write((db) => clearContents(db));
+  for (const folder of [PHOTOS_FOLDER, REGIONS_FOLDER, STAGING_FOLDER]) await files.remove(folder);
+  await store.scrub();
+  await reminders.cancelAll();
+}

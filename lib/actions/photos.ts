@@ -1,0 +1,48 @@
+import { eq } from "drizzle-orm";
+
+import { storedPhotoPaths } from "@/lib/db/contents";
+import { photos } from "@/lib/db/schema";
+import { photosOf, requireSession } from "@/lib/db/sessions";
+import type { Db } from "@/lib/db/store";
+import type { Picture } from "@/lib/device/images.types";
+import { checkRoomForPhoto } from "@/lib/rules/forms";
+import type { Photo } from "@/lib/rules/records";
+
+import type { Context, Undoable } from "./context";
+
+export const PHOTOS_FOLDER = "photos";
+export const photoPath = (id: string): string => `${PHOTOS_FOLDER}/${id}.jpg`;
+
+async function attach(db: Db, photo: Photo): Promise<void> {
+  await requireSession(db, photo.sessionId);
+  checkRoomForPhoto((await photosOf(db, photo.sessionId)).length);
+  await db.insert(photos).values(photo);
+}
+
+/** The file comes first, so that a row never names a file that was not written. */
+export async function addPhoto(context: Context, sessionId: string, capture: Picture): Promise<void> {
+  const { files, store, images, clock } = context;
+  const { bytes, width, height } = await images.toJpeg(capture);
+  const id = context.newId();
+  const photo = { id, sessionId, fileUri: photoPath(id), takenAt: clock.now(), width, height };
+  try {
+    await files.write(photo.fileUri, bytes);
+    await store.write((db) => attach(db, photo));
+  } catch (error) {
+    await files.remove(photo.fileUri);
+    throw error;
+  }
+}
+
+export async function deletePhoto({ store, files }: Context, photo: Photo): Promise<Undoable> {
+  await store.write((db) => db.delete(photos).where(eq(photos.id, photo.id)));
+  return { undo: () => store.write((db) => attach(db, photo)), finish: () => files.remove(photo.fileUri) };
+}
+
+/** Removes the files that no row names: what an interrupted save, delete or restore left. */
+export async function sweepPhotos({ store, files }: Context): Promise<void> {
+  const present = await files.list(PHOTOS_FOLDER);
+  if (present.length === 0) return;
+  const named = new Set(await store.read(storedPhotoPaths));
+  for (const path of present.map((name) => `${PHOTOS_FOLDER}/${name}`)) if (!named.has(path)) await files.remove(path);
+}

@@ -1,0 +1,73 @@
+// The whole database at once, for backup, restore and erasing.
+import { notInArray, sql } from "drizzle-orm";
+
+import { photoPathsOf, type Contents } from "@/lib/rules/backup-format";
+import { placeFiguresOf } from "@/lib/rules/places";
+import { placeRecord, portableSettings } from "@/lib/rules/records";
+
+import { insertRows } from "./bulk";
+import { placeRow, sessionRow } from "./derived";
+import { allRegions } from "./regions";
+import * as tables from "./schema";
+import { sessionsWhere } from "./sessions";
+import { readSettings, writeSettings } from "./settings";
+import type { Db } from "./store";
+import { validated } from "./validation";
+import { allVehicles } from "./vehicles";
+
+const DEVICE_SETTINGS = ["tileSource", "offlineMapOnly"];
+
+export async function readContents(db: Db): Promise<Contents> {
+  const setAside = () => db.select().from(tables.setAside);
+  const alreadyAside = (await setAside()).length;
+  const places = await validated(db, "places", await db.select().from(tables.places));
+  const contents = {
+    settings: portableSettings.parse(await readSettings(db)),
+    vehicles: await allVehicles(db),
+    places: places.map((place) => placeRecord.parse(place)),
+    sessions: await sessionsWhere(db, undefined),
+    photos: await validated(db, "photos", await db.select().from(tables.photos)),
+    timers: await validated(db, "timers", await db.select().from(tables.timers)),
+    regions: await allRegions(db),
+    setAside: await setAside(),
+  };
+  // Setting a row aside can change rows that were read before it.
+  return contents.setAside.length === alreadyAside ? contents : readContents(db);
+}
+
+export async function clearContents(db: Db, keptSettings: string[] = []): Promise<void> {
+  const { photos, timers, sessions, places, vehicles, regions, setAside, settings } = tables;
+  for (const table of [photos, timers, sessions, places, vehicles, regions, setAside]) await db.delete(table);
+  await db.delete(settings).where(notInArray(settings.id, keptSettings));
+}
+
+const descending = (a: string | number, b: string | number): number => (a < b ? 1 : a > b ? -1 : 0);
+
+export async function replaceContents(db: Db, contents: Contents): Promise<void> {
+  const sessions = contents.sessions
+    .map(sessionRow)
+    .sort((a, b) => descending(a.month, b.month) || descending(a.startedAt, b.startedAt) || descending(a.id, b.id));
+  const visitsByPlace = new Map<string | null, typeof sessions>(contents.places.map((place) => [place.id, []]));
+  for (const session of sessions) if (session.status === "ended") visitsByPlace.get(session.placeId)?.push(session);
+  const places = contents.places.map((place) => {
+    const visits = visitsByPlace.get(place.id)!;
+    return placeRow({ ...place, ...placeFiguresOf(visits, visits.length) });
+  });
+
+  await clearContents(db, DEVICE_SETTINGS);
+  // A merged place can come before the place that it points at.
+  await db.run(sql`pragma defer_foreign_keys = on`);
+  await writeSettings(db, contents.settings);
+  await insertRows(db, tables.vehicles, contents.vehicles);
+  await insertRows(db, tables.places, places);
+  await insertRows(db, tables.sessions, sessions.reverse());
+  await insertRows(db, tables.photos, contents.photos);
+  await insertRows(db, tables.timers, contents.timers);
+  await insertRows(db, tables.regions, contents.regions);
+  await insertRows(db, tables.setAside, contents.setAside);
+}
+
+export async function storedPhotoPaths(db: Db): Promise<string[]> {
+  const photos = await validated(db, "photos", await db.select().from(tables.photos));
+  return photoPathsOf({ photos, setAside: await db.select().from(tables.setAside) });
+}

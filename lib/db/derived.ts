@@ -1,0 +1,15 @@
+// The columns that exist only to make lists and searches quick. Backups leave them out.
+import type { KnownPlace, Session } from "@/lib/rules/records";
+import { fold } from "@/lib/rules/text";
+import { monthOf, wallTime } from "@/lib/rules/zoned-time";
+
+import type { places, sessions } from "./schema";
+
+export function sessionRow(session: Session): typeof sessions.$inferSelect {
+  const day = wallTime(session.startedAt, session.timeZone).date;
+  return { ...session, day, month: monthOf(day), search: fold(session.address, session.note) };
+}
+
+export function placeRow(place: KnownPlace): typeof places.$inferSelect {
+  return { ...place, search: fold(place.name, place.note), addressSearch: fold(place.address) };
+}

@@ -1,0 +1,96 @@
+import { and, count, eq, gte, lte, sql, type SQL } from "drizzle-orm";
+
+import { addToTotal, emptyTotal, priceOf, type Total } from "@/lib/rules/money";
+import type { ParkingType, Session } from "@/lib/rules/records";
+import { searchWords } from "@/lib/rules/text";
+import { monthOf, type DateRange } from "@/lib/rules/zoned-time";
+
+import { places, sessions } from "./schema";
+import { isEnded, newestFirst } from "./sessions";
+import type { Db } from "./store";
+import { validated } from "./validation";
+
+export interface VisitFilter {
+  search?: string;
+  vehicleId?: string | null;
+  placeId?: string;
+  type?: ParkingType | null;
+  dates?: DateRange | null;
+}
+
+export type Visit = Session & { month: string; placeName: string | null };
+export type VisitKey = Pick<Visit, "month" | "startedAt" | "id">;
+
+export interface VisitPage {
+  visits: Visit[];
+  /** Where the next page starts, or null after the last. */
+  next: VisitKey | null;
+}
+
+export interface Totals {
+  all: Total;
+  /** Keyed by "2027-03". */
+  months: Record<string, Total>;
+  /** Visits by vehicle under the other filters, for the vehicle chips. */
+  vehicles: Record<string, number>;
+}
+
+const PAGE_SIZE = 30;
+
+// instr() has no wildcards, so % and _ are plain text.
+const mentions = (word: string): SQL => sql`(instr(${sessions.search}, ${word})
+  or +${sessions.placeId} in (select id from places where search <> '' and instr(search, ${word})))`;
+
+function passes({ search = "", vehicleId, placeId, type, dates }: VisitFilter): SQL | undefined {
+  const { from, to } = dates ?? {};
+  return and(
+    isEnded,
+    // The plus keeps SQLite on the index that is already in page order.
+    vehicleId ? sql`+${sessions.vehicleId} = ${vehicleId}` : undefined,
+    placeId ? eq(sessions.placeId, placeId) : undefined,
+    type ? eq(sessions.type, type) : undefined,
+    from ? and(gte(sessions.month, monthOf(from)), gte(sessions.day, from)) : undefined,
+    to ? and(lte(sessions.month, monthOf(to)), lte(sessions.day, to)) : undefined,
+    ...searchWords(search).map(mentions),
+  );
+}
+
+export async function visitPage(
+  db: Db,
+  filter: VisitFilter,
+  after: VisitKey | null,
+  size: number = PAGE_SIZE,
+): Promise<VisitPage> {
+  const key = sql`(${sessions.month}, ${sessions.startedAt}, ${sessions.id})`;
+  const rows = await db
+    .select({ session: sessions, placeName: places.name })
+    .from(sessions)
+    .leftJoin(places, eq(places.id, sessions.placeId))
+    .where(and(passes(filter), after ? sql`${key} < (${after.month}, ${after.startedAt}, ${after.id})` : undefined))
+    .orderBy(...newestFirst)
+    .limit(size);
+  const labels = new Map(rows.map(({ session, placeName }) => [session.id, { month: session.month, placeName }]));
+  const sound = await validated(db, "sessions", rows.map((row) => row.session));
+  const last = rows[size - 1]?.session;
+  return {
+    visits: sound.map((session) => ({ ...session, ...labels.get(session.id)! })),
+    next: last ? { month: last.month, startedAt: last.startedAt, id: last.id } : null,
+  };
+}
+
+export async function visitTotals(db: Db, filter: VisitFilter): Promise<Totals> {
+  const { month, vehicleId, costCurrency } = sessions;
+  const groups = await db
+    .select({ month, vehicleId, costCurrency, visits: count(), costCents: sql<number | null>`sum(${sessions.costCents})` })
+    .from(sessions)
+    .where(passes({ ...filter, vehicleId: null }))
+    .groupBy(month, vehicleId, costCurrency);
+  const totals: Totals = { all: emptyTotal(), months: {}, vehicles: {} };
+  for (const group of groups) {
+    totals.vehicles[group.vehicleId] = (totals.vehicles[group.vehicleId] ?? 0) + group.visits;
+    if (filter.vehicleId && filter.vehicleId !== group.vehicleId) continue;
+    addToTotal(totals.all, group.visits, priceOf(group));
+    addToTotal((totals.months[group.month] ??= emptyTotal()), group.visits, priceOf(group));
+  }
+  return totals;
+}

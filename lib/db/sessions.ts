@@ -1,0 +1,86 @@
+import { and, desc, eq, gt, sql, type SQL } from "drizzle-orm";
+
+import type { Photo, Session, Timer, Vehicle } from "@/lib/rules/records";
+import { refuse } from "@/lib/rules/refusal";
+
+import { sessionRow } from "./derived";
+import { photos, sessions, timers } from "./schema";
+import type { Db } from "./store";
+import { validated } from "./validation";
+import { allVehicles } from "./vehicles";
+
+// Written out, since SQLite uses a partial index only for a literal.
+export const isActive = sql`${sessions.status} = 'active'`;
+export const isEnded = sql`${sessions.status} = 'ended'`;
+/** By local month first, so that a month stays in one piece when the car crosses time zones. */
+export const newestFirst = [desc(sessions.month), desc(sessions.startedAt), desc(sessions.id)];
+
+export interface Parking {
+  session: Session;
+  vehicle: Vehicle;
+  timer: Timer | null;
+}
+
+export async function sessionsWhere(db: Db, where: SQL | undefined): Promise<Session[]> {
+  return validated(db, "sessions", await db.select().from(sessions).where(where));
+}
+
+export async function findSession(db: Db, id: string): Promise<Session | null> {
+  return (await sessionsWhere(db, eq(sessions.id, id)))[0] ?? null;
+}
+
+export const requireSession = async (db: Db, id: string): Promise<Session> =>
+  (await findSession(db, id)) ?? refuse("error.parkingGone");
+
+export async function requireActiveSession(db: Db, id: string): Promise<Session> {
+  const session = await requireSession(db, id);
+  return session.status === "active" ? session : refuse("error.parkingEnded");
+}
+
+export async function activeSessionOf(db: Db, vehicleId: string): Promise<Session | null> {
+  return (await sessionsWhere(db, and(eq(sessions.vehicleId, vehicleId), isActive)))[0] ?? null;
+}
+
+export async function updateSession(db: Db, session: Session): Promise<void> {
+  const { id, ...columns } = sessionRow(session);
+  await db.update(sessions).set(columns).where(eq(sessions.id, id));
+}
+
+/** The parked vehicles, newest first, each with its timer unless that was cancelled. */
+export async function activeParkings(db: Db): Promise<Parking[]> {
+  const vehicles = await allVehicles(db);
+  const rows = await db
+    .select({ session: sessions, timer: timers })
+    .from(sessions)
+    .leftJoin(timers, eq(timers.sessionId, sessions.id))
+    .where(isActive)
+    .orderBy(...newestFirst);
+  const active = await validated(db, "sessions", rows.map((row) => row.session));
+  const running = await validated(db, "timers", rows.flatMap((row) => row.timer ?? []));
+  return active.flatMap((session) => {
+    const vehicle = vehicles.find(({ id }) => id === session.vehicleId);
+    const timer = running.find((each) => each.sessionId === session.id && each.state !== "cancelled") ?? null;
+    return vehicle ? [{ session, vehicle, timer }] : [];
+  });
+}
+
+export async function photosOf(db: Db, sessionId: string): Promise<Photo[]> {
+  return validated(db, "photos", await db.select().from(photos).where(eq(photos.sessionId, sessionId)).orderBy(photos.takenAt));
+}
+
+/** Only a vehicle's latest parking can go on, and only while the vehicle is in use and not parked. */
+export async function canResume(db: Db, session: Session): Promise<boolean> {
+  const vehicle = (await allVehicles(db)).find(({ id }) => id === session.vehicleId);
+  if (session.status !== "ended" || vehicle?.archivedAt !== null) return false;
+  const later = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.vehicleId, vehicle.id), gt(sessions.startedAt, session.startedAt)))
+    .limit(1);
+  return later.length === 0 && !(await activeSessionOf(db, vehicle.id));
+}
+
+export async function latestVisit(db: Db): Promise<Session | null> {
+  const rows = await db.select().from(sessions).where(isEnded).orderBy(...newestFirst).limit(1);
+  return (await validated(db, "sessions", rows))[0] ?? null;
+}

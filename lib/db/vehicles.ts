@@ -1,0 +1,14 @@
+import { sql } from "drizzle-orm";
+
+import type { Vehicle } from "@/lib/rules/records";
+
+import { vehicles } from "./schema";
+import type { Db } from "./store";
+import { validated } from "./validation";
+
+/** Archived vehicles too, since their names label old visits. */
+export async function allVehicles(db: Db): Promise<Vehicle[]> {
+  return validated(db, "vehicles", await db.select().from(vehicles).orderBy(vehicles.createdAt, sql`rowid`));
+}
+
+export const inUse = (all: Vehicle[]): Vehicle[] => all.filter((vehicle) => vehicle.archivedAt === null);

@@ -1,0 +1,24 @@
+import { onCircle } from "@/lib/rules/geometry";
+
+import type { CompassDevice } from "./compass.types";
+
+type Orientation = DeviceOrientationEvent & { webkitCompassHeading?: number; webkitCompassAccuracy?: number };
+type SafariGate = { requestPermission?(): Promise<string> };
+
+const EVENTS = ["deviceorientationabsolute", "deviceorientation"];
+const POOR_DEG = 35;
+
+export const compass: CompassDevice = {
+  async watch(onReading) {
+    // Safari sends no events until this is granted. Without them the arrow stays hidden.
+    (DeviceOrientationEvent as SafariGate).requestPermission?.().catch(() => undefined);
+    function listen(event: Event): void {
+      const { type, alpha, absolute, webkitCompassHeading, webkitCompassAccuracy = 0 } = event as Orientation;
+      const isFromNorth = absolute || type === "deviceorientationabsolute";
+      const degrees = webkitCompassHeading ?? (isFromNorth && alpha !== null ? onCircle(-alpha) : null);
+      if (degrees !== null) onReading({ degrees, isPoor: webkitCompassAccuracy < 0 || webkitCompassAccuracy > POOR_DEG });
+    }
+    EVENTS.forEach((name) => window.addEventListener(name, listen));
+    return () => EVENTS.forEach((name) => window.removeEventListener(name, listen));
+  },
+};

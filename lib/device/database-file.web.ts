@@ -1,0 +1,22 @@
+import { Refusal } from "@/lib/rules/refusal";
+
+// The browser's SQLite has no write-ahead log. Holding the lock saves opening a journal for each write.
+export const journalPragmas: string = "pragma locking_mode = exclusive; pragma journal_mode = truncate;";
+
+const RELOAD_GRACE_MS = 1500;
+let isClaimed = false;
+
+/** Only one tab can have the file open. The lock lasts as long as the page. */
+export function claimDatabase(): Promise<void> {
+  if (isClaimed) return Promise.resolve();
+  if (!isSecureContext) return Promise.reject(new Refusal("error.insecurePage"));
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request("parking.db", { signal: AbortSignal.timeout(RELOAD_GRACE_MS) }, () => {
+        isClaimed = true;
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new Refusal("error.otherTab")));
+  });
+}

@@ -1,0 +1,5 @@
+export interface Geocoder {
+  /** False while a lookup cannot work, so that a parking's one retry is not spent on it. */
+  isReady(): Promise<boolean>;
+  lookup(lat: number, lng: number): Promise<string | null>;
+}

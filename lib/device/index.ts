@@ -1,0 +1,28 @@
+import { randomUUID } from "expo-crypto";
+
+import { compass } from "./compass";
+import { documents } from "./documents";
+import { files } from "./files";
+import { geocoder } from "./geocoder";
+import { images } from "./images";
+import { location } from "./location";
+import { network } from "./network";
+import { otherApps } from "./other-apps";
+import { clock, regionalDefaults } from "./regional";
+import { reminders } from "./reminders";
+import type { Devices } from "./types";
+
+export const realDevices = (): Devices => ({
+  clock,
+  newId: randomUUID,
+  regional: regionalDefaults(),
+  location,
+  compass,
+  geocoder,
+  network,
+  reminders,
+  files,
+  documents,
+  images,
+  otherApps,
+});

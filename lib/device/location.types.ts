@@ -1,0 +1,13 @@
+import type { Fix } from "@/lib/rules/fix-choice";
+import type { Point } from "@/lib/rules/geometry";
+
+export type LocationAccess = "unasked" | "granted" | "approximate" | "denied" | "off";
+
+export interface LocationDevice {
+  access(): Promise<LocationAccess>;
+  /** Shows the system's prompts, where it still will. */
+  request(): Promise<LocationAccess>;
+  /** Resolves to a function that stops the watch. `onRefused` means that access has changed. */
+  watch(onFix: (fix: Fix) => void, onRefused: () => void): Promise<() => void>;
+  lastKnown(): Promise<Point | null>;
+}

@@ -1,0 +1,17 @@
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import Constants from "expo-constants";
+import { fetch } from "expo/fetch";
+
+import type { Network } from "./network.types";
+
+// Left on, this would poll a Google server from every iPhone. It must come before any listener.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const isOnline = (state: NetInfoState): boolean => state.isConnected !== false;
+const headers = { "User-Agent": `CarParkingLocationFinder/${Constants.expoConfig?.version}` };
+
+export const network: Network = {
+  isOnline: async () => isOnline(await NetInfo.fetch()),
+  onChange: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
+  get: (url, signal) => fetch(url, { signal, headers, credentials: "omit" }),
+};
