@@ -18,7 +18,7 @@ module.exports = {
     // Text follows the reader's size (rem) while spacing stays put (px), as on a phone.
     fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size / 16}rem`)),
     spacing: Object.fromEntries(Array.from({ length: 129 }, (_, half) => [half / 2, `${half * 2}px`])),
-    borderRadius: { none: "0px", chip: "12px", button: "15px", card: "20px", full: "9999px" },
+    borderRadius: { DEFAULT: "4px", chip: "12px", button: "15px", card: "20px", full: "9999px" },
     extend: {
       fontFamily: {
         regular: ["InterRegular", "sans-serif"],

@@ -35,7 +35,10 @@ async function measure(context: Context, source: TileSource, bounds: Bounds, sig
 }
 
 /** Measures the area once the map has come to rest on it. */
-export function useAreaEstimate(source: TileSource, bounds: Bounds | null): { bytes?: number; error?: string; retry(): void } {
+export function useAreaEstimate(
+  source: TileSource,
+  bounds: Bounds | null,
+): { bytes?: number; error?: string; retry(): void } {
   const context = useApp();
   const [rested, setRested] = useState<Bounds | null>(null);
   useEffect(() => {
@@ -61,7 +64,10 @@ export function useAreaCommands(): AreaCommands {
   const run = useCommand();
   return {
     add: (source, name, bounds, estimateBytes, onDone) =>
-      run(async (context) => startDownload(context, await addArea(context, name, bounds, estimateBytes), source), onDone),
+      run(
+        async (context) => startDownload(context, await addArea(context, name, bounds, estimateBytes), source),
+        onDone,
+      ),
     retry: (source, region) =>
       run(async (context) => {
         await measure(context, source, region.bounds);
@@ -69,7 +75,11 @@ export function useAreaCommands(): AreaCommands {
       }),
     remove: ({ id, name, state }) =>
       run(async (context) => {
-        const question = { title: t("area.deleteTitle", { name }), body: t("area.deleteBody"), confirm: t("action.delete") };
+        const question = {
+          title: t("area.deleteTitle", { name }),
+          body: t("area.deleteBody"),
+          confirm: t("action.delete"),
+        };
         if (state !== "ready" || (await ask({ ...question, isDestructive: true }))) await deleteArea(context, id);
       }),
   };

@@ -1,28 +1,14 @@
-import { create } from "zustand";
-
 import { writeBackup } from "@/lib/actions/backup";
 import type { Context } from "@/lib/actions/context";
 import { eraseEverything } from "@/lib/actions/housekeeping";
 import { inspectBackup, restoreBackup, type CheckedBackup } from "@/lib/actions/restore";
-import { t, type StringKey } from "@/lib/strings";
+import { t } from "@/lib/strings";
 import { momentText } from "@/lib/strings/format";
 
-import { ask, dismissToast, showError, showToast } from "./feedback";
+import { ask, dismissToast, showError, showToast, withProgress } from "./feedback";
 import { useCommand } from "./use-command";
 import { forgetDrafts } from "./use-draft";
 import { useRoutes } from "./use-routes";
-
-/** The long job that is running. The app takes no other taps meanwhile, since a restore would wipe what they saved. */
-export const useLongJob = create<{ job: { label: string; share: number } | null }>(() => ({ job: null }));
-
-async function withProgress<T>(key: StringKey, job: (onProgress: (share: number) => void) => Promise<T>): Promise<T> {
-  let shown = -1;
-  function report(share: number): void {
-    if (share - shown >= 0.02) useLongJob.setState({ job: { label: t(key), share: (shown = share) } });
-  }
-  report(0);
-  return job(report).finally(() => useLongJob.setState({ job: null }));
-}
 
 function describe({ backup, missingPhotos }: CheckedBackup, zone: string): string {
   const summary = t("restore.confirmBody", {
@@ -54,7 +40,8 @@ async function restore(context: Context): Promise<boolean> {
   try {
     const checked = await withProgress("restore.checking", (report) => inspectBackup(file, report));
     const body = describe(checked, context.clock.timeZone());
-    if (!(await ask({ title: t("restore.confirmTitle"), body, confirm: t("restore.confirm"), isDestructive: true }))) return false;
+    if (!(await ask({ title: t("restore.confirmTitle"), body, confirm: t("restore.confirm"), isDestructive: true })))
+      return false;
     forgetPendingEdits();
     await withProgress("restore.working", (report) => restoreBackup(context, checked, report));
     showToast({ message: t("restore.done") });

@@ -42,14 +42,19 @@ export interface Part<T> {
 
 export interface Form<T, P extends string> extends Draft<T> {
   errors: Partial<Record<P, string>>;
-  /** Resolves to whether everything is stored. */
-  save(): Promise<boolean>;
+  /** Stores what can be stored. */
+  save(): void;
+  /** Resolves to whether everything is stored, and if not says why, since the field may be out of sight. */
+  submit(): Promise<boolean>;
 }
 
 const TYPING_PAUSE_MS = 500;
 
 /** Stores a draft on Save, on leaving the screen and on leaving the app. */
-export function useAutosave<T extends object, P extends string>(draft: Draft<T>, parts: Record<P, Part<T>>): Form<T, P> {
+export function useAutosave<T extends object, P extends string>(
+  draft: Draft<T>,
+  parts: Record<P, Part<T>>,
+): Form<T, P> {
   const { key, values } = draft;
   const pending = (): Partial<T> => unsaved.get(key) ?? {};
   const named = Object.entries(parts) as [P, Part<T>][];
@@ -92,5 +97,5 @@ export function useAutosave<T extends object, P extends string>(draft: Draft<T>,
   }, []);
 
   const errors = Object.fromEntries(named.map(([name, part]) => [name, check(() => part.prepare(values)).error]));
-  return { ...draft, errors: errors as Form<T, P>["errors"], save: () => store("save") };
+  return { ...draft, errors: errors as Form<T, P>["errors"], save: () => store("save"), submit: () => store("leave") };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { watchHeading, type CompassStatus } from "@/lib/actions/heading";
 import { lightTap } from "@/lib/device/haptics";
@@ -9,6 +10,8 @@ import type { Session } from "@/lib/rules/records";
 import { useApp } from "./use-app";
 import { useIsForeground } from "./use-now";
 import { usePosition } from "./use-position";
+
+export type HeadingFeed = Pick<StoreApi<number | null>, "getState" | "subscribe">;
 
 export interface Guidance {
   metres: number;
@@ -36,16 +39,16 @@ export function useGuidance(car: Session): Guidance | null {
   return { metres, isArrived, rough, bearing: bearingDeg(fix, car), staleSince: isStale ? fix.at : null };
 }
 
-/** Headings go to the callback and not into state, so that a reading renders nothing. */
-export function useCompass(onHeading: (degrees: number) => void): CompassStatus {
+/** Headings go to the feed and not into state, so that a reading renders nothing. */
+export function useCompass(): { status: CompassStatus; headings: HeadingFeed } {
   const context = useApp();
   const isForeground = useIsForeground();
   // The compass needs the location permission, which can come while the screen is open.
   const isAllowed = usePosition(({ access }) => access === "granted" || access === "approximate");
   const [status, setStatus] = useState<CompassStatus>("waiting");
-  const report = useEffectEvent(onHeading);
+  const [headings] = useState(() => createStore<number | null>(() => null));
   useEffect(() => {
-    if (isForeground && isAllowed) return watchHeading(context, (degrees) => report(degrees), setStatus);
-  }, [context, isForeground, isAllowed]);
-  return status;
+    if (isForeground && isAllowed) return watchHeading(context, (degrees) => headings.setState(degrees), setStatus);
+  }, [context, headings, isForeground, isAllowed]);
+  return { status, headings };
 }

@@ -6,6 +6,7 @@ import { followConnection, tidyAtLaunch } from "@/lib/actions/housekeeping";
 
 import { showError } from "./feedback";
 import { useApp } from "./use-app";
+import { REMINDER_ACCESS } from "./use-timer";
 
 /** The work that belongs to no screen. Each part fails on its own, so that a stuck file cannot cost a reminder. */
 export function useLifecycle(): void {
@@ -21,7 +22,7 @@ export function useLifecycle(): void {
       context.locator.setForeground(state === "active");
       if (state !== "active") return;
       context.syncReminders().catch(showError);
-      void queries.invalidateQueries({ queryKey: ["reminder access"] });
+      void queries.invalidateQueries(REMINDER_ACCESS);
     });
     return () => {
       stopFollowing();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { Camera } from "expo-camera";
 
 import { addPhoto, deletePhoto } from "@/lib/actions/photos";
 import type { Picture } from "@/lib/device/images.types";
@@ -6,28 +6,19 @@ import type { Photo } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 import { showToast } from "./feedback";
-import { useApp } from "./use-app";
 import { useCommand } from "./use-command";
 
-/** A stored file's address: undefined while it is looked up, and null if the file is missing. */
-export function useFileUri(path: string): string | null | undefined {
-  const { files } = useApp();
-  const [uri, setUri] = useState<string | null>();
-  useEffect(() => {
-    const linking = files.link(path).catch(() => null);
-    void linking.then((link) => setUri(link?.uri ?? null));
-    return () => void linking.then((link) => link?.release());
-  }, [files, path]);
-  return uri;
+interface PhotoCommands {
+  askForCamera(onAnswer: (isGranted: boolean) => void): void;
+  add(sessionId: string, capture: () => Promise<Picture>, onDone: () => void): Promise<void>;
+  remove(photo: Photo): void;
 }
 
-export function usePhotoCommands(): {
-  add(sessionId: string, capture: () => Promise<Picture>): Promise<void>;
-  remove(photo: Photo): void;
-} {
-  const run = useCommand();
+export function usePhotoCommands(onError?: (error: unknown) => void): PhotoCommands {
+  const run = useCommand(onError);
   return {
-    add: (sessionId, capture) => run(async (context) => addPhoto(context, sessionId, await capture())),
+    askForCamera: (onAnswer) => run(async () => onAnswer((await Camera.requestCameraPermissionsAsync()).granted)),
+    add: (sessionId, capture, onDone) => run(async (context) => addPhoto(context, sessionId, await capture()), onDone),
     remove: (photo) =>
       run(async (context) => showToast({ message: t("photo.removed"), undoable: await deletePhoto(context, photo) })),
   };

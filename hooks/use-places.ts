@@ -25,7 +25,8 @@ export function useSuggestedPlaces(): KnownPlace[] {
   return useStored(["suggestions", origin], (db) => suggestPlaces(db, origin)).data ?? [];
 }
 
-export const usePlace = (id: string): UseQueryResult<KnownPlace | null> => useStored(["place", id], (db) => findPlace(db, id));
+export const usePlace = (id: string): UseQueryResult<KnownPlace | null> =>
+  useStored(["place", id], (db) => findPlace(db, id));
 
 export function usePlaceForm({ id, name, note }: KnownPlace): Form<{ name: string; note: string }, "name" | "note"> {
   const context = useApp();
@@ -36,7 +37,11 @@ export function usePlaceForm({ id, name, note }: KnownPlace): Form<{ name: strin
   });
 }
 
-export function usePlaceCommands(place: KnownPlace): { togglePin(): void; merge(otherId: string): void; forget(): void } {
+export function usePlaceCommands(place: KnownPlace): {
+  togglePin(): void;
+  merge(otherId: string): void;
+  forget(): void;
+} {
   const run = useCommand();
   const routes = useRoutes();
   return {

@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation, type NavigationProp, type NavigationState } from "@react-navigation/native";
 import { useMemo } from "react";
 
-import type { Routes } from "@/constants/routes";
+import type { Routes, TabName } from "@/constants/routes";
+import { lightTap } from "@/lib/device/haptics";
 
 interface Router {
   open: NavigationProp<Routes>["navigate"];
@@ -20,4 +21,14 @@ export function useRoutes(): Router {
     const home = (): void => navigation.dispatch(onlyHome);
     return { open: navigation.navigate, home, back: () => (navigation.canGoBack() ? navigation.goBack() : home()) };
   }, [navigation]);
+}
+
+/** Back from a tab leads Home, however many screens came before it. */
+export function useTabPress(): (name: TabName) => void {
+  const { home, open } = useRoutes();
+  return (name) => {
+    lightTap();
+    home();
+    if (name !== "Home") open(name);
+  };
 }

@@ -8,7 +8,10 @@ import { amountText } from "@/lib/strings/format";
 import { useApp } from "./use-app";
 import { useAutosave, useDraft, type Form } from "./use-draft";
 
-export type DetailsForm = Form<{ type: ParkingType; cost: string; currency: string; note: string }, "type" | "cost" | "note">;
+export type DetailsForm = Form<
+  { type: ParkingType; cost: string; currency: string; note: string },
+  "type" | "cost" | "note"
+>;
 
 export function useDetailsForm(session: Session): DetailsForm {
   const context = useApp();

@@ -15,7 +15,12 @@ export interface Started {
 }
 
 // The data is local: it changes only by a write, and being offline must not pause anything.
-const QUERY_DEFAULTS = { networkMode: "always", staleTime: Infinity, retry: false, refetchOnWindowFocus: false } as const;
+const QUERY_DEFAULTS = {
+  networkMode: "always",
+  staleTime: Infinity,
+  retry: false,
+  refetchOnWindowFocus: false,
+} as const;
 
 async function openData(): Promise<Started> {
   const [connection, devices] = await Promise.all([connectDatabase(), Promise.resolve().then(realDevices)]);

@@ -1,16 +1,23 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import { cancelTimer, extendTimer, setTimer } from "@/lib/actions/timers";
+import type { ReminderAccess } from "@/lib/device/reminders.types";
 import type { Timer } from "@/lib/rules/records";
 import { explain } from "@/lib/rules/refusal";
 
 import { useApp } from "./use-app";
 import { useCommand } from "./use-command";
 
-export function useAreRemindersDenied(): boolean {
-  const { reminders } = useApp();
-  return useQuery({ queryKey: ["reminder access"], queryFn: reminders.access }).data === "denied";
+export const REMINDER_ACCESS = { queryKey: ["reminder access"] };
+
+export function useReminderAccess(): { access: ReminderAccess | undefined; request(): void } {
+  const { data, refetch } = useQuery({ ...REMINDER_ACCESS, queryFn: useApp().reminders.access });
+  const run = useCommand();
+  return {
+    access: data,
+    request: () => run((context) => context.reminders.request().then(context.syncReminders), refetch),
+  };
 }
 
 interface TimerCommands {
@@ -25,14 +32,15 @@ export function useTimerCommands(sessionId: string, onDone: () => void): TimerCo
   const queries = useQueryClient();
   const [error, setError] = useState<string | null>(null);
   // The sheet covers the toast, so it shows its own errors.
-  const run = useCommand(useCallback((failure: unknown) => setError(explain(failure)), []));
+  const run = useCommand((failure) => setError(explain(failure)));
   function finish(): void {
-    void queries.invalidateQueries({ queryKey: ["reminder access"] });
+    void queries.invalidateQueries(REMINDER_ACCESS);
     onDone();
   }
   return {
     error,
-    start: (endFrom, leadMin) => run((context) => setTimer(context, sessionId, endFrom(context.clock.now()), leadMin), finish),
+    start: (endFrom, leadMin) =>
+      run((context) => setTimer(context, sessionId, endFrom(context.clock.now()), leadMin), finish),
     extend: (timer, minutes, leadMin) => run((context) => extendTimer(context, timer, minutes, leadMin), finish),
     cancel: () => run((context) => cancelTimer(context, sessionId), finish),
   };

@@ -13,7 +13,10 @@ import { useCommand } from "./use-command";
 import { useAutosave, useDraft, type Form } from "./use-draft";
 import { useParkings, useVehicles } from "./use-overview";
 
-export type VehicleForm = Pick<Form<{ name: string; plate: string; color: string }, "name" | "plate">, "values" | "set" | "errors">;
+export type VehicleForm = Pick<
+  Form<{ name: string; plate: string; color: string }, "name" | "plate">,
+  "values" | "set" | "errors"
+>;
 
 /** The first vehicle also brings the location prompt, which the welcome text has just explained. */
 export function useNewVehicle(name: string, onAdded?: () => void): VehicleForm & { add(): void } {
@@ -34,19 +37,29 @@ export function useNewVehicle(name: string, onAdded?: () => void): VehicleForm &
       if (context.locator.state.getState().access === "unasked") context.locator.request().catch(showError);
     }, onAdded);
   }
-  return { ...draft, add, errors: { name: hasTried || draft.values.name ? typedName.error : undefined, plate: plate.error } };
+  return {
+    ...draft,
+    add,
+    errors: { name: hasTried || draft.values.name ? typedName.error : undefined, plate: plate.error },
+  };
 }
 
-export function useVehicleEditor(vehicle: Vehicle, onDone: () => void): VehicleForm & { finish(): void; remove(): void } {
+export function useVehicleEditor(
+  vehicle: Vehicle,
+  onDone: () => void,
+): VehicleForm & { finish(): void; remove(): void } {
   const context = useApp();
   const isParked = useParkings().some(({ session }) => session.vehicleId === vehicle.id);
   const run = useCommand();
   const write = (details: Partial<VehicleDetails>) => () => editVehicle(context, vehicle, details);
-  const form = useAutosave(useDraft(`vehicle ${vehicle.id}`, { name: vehicle.name, plate: vehicle.plate ?? "", color: vehicle.color }), {
-    name: { fields: ["name"], prepare: ({ name }) => write({ name: readVehicleName(name) }) },
-    plate: { fields: ["plate"], prepare: ({ plate }) => write({ plate: readPlate(plate) }) },
-    color: { fields: ["color"], prepare: ({ color }) => write({ color }) },
-  });
+  const form = useAutosave(
+    useDraft(`vehicle ${vehicle.id}`, { name: vehicle.name, plate: vehicle.plate ?? "", color: vehicle.color }),
+    {
+      name: { fields: ["name"], prepare: ({ name }) => write({ name: readVehicleName(name) }) },
+      plate: { fields: ["plate"], prepare: ({ plate }) => write({ plate: readPlate(plate) }) },
+      color: { fields: ["color"], prepare: ({ color }) => write({ color }) },
+    },
+  );
 
   async function confirmAndDelete(): Promise<boolean> {
     if (isParked) refuse("vehicle.endFirst");
@@ -61,5 +74,5 @@ export function useVehicleEditor(vehicle: Vehicle, onDone: () => void): VehicleF
     await deleteVehicle(context, vehicle.id, answer === "confirm" ? "keep" : "delete");
     return true;
   }
-  return { ...form, finish: () => run(form.save, onDone), remove: () => run(confirmAndDelete, onDone) };
+  return { ...form, finish: () => run(form.submit, onDone), remove: () => run(confirmAndDelete, onDone) };
 }

@@ -25,7 +25,11 @@ function pinImprover(context: Context, id: string, first: Point): (fix: Fix) => 
       const session = await findSession(db, id);
       if (session?.status !== "active" || session.source !== "gps" || distanceM(session, pin) > 0) return false;
       const hasMoved = distanceM(lookedUpAt, fix) > SAME_ADDRESS_M;
-      await updateSession(db, { ...session, ...spotOfFix(fix), ...(hasMoved && { address: null, addressPending: true }) });
+      await updateSession(db, {
+        ...session,
+        ...spotOfFix(fix),
+        ...(hasMoved && { address: null, addressPending: true }),
+      });
       [pin, lookedUpAt] = [fix, hasMoved ? fix : lookedUpAt];
       return hasMoved;
     });

@@ -26,10 +26,16 @@ export async function removeSessions(db: Db, where: SQL): Promise<Removed> {
     sessions: await db.select().from(sessions).where(where),
     photos: await db.select().from(photos).where(inArray(photos.sessionId, ids)),
     timers: await db.select().from(timers).where(inArray(timers.sessionId, ids)),
-    places: await db.select().from(places).where(or(inArray(places.id, placeIds), inArray(places.mergedIntoId, placeIds))),
+    places: await db
+      .select()
+      .from(places)
+      .where(or(inArray(places.id, placeIds), inArray(places.mergedIntoId, placeIds))),
   };
   await db.delete(sessions).where(where);
-  await refreshPlaces(db, removed.sessions.map((session) => session.placeId));
+  await refreshPlaces(
+    db,
+    removed.sessions.map((session) => session.placeId),
+  );
   return removed;
 }
 
@@ -42,7 +48,11 @@ async function putBack(db: Db, removed: Removed): Promise<void> {
   for (const place of removed.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
     const current = await findPlace(db, place.id);
     const anchors = removed.places.filter(({ mergedIntoId }) => mergedIntoId === place.id);
-    if (!current) await db.insert(places).values([place, ...anchors]).onConflictDoNothing();
+    if (!current)
+      await db
+        .insert(places)
+        .values([place, ...anchors])
+        .onConflictDoNothing();
     currentIds.set(place.id, current?.id ?? place.id);
   }
   const visits = removed.sessions.map((session) => ({ ...session, placeId: currentIds.get(session.placeId) ?? null }));

@@ -84,7 +84,11 @@ export function createTileClient(
 }
 
 /** Runs numbered jobs on a few connections. The first failure stops the rest, and all have ended when this does. */
-export async function inParallel(count: number, stop: AbortController, job: (index: number) => Promise<void>): Promise<void> {
+export async function inParallel(
+  count: number,
+  stop: AbortController,
+  job: (index: number) => Promise<void>,
+): Promise<void> {
   const failures: unknown[] = [];
   let next = 0;
   async function work(): Promise<void> {

@@ -9,7 +9,12 @@ import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import type { Context } from "./context";
 import { reminderIds } from "./reminders";
 
-export async function setTimer(context: Context, sessionId: string, expiresAt: number, wantedLeadMin: number): Promise<void> {
+export async function setTimer(
+  context: Context,
+  sessionId: string,
+  expiresAt: number,
+  wantedLeadMin: number,
+): Promise<void> {
   const { store, reminders, clock } = context;
   const leadMin = fittingLead(wantedLeadMin, checkDuration(expiresAt - clock.now()));
   // A new id, so that the old timer's reminders go, also those already shown.
@@ -31,6 +36,8 @@ export function extendTimer(context: Context, timer: Timer, minutes: number, wan
 }
 
 export async function cancelTimer(context: Context, sessionId: string): Promise<void> {
-  await context.store.write((db) => db.update(timers).set({ state: "cancelled" }).where(eq(timers.sessionId, sessionId)));
+  await context.store.write((db) =>
+    db.update(timers).set({ state: "cancelled" }).where(eq(timers.sessionId, sessionId)),
+  );
   await context.syncReminders();
 }

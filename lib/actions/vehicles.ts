@@ -34,7 +34,8 @@ export async function deleteVehicle(context: Context, id: string, history: "keep
     if (await activeSessionOf(db, id)) refuse("vehicle.endFirst");
     const removed = history === "delete" ? await removeSessions(db, eq(sessions.vehicleId, id)) : null;
     const visits = await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.vehicleId, id)).limit(1);
-    if (visits.length > 0) await db.update(vehicles).set({ archivedAt: context.clock.now() }).where(eq(vehicles.id, id));
+    if (visits.length > 0)
+      await db.update(vehicles).set({ archivedAt: context.clock.now() }).where(eq(vehicles.id, id));
     else await db.delete(vehicles).where(eq(vehicles.id, id));
     return removed?.photos ?? [];
   });

@@ -29,7 +29,12 @@ export async function reuseVisit(context: Context, request: ParkRequest, id: str
   return startParking(context, request, reusedFrom(await context.store.read((db) => requireSession(db, id))));
 }
 
-export async function retimeVisit({ store, clock }: Context, id: string, startedAt: number, endedAt: number): Promise<void> {
+export async function retimeVisit(
+  { store, clock }: Context,
+  id: string,
+  startedAt: number,
+  endedAt: number,
+): Promise<void> {
   await store.write(async (db) => {
     const visit = await requireSession(db, id);
     if (visit.endedAt === null) refuse("error.stillParked");
@@ -51,7 +56,10 @@ export async function moveVisit(context: Context, id: string, to: { id: string }
 }
 
 export async function deleteVisit(context: Context, id: string): Promise<Undoable> {
-  return undoableRemoval(context, await context.store.write((db) => removeSessions(db, and(eq(sessions.id, id), isEnded)!)));
+  return undoableRemoval(
+    context,
+    await context.store.write((db) => removeSessions(db, and(eq(sessions.id, id), isEnded)!)),
+  );
 }
 
 export async function exportVisits(context: Context, filter: VisitFilter): Promise<string> {
@@ -64,6 +72,9 @@ export async function exportVisits(context: Context, filter: VisitFilter): Promi
     after = page.next;
   } while (after);
   const path = `${CACHE}/parking-history-${wallTime(clock.now(), clock.timeZone()).date}.csv`;
-  await files.write(path, new TextEncoder().encode(visitsCsv(visits, await store.read(allVehicles), regional.decimalMark)));
+  await files.write(
+    path,
+    new TextEncoder().encode(visitsCsv(visits, await store.read(allVehicles), regional.decimalMark)),
+  );
   return path;
 }

@@ -8,7 +8,10 @@ import { refuse } from "@/lib/rules/refusal";
 export const checksumOf = (bytes: Uint8Array): number => CRC32.buf(bytes) >>> 0;
 
 /** Writes a zip one entry at a time. Entries are stored as they are, since photos do not compress. */
-export function zipWriter(file: FileWriter): { add(name: string, bytes: Uint8Array): Promise<void>; end(): Promise<void> } {
+export function zipWriter(file: FileWriter): {
+  add(name: string, bytes: Uint8Array): Promise<void>;
+  end(): Promise<void>;
+} {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -53,7 +56,8 @@ function itemOf(file: FileReader, entry: ZipEntry): ZipItem {
   async function unpack(): Promise<Uint8Array | null> {
     const header = await file.read(offset, LOCAL_HEADER.bytes);
     const lengthAt = (at: number): number => header[at]! + 256 * header[at + 1]!;
-    const start = offset + LOCAL_HEADER.bytes + lengthAt(LOCAL_HEADER.nameLengthAt) + lengthAt(LOCAL_HEADER.extraLengthAt);
+    const start =
+      offset + LOCAL_HEADER.bytes + lengthAt(LOCAL_HEADER.nameLengthAt) + lengthAt(LOCAL_HEADER.extraLengthAt);
     if (!(start + compressedSize <= file.size) || compressedSize > 2 * size + 1024) return null;
     const packed = await file.read(start, compressedSize);
     return compressionMethod === STORED ? packed : inflateSync(packed, { out: new Uint8Array(size) });

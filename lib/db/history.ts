@@ -70,7 +70,11 @@ export async function visitPage(
     .orderBy(...newestFirst)
     .limit(size);
   const labels = new Map(rows.map(({ session, placeName }) => [session.id, { month: session.month, placeName }]));
-  const sound = await validated(db, "sessions", rows.map((row) => row.session));
+  const sound = await validated(
+    db,
+    "sessions",
+    rows.map((row) => row.session),
+  );
   const last = rows[size - 1]?.session;
   return {
     visits: sound.map((session) => ({ ...session, ...labels.get(session.id)! })),
@@ -81,7 +85,13 @@ export async function visitPage(
 export async function visitTotals(db: Db, filter: VisitFilter): Promise<Totals> {
   const { month, vehicleId, costCurrency } = sessions;
   const groups = await db
-    .select({ month, vehicleId, costCurrency, visits: count(), costCents: sql<number | null>`sum(${sessions.costCents})` })
+    .select({
+      month,
+      vehicleId,
+      costCurrency,
+      visits: count(),
+      costCents: sql<number | null>`sum(${sessions.costCents})`,
+    })
     .from(sessions)
     .where(passes({ ...filter, vehicleId: null }))
     .groupBy(month, vehicleId, costCurrency);

@@ -2,7 +2,7 @@ import { and, asc, between, count, desc, eq, gt, gte, isNotNull, isNull, lte, or
 
 import { isRoughSpot } from "@/lib/rules/fix-choice";
 import { boundsAround, distanceM, nearestFirst, RADIANS, type Bounds, type Point } from "@/lib/rules/geometry";
-import { isKept, PLACE_RADIUS_M, placeFiguresOf, RECENT_VISITS } from "@/lib/rules/places";
+import { isKept, PLACE_RADIUS_M, placeFiguresOf, RECENT_VISITS, type PlaceOrder } from "@/lib/rules/places";
 import type { KnownPlace, Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 import { searchWords } from "@/lib/rules/text";
@@ -12,9 +12,6 @@ import { places, sessions } from "./schema";
 import { isEnded, newestFirst } from "./sessions";
 import type { Db } from "./store";
 import { validated } from "./validation";
-
-export const PLACE_ORDERS = ["used", "recent", "nearest", "cheapest"] as const;
-export type PlaceOrder = (typeof PLACE_ORDERS)[number];
 
 export interface PlaceQuery {
   order: PlaceOrder;
@@ -85,7 +82,10 @@ export const requirePlace = async (db: Db, id: string): Promise<KnownPlace> =>
 export async function placeOfSession(db: Db, session: Session): Promise<KnownPlace | null> {
   if (session.placeId) return findPlace(db, session.placeId);
   if (isRoughSpot(session)) return null;
-  const nearby = await db.select().from(places).where(isWithin(boundsAround(session, PLACE_RADIUS_M)));
+  const nearby = await db
+    .select()
+    .from(places)
+    .where(isWithin(boundsAround(session, PLACE_RADIUS_M)));
   const [anchor] = nearestFirst(await validated(db, "places", nearby), session);
   if (!anchor || distanceM(anchor, session) > PLACE_RADIUS_M) return null;
   return anchor.mergedIntoId ? findPlace(db, anchor.mergedIntoId) : anchor;
@@ -103,7 +103,10 @@ export async function updatePlace(db: Db, place: KnownPlace): Promise<void> {
 }
 
 export async function recentVisitsAt(db: Db, placeId: string): Promise<Session[]> {
-  const visits = db.select().from(sessions).where(and(eq(sessions.placeId, placeId), isEnded));
+  const visits = db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.placeId, placeId), isEnded));
   return validated(db, "sessions", await visits.orderBy(...newestFirst).limit(RECENT_VISITS));
 }
 

@@ -64,7 +64,9 @@ export const places = sqliteTable(
   (table) => [
     index("places_by_position").on(table.lat, table.lng),
     index("places_by_habit").on(table.pinned, table.habit),
-    index("places_merged").on(table.mergedIntoId).where(sql`merged_into_id is not null`),
+    index("places_merged")
+      .on(table.mergedIntoId)
+      .where(sql`merged_into_id is not null`),
   ],
 );
 
@@ -97,7 +99,9 @@ export const sessions = sqliteTable(
     search: text("search").notNull(),
   },
   (table) => [
-    uniqueIndex("one_active_per_vehicle").on(table.vehicleId).where(sql`status = 'active'`),
+    uniqueIndex("one_active_per_vehicle")
+      .on(table.vehicleId)
+      .where(sql`status = 'active'`),
     index("sessions_by_time").on(table.status, table.month, table.startedAt, table.id),
     index("sessions_by_place").on(table.placeId, table.status, table.month, table.startedAt, table.id),
     index("sessions_by_vehicle").on(table.vehicleId, table.startedAt),
@@ -113,7 +117,9 @@ export const sessions = sqliteTable(
       table.placeId,
       table.search,
     ),
-    index("sessions_awaiting_address").on(table.addressPending).where(sql`address_pending = 1`),
+    index("sessions_awaiting_address")
+      .on(table.addressPending)
+      .where(sql`address_pending = 1`),
   ],
 );
 

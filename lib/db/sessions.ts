@@ -55,8 +55,16 @@ export async function activeParkings(db: Db): Promise<Parking[]> {
     .leftJoin(timers, eq(timers.sessionId, sessions.id))
     .where(isActive)
     .orderBy(...newestFirst);
-  const active = await validated(db, "sessions", rows.map((row) => row.session));
-  const running = await validated(db, "timers", rows.flatMap((row) => row.timer ?? []));
+  const active = await validated(
+    db,
+    "sessions",
+    rows.map((row) => row.session),
+  );
+  const running = await validated(
+    db,
+    "timers",
+    rows.flatMap((row) => row.timer ?? []),
+  );
   return active.flatMap((session) => {
     const vehicle = vehicles.find(({ id }) => id === session.vehicleId);
     const timer = running.find((each) => each.sessionId === session.id && each.state !== "cancelled") ?? null;
@@ -65,7 +73,11 @@ export async function activeParkings(db: Db): Promise<Parking[]> {
 }
 
 export async function photosOf(db: Db, sessionId: string): Promise<Photo[]> {
-  return validated(db, "photos", await db.select().from(photos).where(eq(photos.sessionId, sessionId)).orderBy(photos.takenAt));
+  return validated(
+    db,
+    "photos",
+    await db.select().from(photos).where(eq(photos.sessionId, sessionId)).orderBy(photos.takenAt),
+  );
 }
 
 /** Only a vehicle's latest parking can go on, and only while the vehicle is in use and not parked. */
@@ -81,6 +93,11 @@ export async function canResume(db: Db, session: Session): Promise<boolean> {
 }
 
 export async function latestVisit(db: Db): Promise<Session | null> {
-  const rows = await db.select().from(sessions).where(isEnded).orderBy(...newestFirst).limit(1);
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(isEnded)
+    .orderBy(...newestFirst)
+    .limit(1);
   return (await validated(db, "sessions", rows))[0] ?? null;
 }

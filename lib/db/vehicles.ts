@@ -8,7 +8,14 @@ import { validated } from "./validation";
 
 /** Archived vehicles too, since their names label old visits. */
 export async function allVehicles(db: Db): Promise<Vehicle[]> {
-  return validated(db, "vehicles", await db.select().from(vehicles).orderBy(vehicles.createdAt, sql`rowid`));
+  return validated(
+    db,
+    "vehicles",
+    await db
+      .select()
+      .from(vehicles)
+      .orderBy(vehicles.createdAt, sql`rowid`),
+  );
 }
 
 export const inUse = (all: Vehicle[]): Vehicle[] => all.filter((vehicle) => vehicle.archivedAt === null);

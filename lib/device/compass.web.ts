@@ -16,7 +16,8 @@ export const compass: CompassDevice = {
       const { type, alpha, absolute, webkitCompassHeading, webkitCompassAccuracy = 0 } = event as Orientation;
       const isFromNorth = absolute || type === "deviceorientationabsolute";
       const degrees = webkitCompassHeading ?? (isFromNorth && alpha !== null ? onCircle(-alpha) : null);
-      if (degrees !== null) onReading({ degrees, isPoor: webkitCompassAccuracy < 0 || webkitCompassAccuracy > POOR_DEG });
+      if (degrees !== null)
+        onReading({ degrees, isPoor: webkitCompassAccuracy < 0 || webkitCompassAccuracy > POOR_DEG });
     }
     EVENTS.forEach((name) => window.addEventListener(name, listen));
     return () => EVENTS.forEach((name) => window.removeEventListener(name, listen));

@@ -20,7 +20,11 @@ Notifications.setNotificationHandler({
 
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
-  const channel = { name: t("reminder.channel"), importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
+  const channel = {
+    name: t("reminder.channel"),
+    importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
+  };
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
 }
 

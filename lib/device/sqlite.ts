@@ -15,7 +15,10 @@ export async function connectDatabase(): Promise<SqlConnection> {
   const statements = new Map<string, SQLiteStatement>();
   async function drop(sql: string): Promise<void> {
     // Finalising a failed statement repeats its error in vaguer words.
-    await statements.get(sql)?.finalizeAsync().catch(() => undefined);
+    await statements
+      .get(sql)
+      ?.finalizeAsync()
+      .catch(() => undefined);
     statements.delete(sql);
   }
 

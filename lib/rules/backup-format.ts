@@ -65,8 +65,14 @@ function checkReferences(backup: Backup): void {
   for (const kind of ["vehicles", "places", "sessions", "photos", "timers", "regions", "setAside"] as const) {
     distinct(kind, idsOf(backup[kind]));
   }
-  distinct("timers", timers.map((timer) => timer.sessionId));
-  distinct("photos", photos.map((photo) => photo.fileUri));
+  distinct(
+    "timers",
+    timers.map((timer) => timer.sessionId),
+  );
+  distinct(
+    "photos",
+    photos.map((photo) => photo.fileUri),
+  );
 
   function checkLinks<T>(kind: string, rows: T[], field: keyof T & string, targets: { id: string }[]): void {
     const known = new Set<unknown>([null, ...idsOf(targets)]);

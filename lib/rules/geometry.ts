@@ -45,7 +45,9 @@ export function boundsAround({ lat, lng }: Point, radiusM: number): Bounds {
 }
 
 export function longitudesAround(lng: number, halfWidthDeg: number): Pick<Bounds, "e" | "w"> {
-  return halfWidthDeg >= 180 ? { w: -180, e: 180 } : { w: shortTurn(lng - halfWidthDeg), e: shortTurn(lng + halfWidthDeg) };
+  return halfWidthDeg >= 180
+    ? { w: -180, e: 180 }
+    : { w: shortTurn(lng - halfWidthDeg), e: shortTurn(lng + halfWidthDeg) };
 }
 
 export function nearestFirst<T extends Point>(points: T[], origin: Point): T[] {
@@ -55,4 +57,7 @@ export function nearestFirst<T extends Point>(points: T[], origin: Point): T[] {
     .map(({ point }) => point);
 }
 
-export const middleOf = ({ n, s, e, w }: Bounds): Point => ({ lat: (n + s) / 2, lng: shortTurn(w + onCircle(e - w) / 2) });
+export const middleOf = ({ n, s, e, w }: Bounds): Point => ({
+  lat: (n + s) / 2,
+  lng: shortTurn(w + onCircle(e - w) / 2),
+});

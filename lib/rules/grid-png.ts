@@ -1,12 +1,12 @@
 import CRC32 from "crc-32";
 import { strToU8, zlibSync } from "fflate";
 
+import { rgbOf } from "./colour";
 import { TILE_PT } from "./map-view";
 
 export const GRID_PT = 64;
 
 const word = (value: number): number[] => [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
-export const rgbOf = (hex: string): number[] => word(parseInt(hex.slice(1), 16)).slice(1);
 
 function chunk(type: string, data: Iterable<number>): number[] {
   const body = [...strToU8(type), ...data];

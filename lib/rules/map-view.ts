@@ -14,7 +14,7 @@ export interface Pixel {
 }
 
 export const TILE_PT = 256;
-export const ZOOM = { min: 2, street: 17, closeUp: 18, max: 20 };
+export const ZOOM = { min: 2, district: 15, street: 17, closeUp: 18, max: 20 };
 export const WORLD_VIEW: MapView = { lat: 25, lng: 0, zoom: ZOOM.min };
 const MERCATOR_LIMIT = 85.0511;
 const PIN_MARGIN_PT = 56;
@@ -84,4 +84,15 @@ export function frame(points: Point[], size: Size, maxZoom: number, current: Map
     if (Math.hypot(shift.x, shift.y) < PIN_MARGIN_PT / 4) return current;
   }
   return { lat: middle.lat, lng: middle.lng, zoom };
+}
+
+/** Leaves out each point whose mark would cover an earlier one's. Zooming in brings it back. */
+export function spreadOut<T extends Point>(points: T[], view: MapView, room: Size): T[] {
+  const taken: Pixel[] = [];
+  return points.filter((point) => {
+    const { x, y } = offsetOf(point, view);
+    const isCovered = taken.some((other) => Math.abs(other.x - x) < room.width && Math.abs(other.y - y) < room.height);
+    if (!isCovered) taken.push({ x, y });
+    return !isCovered;
+  });
 }

@@ -18,7 +18,8 @@ export function readCents(typed: string): number | null {
   if (/^[-−]/.test(text)) refuse("cost.negative");
   const [, whole = "", fraction = ""] = /^(\d*)(?:[.,](\d*))?$/.exec(text) ?? [];
   if (!whole && !fraction) refuse("cost.notNumber");
-  if (fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole)) refuse("cost.ambiguous", { text, plain: whole + fraction });
+  if (fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole))
+    refuse("cost.ambiguous", { text, plain: whole + fraction });
   if (fraction.length > 2) refuse("cost.decimals");
   const cents = Number(whole) * 100 + Number(fraction.padEnd(2, "0"));
   return cents <= MAX_CENTS ? cents : refuse("cost.tooLarge");

@@ -3,6 +3,9 @@ import { distanceM, type Point } from "./geometry";
 import type { KnownPlace, PlaceFigures, Session } from "./records";
 import { DAY_MS } from "./zoned-time";
 
+export const PLACE_ORDERS = ["used", "recent", "nearest", "cheapest"] as const;
+export type PlaceOrder = (typeof PLACE_ORDERS)[number];
+
 export const PLACE_RADIUS_M = 50;
 /** "Usual" looks this many visits back, so that it follows a price rise. */
 export const RECENT_VISITS = 20;

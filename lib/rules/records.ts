@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { MAX_ADDRESS_LENGTH } from "./address";
 import { MAX_CENTS } from "./money";
+import { LEADS_MIN } from "./timers";
 
 export const PARKING_TYPES = ["street", "garage", "lot", "other"] as const;
 export const UNITS = ["metric", "imperial"] as const;
@@ -129,7 +130,7 @@ export const setAsideRecord = z.object({ id: z.int(), kind: z.string(), content:
 export const portableSettings = z.partial(
   z.object({
     units: z.enum(UNITS),
-    defaultLeadMin: z.literal([5, 10, 15]),
+    defaultLeadMin: z.literal(LEADS_MIN),
     chosenVehicleId: id,
     lastBackupAt: instant,
   }),

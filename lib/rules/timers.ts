@@ -4,7 +4,7 @@ import { plainDigits } from "./text";
 import { addDays, DAY_MS, instantsAt, MINUTE_MS, wallTime } from "./zoned-time";
 
 export const TIMER_PRESETS_MIN = [15, 30, 60, 120];
-export const LEADS_MIN = [5, 10, 15];
+export const LEADS_MIN = [5, 10, 15] as const;
 
 export const leadFits = (leadMin: number, durationMs: number): boolean => leadMin * MINUTE_MS < durationMs;
 

@@ -26,7 +26,6 @@ export const common = {
 
   "error.title": "Something went wrong",
   "error.unexpected": "That did not work ({detail}).",
-  "error.dataSafe": "Your saved data is untouched. {detail}",
   "error.diskFull": "Storage is full, so this was not saved. Free some space and try again.",
   "error.noRoom": "This needs {needed} of storage, and {free} is free.",
   "error.newerDatabase": "This data was saved by a newer version of the app. Update the app to open it.",

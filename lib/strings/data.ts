@@ -7,7 +7,8 @@ export const data = {
   "settings.maps": "Maps",
   "settings.backup": "Backup",
   "settings.privacy": "Privacy",
-  "settings.privacyBody": "There is no account and no server. Your phone's system still sees the coordinates of address lookups and the map that you view, and an iPhone's own backup includes this app's data.",
+  "settings.privacyBody":
+    "There is no account and no server. Your phone's system still sees the coordinates of address lookups and the map that you view, and an iPhone's own backup includes this app's data.",
 
   "area.title": "Offline maps",
   "area.summary": "{count} area, {size}|{count} areas, {size}",
@@ -15,11 +16,12 @@ export const data = {
   "area.add": "Add area",
   "area.name": "Name",
   "area.defaultName": "Area {number}",
-  "area.hint": "Move the map until the frame holds the area that you need.",
-  "area.estimating": "Estimating the size…",
+  "area.hint": "Move the map to frame the area",
+  "area.estimating": "measuring…",
+  "area.unknown": "unknown",
   "area.estimate": "Estimated size: {size}",
   "area.download": "Download",
-  "area.downloading": "Downloading",
+  "area.downloading": "Downloading, {percent}%",
   "area.failed": "Failed",
   "area.restored": "Restored without its map. Download it again.",
   "area.retry": "Download again",
@@ -37,19 +39,22 @@ export const data = {
 
   "source.title": "Map source",
   "source.none": "None",
-  "source.how": "Offline areas and the browser's map come from a tile address. Get one from a map provider whose terms allow offline use, or from your own tile server. Ask for raster (PNG or JPEG) tiles in the XYZ form.",
+  "source.how":
+    "Offline areas and the browser's map come from a tile address. Get one from a map provider whose terms allow offline use, or from your own tile server. Ask for raster (PNG or JPEG) tiles in the XYZ form.",
   "source.url": "Tile address",
   "source.urlHint": "https://tiles.example.com/{z}/{x}/{y}.png",
   "source.credit": "Credit line",
   "source.creditHint": "As your provider words it",
   "source.saved": "Map source saved.",
   "source.remove": "Remove map source",
-  "source.noTileHere": "The server answers, but has no tile at the spot that was tried. The path may be wrong, or it may cover only another region.",
+  "source.noTileHere":
+    "The server answers, but has no tile at the spot that was tried. The path may be wrong, or it may cover only another region.",
   "source.saveAnyway": "Save anyway",
   "source.notAddress": "Enter a web address that starts with https://.",
   "source.missing": "The address lacks {missing}, which each tile's numbers go into.",
   "source.unfilled": "The address has a {…} part besides {z}, {x}, {y} and {s}. Put its value there, such as your key.",
-  "source.forbidsDownloads": "OpenStreetMap's own servers forbid downloading maps for offline use. Use a provider that allows it.",
+  "source.forbidsDownloads":
+    "OpenStreetMap's own servers forbid downloading maps for offline use. Use a provider that allows it.",
   "source.refused": "The map source refused the request (HTTP {status}). Check the key in its address.",
   "source.notImage": "The map source sent something other than a PNG or JPEG tile.",
   "source.busy": "The map source is limiting requests. Try again later.",
@@ -61,7 +66,8 @@ export const data = {
   "backup.never": "Makes one file for your own drive. None made yet.",
   "backup.last": "Last backup file made {time}",
   "backup.working": "Making the backup",
-  "backup.missingPhotos": "{count} photo was missing, and is not in the backup.|{count} photos were missing, and are not in the backup.",
+  "backup.missingPhotos":
+    "{count} photo was missing, and is not in the backup.|{count} photos were missing, and are not in the backup.",
   "backup.tooLarge": "A backup holds up to 4 GB and 60,000 files. Delete some old photos, then try again.",
 
   "restore.title": "Restore",
@@ -69,7 +75,8 @@ export const data = {
   "restore.checking": "Checking the backup",
   "restore.working": "Restoring",
   "restore.confirmTitle": "Replace all data with this backup?",
-  "restore.confirmBody": "Made {time}. It holds {vehicles}, {sessions}, {places} and {photos}. All that is on this device now will be replaced.",
+  "restore.confirmBody":
+    "Made {time}. It holds {vehicles}, {sessions}, {places} and {photos}. All that is on this device now will be replaced.",
   "restore.confirm": "Replace my data",
   "restore.vehicles": "{count} vehicle|{count} vehicles",
   "restore.sessions": "{count} parking|{count} parkings",
@@ -95,7 +102,8 @@ export const data = {
 
   "erase.title": "Delete all data",
   "erase.confirmTitle": "Delete all data?",
-  "erase.confirmBody": "This erases every vehicle, parking, photo, reminder, offline map and setting on this device. It cannot be undone.\n\nBackups on your drive stay. To remove them, open your drive's app, delete the parking-backup files and empty its bin.",
+  "erase.confirmBody":
+    "This erases every vehicle, parking, photo, reminder, offline map and setting on this device. It cannot be undone.\n\nBackups on your drive stay. To remove them, open your drive's app, delete the parking-backup files and empty its bin.",
   "erase.confirm": "Delete everything",
   "erase.working": "Deleting",
   "erase.done": "All data is deleted. To remove backups, delete the parking-backup files from your drive.",

@@ -1,12 +1,11 @@
 import type { Point } from "@/lib/rules/geometry";
 import type { Price, Total } from "@/lib/rules/money";
-import type { KnownPlace, Units } from "@/lib/rules/records";
+import type { KnownPlace, Region, Units } from "@/lib/rules/records";
 import { MINUTE_MS, zoneOffset, type DateRange } from "@/lib/rules/zoned-time";
 
 import { t } from ".";
 
-const FEET_PER_METRE = 1 / 0.3048;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_UNIT = { metric: { small: 1, large: 1000 }, imperial: { small: 0.3048, large: 1609.344 } };
 
 /** Building an Intl formatter costs far more than using one. */
 function cached<K, V>(build: (key: K) => V): (key: K) => V {
@@ -22,12 +21,19 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
-const dates = cached((style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" }));
+const dates = cached(
+  (style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" }),
+);
 const decimals = cached((digits: number) => new Intl.NumberFormat(undefined, { maximumFractionDigits: digits }));
 const twoDecimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-const prices = cached((currency: string) => new Intl.NumberFormat(undefined, { style: "currency", currency, ...twoDecimals }));
+const prices = cached(
+  (currency: string) => new Intl.NumberFormat(undefined, { style: "currency", currency, ...twoDecimals }),
+);
 
-const inZone = (style: DateStyle) => (at: number, zone: string): string => dates(style).format(at + zoneOffset(at, zone));
+const inZone =
+  (style: DateStyle) =>
+  (at: number, zone: string): string =>
+    dates(style).format(at + zoneOffset(at, zone));
 export const clockText = inZone("clock");
 export const dayText = inZone("day");
 export const dateText = inZone("date");
@@ -59,9 +65,9 @@ export function countdownText(ms: number): string {
 // The unit is added by hand, because Intl's unit style converts between units on iOS.
 export function distanceText(metres: number, units: Units, form: "short" | "spoken" = "short"): string {
   const isMetric = units === "metric";
-  const small = Math.round(isMetric ? metres : metres * FEET_PER_METRE);
+  const small = Math.round(metres / METRES_PER_UNIT[units].small);
   if (small < 1000) return t(`${form}.${isMetric ? "m" : "ft"}`, { count: small });
-  const large = metres / (isMetric ? 1000 : METRES_PER_MILE);
+  const large = metres / METRES_PER_UNIT[units].large;
   const amount = decimals(large < 100 ? 1 : 0).format(large);
   return t(`${form}.${isMetric ? "km" : "mi"}`, { count: amount === "1" ? 1 : amount });
 }
@@ -94,3 +100,6 @@ export const spendText = ({ spend }: Total): string =>
 /** An amount as it stands in the cost field. */
 export const amountText = (cents: number | null, decimalMark: string): string =>
   cents === null ? "" : (cents / 100).toFixed(2).replace(".", decimalMark);
+
+export const storageText = (regions: Region[]): string =>
+  sizeText(regions.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));

@@ -6,8 +6,10 @@ export const parking = {
   "location.why": "Your location marks the spot and leads you back. It is used only while the app is open.",
   "location.allow": "Allow location",
   "location.unasked": "Saving a spot and leading you back need your location. It is used only while the app is open.",
-  "location.denied": "Location permission is denied, so the app cannot tell where you are. You can still mark the spot on the map.",
-  "location.approximate": "Only approximate location is allowed, which can be kilometres out. Turn on precise location, or mark the spot on the map.",
+  "location.denied":
+    "Location permission is denied, so the app cannot tell where you are. You can still mark the spot on the map.",
+  "location.approximate":
+    "Only approximate location is allowed, which can be kilometres out. Turn on precise location, or mark the spot on the map.",
   "location.off": "Location is switched off on this device. Switch it on, or mark the spot on the map.",
 
   "home.park": "Park here",
@@ -20,9 +22,11 @@ export const parking = {
   "home.waitingNone": "No signal yet. This takes up to 15 seconds.",
   "home.waitingRough": "So far ±{accuracy}. Waiting for better.",
   "home.waitingUnrated": "The accuracy is unknown so far. Waiting for better.",
+  "home.markInstead": "Mark it by hand",
   "home.saveNow": "Save now",
   "home.noFix": "No position was found. Mark the spot on the map, or pick a place where you have parked before.",
-  "home.setAside": "{count} damaged record was set aside. It is kept, and goes into your backups.|{count} damaged records were set aside. They are kept, and go into your backups.",
+  "home.setAside":
+    "{count} damaged record was set aside. It is kept, and goes into your backups.|{count} damaged records were set aside. They are kept, and go into your backups.",
 
   "park.confirmPin": "Park {name} here?",
   "park.confirmPinLabel": "Confirm",
@@ -38,7 +42,7 @@ export const parking = {
   "parking.title": "Parking",
   "parking.badge": "Parked",
   "parking.parkedFor": "Parked {span}",
-  "parking.open": "Details of {name}'s parking",
+  "parking.open": "Opens this parking's details",
   "parking.guide": "Guide me",
   "parking.mapApp": "Open in map app",
   "parking.end": "End parking",
@@ -57,7 +61,7 @@ export const parking = {
   "parking.noteHint": "Level, space, nearest lift",
   "parking.noteFrom": "This note is from {date}.",
   "parking.noteConfirm": "Still right",
-  "parking.known": "You have parked here before",
+  "parking.known": "Known place",
   "parking.fillType": "Usual type: {type}",
   "parking.fillPrice": "Last price: {price}",
   "parking.fillNote": "Last note: {note}",
@@ -107,7 +111,8 @@ export const parking = {
   "timer.newDuration": "Or set a new time",
   "timer.custom": "Custom",
   "timer.minutes": "Minutes",
-  "timer.minutesHint": "45, or 1:30",
+  "timer.endsAt": "Ends at",
+  "timer.allow": "Allow notifications",
   "timer.endTime": "End time",
   "timer.lead": "Warn me before",
   "timer.leadOption": "Warn {minutes} min before",
@@ -121,7 +126,8 @@ export const parking = {
   "timer.notMinutes": "Enter minutes, such as 45, or hours and minutes, such as 1:30.",
   "timer.noEndTime": "Choose the end time.",
   "timer.denied": "Notifications are off, so no reminder will arrive. The countdown still shows here.",
-  "timer.needs.exactAlarms": "Android can hold a reminder back for up to an hour unless “Alarms & reminders” is on for this app.",
+  "timer.needs.exactAlarms":
+    "Android can hold a reminder back for up to an hour unless “Alarms & reminders” is on for this app.",
   "timer.needs.openPage": "In a browser, reminders arrive only while this page is open.",
   "timer.exactAlarms": "Alarms & reminders",
   "reminder.channel": "Parking timer",
@@ -142,7 +148,6 @@ export const parking = {
   "camera.shutter": "Take photo",
   "camera.unavailable": "The camera would not start. Another app may be using it.",
 
-  "nearby.subtitle": "Your parked vehicles, closest first",
   "nearby.unsorted": "Your position is not known yet, so the newest parking comes first.",
   "nearby.emptyTitle": "Nothing is parked",
   "nearby.emptyBody": "Parked vehicles show here, closest first.",
@@ -157,7 +162,8 @@ export const parking = {
   "vehicle.emptyBody": "Add one to start saving where it is parked.",
   "vehicle.delete": "Delete vehicle",
   "vehicle.deleteTitle": "Delete {name}?",
-  "vehicle.deleteBody": "Its past parkings can stay in History under its name, or be deleted for good with their photos.",
+  "vehicle.deleteBody":
+    "Its past parkings can stay in History under its name, or be deleted for good with their photos.",
   "vehicle.deleteKeep": "Delete, keep its history",
   "vehicle.deleteAll": "Delete with its history",
   "vehicle.endFirst": "End this vehicle's parking before deleting it.",

@@ -1,0 +1,82 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+import { palettes } from "./theme.config";
+
+const APP_ID = process.env.APP_ID ?? "app.carparkingfinder";
+const mapsKey = process.env.ANDROID_MAPS_KEY || undefined;
+const tileUrl = process.env.EXPO_PUBLIC_TILE_URL;
+if (tileUrl && !/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/i.test(tileUrl)) {
+  throw new Error("EXPO_PUBLIC_TILE_URL must hold {z}, {x} and {y}.");
+}
+
+const { light, dark } = palettes;
+
+const config: ExpoConfig = {
+  name: "Car Finder",
+  slug: "car-parking-location-finder",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: light.fill,
+    },
+    permissions: ["SCHEDULE_EXACT_ALARM", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
+    blockedPermissions: ["RECORD_AUDIO", "SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { name: "Car Parking Location Finder", favicon: "./assets/icon.png", output: "single" },
+  extra: { hasAndroidMapsKey: mapsKey !== undefined },
+  plugins: [
+    // Listed before expo-notifications, because the first plugin's change is applied last.
+    "./plugins/without-push",
+    ["expo-notifications", { icon: "./assets/notification.png", color: light.fill }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Your location marks where you park and leads you back. It is used only while the app is open.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "The camera takes photos of your parking space, so that you recognise it on your return.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 120,
+        backgroundColor: light.page,
+        dark: { backgroundColor: dark.page },
+      },
+    ],
+    "expo-font",
+    "expo-localization",
+    "expo-sqlite",
+    "@react-native-community/datetimepicker",
+  ],
+};
+
+export default config;

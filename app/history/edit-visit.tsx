@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { PlaceChooser } from "@/components/history/place-chooser";
+import { DetailsFields } from "@/components/parking/details-fields";
+import { Screen } from "@/components/screen";
+import { Button } from "@/components/ui/button";
+import { Labelled } from "@/components/ui/field";
+import { Row, RowGroup } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { WhenInput } from "@/components/ui/when-input";
+import { WithSession } from "@/components/with-session";
+import type { Routes } from "@/constants/routes";
+import { useRoutes } from "@/hooks/use-routes";
+import { useSessionCommands, type SessionDetails } from "@/hooks/use-session";
+import { useDetailsForm, useStayForm } from "@/hooks/use-session-form";
+import type { WallTime } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
+import { placeText, zoneText } from "@/lib/strings/format";
+
+interface MomentProps {
+  label: string;
+  value: WallTime;
+  error?: string;
+  onChange(value: WallTime): void;
+}
+
+function MomentField({ label, value, error, onChange }: MomentProps): ReactElement {
+  return (
+    <Labelled label={label} error={error}>
+      <View className="flex-row flex-wrap gap-2">
+        {(["date", "time"] as const).map((mode) => (
+          <WhenInput
+            key={mode}
+            mode={mode}
+            label={t(`visit.${mode}Of`, { label })}
+            value={value[mode]}
+            onChange={(part) => onChange({ ...value, [mode]: part })}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}
+
+function EditVisit({ session, place }: SessionDetails): ReactElement {
+  const [details, stay] = [useDetailsForm(session), useStayForm(session)];
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  const { moveToPlace } = useSessionCommands(session.id);
+  const { back } = useRoutes();
+  function move(to: Parameters<typeof moveToPlace>[0]): void {
+    setIsChoosingPlace(false);
+    moveToPlace(to);
+  }
+  const save = async (): Promise<unknown> => (await details.submit()) && (await stay.submit()) && back();
+  return (
+    <Screen
+      title={t("visit.editTitle")}
+      subtitle={zoneText(session.timeZone)}
+      footer={<Button icon="check" label={t("action.save")} onPress={save} />}
+    >
+      <DetailsFields session={session} form={details} />
+      <MomentField label={t("visit.started")} value={stay.values.start} onChange={(start) => stay.set({ start })} />
+      <MomentField
+        label={t("visit.ended")}
+        value={stay.values.end}
+        error={stay.errors.stay}
+        onChange={(end) => stay.set({ end })}
+      />
+      <RowGroup>
+        <Row
+          icon="place"
+          title={t("visit.place")}
+          detail={place ? placeText(place) : t("visit.noPlace")}
+          onPress={() => setIsChoosingPlace(true)}
+        />
+      </RowGroup>
+      {isChoosingPlace && (
+        <Sheet title={t("visit.moveTitle")} onClose={() => setIsChoosingPlace(false)}>
+          <RowGroup>
+            <Row icon="add-location-alt" title={t("visit.newPlace")} onPress={() => move("new")} />
+            {place && <Row icon="location-off" title={t("visit.noPlace")} onPress={() => move("none")} />}
+          </RowGroup>
+          <PlaceChooser near={session} exceptId={session.placeId} onChoose={move} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function EditVisitScreen({ id }: Routes["EditVisit"]): ReactElement {
+  return (
+    <WithSession id={id} title={t("visit.editTitle")}>
+      {(details) => <EditVisit {...details} />}
+    </WithSession>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from "react";
+
+import { ReuseBar } from "@/components/history/reuse-bar";
+import { vehiclePin } from "@/components/map/pins";
+import { SpotMap } from "@/components/map/spot-map";
+import { noteFromText } from "@/components/parking/details-fields";
+import { PhotoStrip } from "@/components/parking/photo-strip";
+import { accuracyText } from "@/components/parking/spot-notices";
+import { GoneScreen, Screen } from "@/components/screen";
+import { Button } from "@/components/ui/button";
+import { Fact, Row, RowGroup } from "@/components/ui/row";
+import { WithSession } from "@/components/with-session";
+import type { Routes } from "@/constants/routes";
+import { useApp } from "@/hooks/use-app";
+import { useUnits } from "@/hooks/use-overview";
+import { usePark } from "@/hooks/use-park";
+import { useRoutes } from "@/hooks/use-routes";
+import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/use-session";
+import { priceOf } from "@/lib/rules/money";
+import { zoneOffset } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
+import {
+  coordinatesText,
+  dotted,
+  momentText,
+  placeText,
+  priceText,
+  spanText,
+  whereText,
+  zoneText,
+} from "@/lib/strings/format";
+
+function Visit({ session, photos, place, canResume }: SessionDetails): ReactElement {
+  const { id, startedAt, endedAt, timeZone, note } = session;
+  const vehicle = useVehicleOf(session);
+  const units = useUnits();
+  const { clock } = useApp();
+  const { open } = useRoutes();
+  const { againAtVisit } = usePark();
+  const { resume, remove } = useSessionCommands(id);
+  if (endedAt === null) return <GoneScreen title={t("visit.title")} reason={t("error.stillParked")} />;
+
+  const price = priceOf(session);
+  const when = (at: number): string =>
+    dotted(
+      momentText(at, timeZone),
+      zoneOffset(at, timeZone) !== zoneOffset(at, clock.timeZone()) && zoneText(timeZone),
+    );
+  return (
+    <Screen
+      title={place?.name ?? whereText(session)}
+      aside={
+        <Button kind="link" label={t("action.edit")} onPress={() => open("EditVisit", { id })} className="-mr-2" />
+      }
+      footer={<ReuseBar originalId={session.vehicleId} onReuse={(vehicleId) => againAtVisit(id, vehicleId)} />}
+    >
+      <SpotMap pin={vehiclePin(session, vehicle)} />
+      <RowGroup>
+        <Fact label={t("visit.started")} value={when(startedAt)} />
+        <Fact label={t("visit.ended")} value={when(endedAt)} />
+        <Fact label={t("visit.stay")} value={spanText(endedAt - startedAt)} />
+        <Fact label={t("parking.type")} value={t(`type.${session.type}`)} />
+        <Fact label={t("cost.label")} value={price ? priceText(price) : t("visit.noCost")} />
+        {note && <Fact label={t("parking.note")} value={dotted(note, noteFromText(session))} />}
+        <Fact label={t("visit.vehicle")} value={dotted(vehicle?.name, vehicle?.plate)} />
+        {session.address && <Fact label={t("visit.address")} value={session.address} />}
+        <Fact label={t("visit.coordinates")} value={coordinatesText(session)} testID="coordinates" />
+        <Fact label={t("visit.accuracy")} value={accuracyText(session, units)} />
+      </RowGroup>
+      <PhotoStrip photos={photos} />
+      <RowGroup>
+        {place && (
+          <Row
+            icon="place"
+            title={t("visit.place")}
+            detail={placeText(place)}
+            onPress={() => open("Place", { id: place.id })}
+          />
+        )}
+        <Row icon="navigation" title={t("visit.directions")} onPress={() => open("Guide", { id })} />
+        {canResume && <Row icon="replay" title={t("visit.resume")} detail={t("visit.resumeBody")} onPress={resume} />}
+        <Row icon="delete-outline" tone="danger" title={t("action.delete")} onPress={remove} />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+export function VisitScreen({ id }: Routes["Visit"]): ReactElement {
+  return (
+    <WithSession id={id} title={t("visit.title")}>
+      {(details) => <Visit {...details} />}
+    </WithSession>
+  );
+}

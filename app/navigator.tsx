@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  type LinkingOptions,
+  type RouteProp,
+} from "@react-navigation/native";
+import { createElement, useEffect, useState, type ComponentType, type ReactElement } from "react";
+import { Platform } from "react-native";
+
+import { CrashGuard } from "@/components/crash-guard";
+import { SceneGestures } from "@/components/scene-gestures";
+import { TabBar } from "@/components/tab-bar";
+import { isTab, type Routes } from "@/constants/routes";
+import { ShowingContext, useApp } from "@/hooks/use-app";
+import { usePalette } from "@/hooks/use-palette";
+import { useRoutes } from "@/hooks/use-routes";
+import { t } from "@/lib/strings";
+
+import { SCREENS } from "./screens";
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+// The browser's Back works through its history, while the address stays the same: a reload then opens Home,
+// as a relaunch does, and any static host can serve the app.
+const LINKING: LinkingOptions<Routes> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  getPathFromState: () => "/",
+  getStateFromPath: () => undefined,
+};
+const DOCUMENT_TITLE = { formatter: () => t("app.name") };
+
+/** A tab stays mounted, to keep its place. A detail screen goes when it is left, and with it its sensors and map. */
+function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
+  const isFocused = useIsFocused();
+  const { back } = useRoutes();
+  if (!isFocused && !isTab(route.name)) return null;
+  return (
+    <ShowingContext value={isFocused}>
+      <SceneGestures onBack={isTab(route.name) ? undefined : back}>
+        <CrashGuard key={JSON.stringify(route.params)}>
+          {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
+        </CrashGuard>
+      </SceneGestures>
+    </ShowingContext>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { reminders } = useApp();
+  const { page } = usePalette();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    if (isReady) return reminders.onOpen((id) => navigation.navigate("Guide", { id }));
+  }, [isReady, reminders, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      onReady={() => setIsReady(true)}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {(Object.keys(SCREENS) as (keyof Routes)[]).map((name) => (
+          <Tabs.Screen key={name} name={name} component={Scene} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { GuideReadout } from "@/components/guide/guide-readout";
+import { Countdown } from "@/components/live-figures";
+import { LocationNotice } from "@/components/location-notice";
+import { MapPanel } from "@/components/map/map-panel";
+import { vehiclePin } from "@/components/map/pins";
+import { noteFromText } from "@/components/parking/details-fields";
+import { PhotoStrip } from "@/components/parking/photo-strip";
+import { Screen, UnderMap } from "@/components/screen";
+import { Button, ButtonRow } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { WithSession } from "@/components/with-session";
+import type { Routes } from "@/constants/routes";
+import { useOtherApps } from "@/hooks/use-other-apps";
+import { useParking } from "@/hooks/use-overview";
+import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/use-session";
+import { useStayAwake } from "@/hooks/use-stay-awake";
+import { ZOOM } from "@/lib/rules/map-view";
+import { t } from "@/lib/strings";
+import { whereText } from "@/lib/strings/format";
+
+const SHORT_NOTE = 40;
+
+function Guide({ session, photos, place }: SessionDetails): ReactElement {
+  useStayAwake();
+  const vehicle = useVehicleOf(session);
+  const parking = useParking(session.id);
+  const { end } = useSessionCommands(session.id);
+  const { openMapApp } = useOtherApps();
+  // An old visit's note told of that day's bay.
+  const note = parking && session.note;
+  const noteFrom = noteFromText(session);
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        kind="secondary"
+        icon="directions-walk"
+        label={t("parking.mapApp")}
+        onPress={() => openMapApp(session)}
+        className="grow"
+      />
+      {parking && <Button label={t("parking.end")} onPress={end} className="grow" />}
+    </ButtonRow>
+  );
+  return (
+    <Screen
+      isFilled
+      title={parking?.vehicle.name ?? place?.name ?? t("visit.directions")}
+      subtitle={whereText(session)}
+      footer={footer}
+    >
+      <MapPanel
+        followsUser
+        className="flex-1"
+        pins={[vehiclePin(session, vehicle)]}
+        focus={[session]}
+        lineTo={session}
+        maxZoom={ZOOM.closeUp}
+      >
+        {parking?.timer && (
+          <View className="absolute left-3 top-3 rounded-full border border-line bg-card px-3 py-1.5">
+            <Countdown timer={parking.timer} />
+          </View>
+        )}
+      </MapPanel>
+      <UnderMap>
+        <GuideReadout session={session} />
+        <LocationNotice />
+        {(note || place?.note) && (
+          <Card className="gap-1 px-4 py-3">
+            {note && <Text variant={note.length <= SHORT_NOTE ? "title" : "heading"}>{note}</Text>}
+            {note && noteFrom && (
+              <Text variant="secondary" tone="caution">
+                {noteFrom}
+              </Text>
+            )}
+            {place?.note && <Text tone="quiet">{place.note}</Text>}
+          </Card>
+        )}
+        <PhotoStrip photos={photos} />
+      </UnderMap>
+    </Screen>
+  );
+}
+
+export function GuideScreen({ id }: Routes["Guide"]): ReactElement {
+  return (
+    <WithSession id={id} title={t("guide.title")}>
+      {(details) => <Guide {...details} />}
+    </WithSession>
+  );
+}

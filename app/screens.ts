@@ -1,0 +1,40 @@
+import type { ComponentType } from "react";
+
+import type { Routes } from "@/constants/routes";
+
+import { EditVisitScreen } from "./history/edit-visit";
+import { PlaceScreen } from "./history/place";
+import { VisitScreen } from "./history/visit";
+import { GuideScreen } from "./parking/guide";
+import { MarkScreen } from "./parking/mark";
+import { ParkingScreen } from "./parking/parking";
+import { AddAreaScreen } from "./settings/add-area";
+import { AreasScreen } from "./settings/areas";
+import { MapSourceScreen } from "./settings/map-source";
+import { VehicleScreen } from "./settings/vehicle";
+import { HistoryScreen } from "./tabs/history";
+import { HomeScreen } from "./tabs/home";
+import { NearbyScreen } from "./tabs/nearby";
+import { SettingsScreen } from "./tabs/settings";
+import { VehiclesScreen } from "./tabs/vehicles";
+
+/** Home comes first, as the route that Back ends at. Each is a function, so that its code runs only when it opens. */
+export const SCREENS: {
+  [Name in keyof Routes]: () => ComponentType<NonNullable<Routes[Name]> & object> | ComponentType;
+} = {
+  Home: () => HomeScreen,
+  Nearby: () => NearbyScreen,
+  History: () => HistoryScreen,
+  Vehicles: () => VehiclesScreen,
+  Settings: () => SettingsScreen,
+  Parking: () => ParkingScreen,
+  Mark: () => MarkScreen,
+  Guide: () => GuideScreen,
+  Visit: () => VisitScreen,
+  EditVisit: () => EditVisitScreen,
+  Place: () => PlaceScreen,
+  Vehicle: () => VehicleScreen,
+  Areas: () => AreasScreen,
+  AddArea: () => AddAreaScreen,
+  MapSource: () => MapSourceScreen,
+};

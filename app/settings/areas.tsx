@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/screen";
+import { AreaRow } from "@/components/settings/area-row";
+import { Button } from "@/components/ui/button";
+import { Row, RowGroup } from "@/components/ui/row";
+import { EmptyState } from "@/components/ui/states";
+import { Toggle } from "@/components/ui/toggle";
+import { useChangeSettings } from "@/hooks/use-change-settings";
+import { useOverview, useSettings } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import { t } from "@/lib/strings";
+import { storageText } from "@/lib/strings/format";
+
+export function AreasScreen(): ReactElement {
+  const regions = useOverview((all) => all.regions);
+  const { tileSource, offlineMapOnly } = useSettings();
+  const change = useChangeSettings();
+  const { open } = useRoutes();
+  const footer = tileSource ? (
+    <Button icon="add" label={t("area.add")} onPress={() => open("AddArea")} />
+  ) : (
+    <Button icon="layers" label={t("map.addSource")} onPress={() => open("MapSource")} />
+  );
+  const toggle = (
+    <Toggle label={t("area.onlyOffline")} isOn={offlineMapOnly} onChange={(isOn) => change({ offlineMapOnly: isOn })} />
+  );
+  return (
+    <Screen title={t("area.title")} footer={footer}>
+      {regions.length > 0 && (
+        <RowGroup title={t("area.total", { size: storageText(regions) })}>
+          {regions.map((region) => (
+            <AreaRow key={region.id} region={region} />
+          ))}
+        </RowGroup>
+      )}
+      {!tileSource && <EmptyState icon="layers" title={t("area.noSourceTitle")} body={t("source.how")} />}
+      {tileSource && regions.length === 0 && (
+        <EmptyState icon="download-for-offline" title={t("area.emptyTitle")} body={t("area.emptyBody")} />
+      )}
+      <RowGroup>
+        <Row title={t("area.onlyOffline")} detail={t("area.onlyOfflineBody")} aside={toggle} />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { GoneScreen, Screen } from "@/components/screen";
+import { VehicleFields } from "@/components/settings/vehicle-fields";
+import { Button } from "@/components/ui/button";
+import { Row, RowGroup } from "@/components/ui/row";
+import type { Routes } from "@/constants/routes";
+import { useVehicles } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import { useNewVehicle, useVehicleEditor } from "@/hooks/use-vehicle-form";
+import type { Vehicle } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+
+function NewVehicle(): ReactElement {
+  const form = useNewVehicle("", useRoutes().back);
+  return (
+    <Screen title={t("vehicle.new")} footer={<Button icon="check" label={t("action.save")} onPress={form.add} />}>
+      <VehicleFields form={form} />
+    </Screen>
+  );
+}
+
+function EditVehicle({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const form = useVehicleEditor(vehicle, useRoutes().back);
+  return (
+    <Screen title={vehicle.name} footer={<Button icon="check" label={t("action.save")} onPress={form.finish} />}>
+      <VehicleFields form={form} />
+      <RowGroup>
+        <Row icon="delete-outline" tone="danger" title={t("vehicle.delete")} onPress={form.remove} />
+      </RowGroup>
+    </Screen>
+  );
+}
+
+export function VehicleScreen({ id }: Routes["Vehicle"]): ReactElement {
+  const vehicle = useVehicles().find((each) => each.id === id);
+  if (id === null) return <NewVehicle />;
+  return vehicle ? (
+    <EditVehicle vehicle={vehicle} />
+  ) : (
+    <GoneScreen title={t("vehicle.title")} reason={t("error.vehicleGone")} />
+  );
+}

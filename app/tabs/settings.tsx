@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/screen";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Row, RowGroup } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useApp } from "@/hooks/use-app";
+import { useChangeSettings } from "@/hooks/use-change-settings";
+import { useDataCommands } from "@/hooks/use-data-commands";
+import { useOverview, useSettings } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import { UNITS } from "@/lib/rules/records";
+import { LEADS_MIN } from "@/lib/rules/timers";
+import { t } from "@/lib/strings";
+import { momentText, storageText } from "@/lib/strings/format";
+
+export function SettingsScreen(): ReactElement {
+  const { units, defaultLeadMin, lastBackupAt, tileSource } = useSettings();
+  const regions = useOverview((all) => all.regions);
+  const { clock } = useApp();
+  const change = useChangeSettings();
+  const { open } = useRoutes();
+  const { backUp, restore, erase } = useDataCommands();
+  const lastBackup = lastBackupAt
+    ? t("backup.last", { time: momentText(lastBackupAt, clock.timeZone()) })
+    : t("backup.never");
+  const areas =
+    regions.length > 0
+      ? t("area.summary", { count: regions.length, size: storageText(regions) })
+      : t("area.emptyTitle");
+  return (
+    <Screen isTab title={t("tab.Settings")}>
+      <RowGroup title={t("settings.general")}>
+        <View className="gap-3 p-4">
+          <ChipGroup label={t("settings.units")}>
+            {UNITS.map((each) => (
+              <Chip
+                key={each}
+                label={t(`settings.${each}`)}
+                isChosen={each === units}
+                onPress={() => change({ units: each })}
+                className="grow"
+              />
+            ))}
+          </ChipGroup>
+          <ChipGroup label={t("settings.lead")}>
+            {LEADS_MIN.map((minutes) => (
+              <Chip
+                key={minutes}
+                label={t("span.minutes", { minutes })}
+                isChosen={minutes === defaultLeadMin}
+                onPress={() => change({ defaultLeadMin: minutes })}
+                className="grow"
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      </RowGroup>
+      <RowGroup title={t("settings.maps")}>
+        <Row icon="download-for-offline" title={t("area.title")} detail={areas} onPress={() => open("Areas")} />
+        <Row
+          icon="layers"
+          title={t("source.title")}
+          detail={tileSource?.credit ?? t("source.none")}
+          onPress={() => open("MapSource")}
+        />
+      </RowGroup>
+      <RowGroup title={t("settings.backup")}>
+        <Row icon="backup" tone="info" title={t("backup.now")} detail={lastBackup} onPress={backUp} />
+        <Row
+          icon="settings-backup-restore"
+          tone="info"
+          title={t("restore.title")}
+          detail={t("restore.body")}
+          onPress={restore}
+        />
+      </RowGroup>
+      <RowGroup title={t("settings.privacy")}>
+        <Text variant="secondary" tone="quiet" className="p-4">
+          {t("settings.privacyBody")}
+        </Text>
+        <Row icon="delete-forever" tone="danger" title={t("erase.title")} onPress={erase} />
+      </RowGroup>
+    </Screen>
+  );
+}

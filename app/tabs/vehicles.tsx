@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "@/components/screen";
+import { Button } from "@/components/ui/button";
+import { Row, RowGroup } from "@/components/ui/row";
+import { EmptyState } from "@/components/ui/states";
+import { VehicleTile } from "@/components/vehicle-tile";
+import { useParkings, useVehicles } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import { t } from "@/lib/strings";
+import { dotted } from "@/lib/strings/format";
+
+export function VehiclesScreen(): ReactElement {
+  const [vehicles, parkings] = [useVehicles(), useParkings()];
+  const { open } = useRoutes();
+  return (
+    <Screen
+      isTab
+      title={t("tab.Vehicles")}
+      footer={<Button icon="add" label={t("vehicle.add")} onPress={() => open("Vehicle", { id: null })} />}
+    >
+      {vehicles.length === 0 ? (
+        <EmptyState icon="directions-car" title={t("vehicle.emptyTitle")} body={t("vehicle.emptyBody")} />
+      ) : (
+        <RowGroup>
+          {vehicles.map(({ id, name, plate, color }) => (
+            <Row
+              key={id}
+              tile={<VehicleTile color={color} />}
+              title={name}
+              detail={dotted(plate, parkings.some(({ vehicle }) => vehicle.id === id) && t("parking.badge"))}
+              onPress={() => open("Vehicle", { id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}

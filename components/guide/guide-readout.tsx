@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { IconTile } from "@/components/ui/icon";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useCompass, useGuidance } from "@/hooks/use-guidance";
+import { useNow } from "@/hooks/use-now";
+import { useUnits } from "@/hooks/use-overview";
+import { usePosition } from "@/hooks/use-position";
+import { walkingMs, windOf } from "@/lib/rules/guidance";
+import type { Session } from "@/lib/rules/records";
+import { MINUTE_MS } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
+import { distanceText, spanText } from "@/lib/strings/format";
+
+import { CompassDial } from "./compass-dial";
+import { SpokenGuidance } from "./spoken-guidance";
+
+function StaleNotice({ since }: { since: number }): ReactElement {
+  const age = useNow(10_000) - since;
+  return (
+    <Notice
+      tone="caution"
+      icon="gps-off"
+      text={t("guide.stale", { span: age < MINUTE_MS ? t("guide.justNow") : spanText(age) })}
+    />
+  );
+}
+
+export function GuideReadout({ session }: { session: Session }): ReactElement {
+  const units = useUnits();
+  const guidance = useGuidance(session);
+  const { status, headings } = useCompass();
+  const canLocate = usePosition(({ access }) => access !== "denied" && access !== "off" && access !== "unasked");
+  if (!guidance) {
+    return (
+      <Text variant="heading" tone="quiet">
+        {t(canLocate ? "guide.locating" : "guide.noPosition")}
+      </Text>
+    );
+  }
+
+  const { metres, bearing, isArrived, staleSince, rough } = guidance;
+  const distance = distanceText(metres, units);
+  const arrivedText = t(session.status === "active" ? "guide.arrived" : "guide.arrivedAtSpot");
+  const hasHeading = status === "good" || status === "poor";
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        {hasHeading ? (
+          <CompassDial bearing={bearing} headings={headings} />
+        ) : (
+          isArrived && <IconTile name="check" tone="good" size="large" />
+        )}
+        <View className="shrink grow basis-[9rem]">
+          <Text
+            isLive
+            testID="guide-distance"
+            variant="huge"
+            tone={staleSince === null ? "ink" : "quiet"}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {distance}
+          </Text>
+          {isArrived ? (
+            <Text role="alert" variant="heading" tone="good">
+              {arrivedText}
+            </Text>
+          ) : (
+            <>
+              <Text variant="heading">{t("guide.direction", { distance, wind: t(`wind.${windOf(bearing)}`) })}</Text>
+              <Text tone="quiet">{t("guide.walk", { span: spanText(walkingMs(metres)) })}</Text>
+            </>
+          )}
+          {rough && (
+            <Text variant="secondary" tone="caution">
+              {t(`guide.rough.${rough.end}`, { accuracy: distanceText(rough.accuracyM, units) })}
+            </Text>
+          )}
+        </View>
+      </View>
+      {staleSince !== null && <StaleNotice since={staleSince} />}
+      {status === "missing" && <Notice icon="explore-off" text={t("guide.noCompass")} />}
+      {status === "poor" && <Notice icon="explore" text={t("guide.calibrate")} />}
+      <SpokenGuidance guidance={guidance} headings={headings} arrivedText={arrivedText} />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import type { Guidance, HeadingFeed } from "@/hooks/use-guidance";
+import { useUnits } from "@/hooks/use-overview";
+import { arrowDeg, clockHourOf, windOf } from "@/lib/rules/guidance";
+import { t } from "@/lib/strings";
+import { distanceText } from "@/lib/strings/format";
+
+const FIRST_WORDS_MS = 1000;
+const EVERY_MS = 8000;
+
+interface Props {
+  guidance: Guidance;
+  headings: HeadingFeed;
+  arrivedText: string;
+}
+
+/** What a screen reader hears: seldom enough to be followed, and at once on arrival. */
+export function SpokenGuidance({ guidance, headings, arrivedText }: Props): ReactElement {
+  const units = useUnits();
+  const [onTheWay, setOnTheWay] = useState("");
+  const describe = useEffectEvent(() => {
+    const { metres, bearing, staleSince } = guidance;
+    const [distance, heading] = [distanceText(metres, units, "spoken"), headings.getState()];
+    if (staleSince !== null) setOnTheWay(t("guide.noPosition"));
+    else if (heading === null) setOnTheWay(t("guide.direction", { distance, wind: t(`wind.${windOf(bearing)}`) }));
+    else setOnTheWay(t("guide.spoken", { distance, hour: clockHourOf(arrowDeg(bearing, heading)) }));
+  });
+  useEffect(() => {
+    const [first, later] = [setTimeout(() => describe(), FIRST_WORDS_MS), setInterval(() => describe(), EVERY_MS)];
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+    };
+  }, []);
+
+  const words = guidance.isArrived ? arrivedText : onTheWay;
+  useEffect(() => {
+    if (words) AccessibilityInfo.announceForAccessibility(words);
+  }, [words]);
+  // A browser has no announcements, and reads a live region instead. The arrival is one already.
+  return Platform.OS === "web" ? (
+    <Text testID="guide-spoken" aria-live="polite" className="sr-only">
+      {guidance.isArrived ? "" : onTheWay}
+    </Text>
+  ) : (
+    <></>
+  );
+}

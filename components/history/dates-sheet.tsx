@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { FieldError, Labelled } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { WhenInput } from "@/components/ui/when-input";
+import { useApp } from "@/hooks/use-app";
+import { useTotals } from "@/hooks/use-history";
+import { addDays, monthOf, monthRange, wallTime, type DateRange } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
+import { monthText, rangeText } from "@/lib/strings/format";
+
+export interface NamedRange extends DateRange {
+  label: string;
+}
+
+/** This month and the twelve before, so that the same month last year is there. */
+function recentMonths(today: string): string[] {
+  const months = [monthOf(today)];
+  while (months.length < 13) months.push(monthOf(addDays(`${months.at(-1)}-01`, -1)));
+  return months;
+}
+
+interface Props {
+  chosen: NamedRange | null;
+  onChoose(range: NamedRange | null): void;
+  onClose(): void;
+}
+
+export function DatesSheet({ chosen, onChoose, onClose }: Props): ReactElement {
+  const { clock } = useApp();
+  const months = Object.keys(useTotals({}).data?.months ?? {});
+  const [custom, setCustom] = useState<DateRange>(chosen ?? { from: "", to: "" });
+  const isReversed = custom.to !== "" && custom.from > custom.to;
+  const years = [...new Set(months.map((month) => month.slice(0, 4)))].sort().reverse();
+
+  function choose(range: NamedRange | null): void {
+    onChoose(range);
+    onClose();
+  }
+  const chip = (range: NamedRange): ReactElement => (
+    <Chip
+      key={range.label}
+      label={range.label}
+      isChosen={range.label === chosen?.label}
+      onPress={() => choose(range)}
+      className="grow"
+    />
+  );
+  return (
+    <Sheet
+      title={t("dates.title")}
+      onClose={onClose}
+      footer={<Button kind="secondary" label={t("dates.any")} onPress={() => choose(null)} />}
+    >
+      <ChipGroup label={t("dates.months")}>
+        {recentMonths(wallTime(clock.now(), clock.timeZone()).date).map((month) =>
+          chip({ ...monthRange(month), label: monthText(month) }),
+        )}
+      </ChipGroup>
+      {years.length > 0 && (
+        <ChipGroup label={t("dates.years")}>
+          {years.map((year) => chip({ from: `${year}-01-01`, to: `${year}-12-31`, label: year }))}
+        </ChipGroup>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {(["from", "to"] as const).map((end) => (
+          <Labelled key={end} label={t(`dates.${end}`)} className="grow">
+            <WhenInput
+              mode="date"
+              label={t(`dates.${end}`)}
+              value={custom[end]}
+              onChange={(date) => setCustom({ ...custom, [end]: date })}
+            />
+          </Labelled>
+        ))}
+      </View>
+      <FieldError error={isReversed ? t("dates.reversed") : null} />
+      <Button
+        label={t("dates.apply")}
+        disabled={isReversed || !(custom.from || custom.to)}
+        onPress={() => choose({ ...custom, label: rangeText(custom) })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { usePlaceCommands } from "@/hooks/use-places";
+import type { KnownPlace } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+import { placeText } from "@/lib/strings/format";
+
+import { PlaceChooser } from "./place-chooser";
+
+export function MergeSheet({ place, onClose }: { place: KnownPlace; onClose(): void }): ReactElement {
+  const [other, setOther] = useState<KnownPlace | null>(null);
+  const { merge } = usePlaceCommands(place);
+  function confirm(chosen: KnownPlace): void {
+    onClose();
+    merge(chosen.id);
+  }
+  const footer = other && (
+    <>
+      <Button testID="confirm" label={t("place.mergeConfirm")} onPress={() => confirm(other)} />
+      <Button kind="secondary" label={t("action.cancel")} onPress={() => setOther(null)} />
+    </>
+  );
+  return (
+    <Sheet title={t("place.mergeTitle")} onClose={onClose} footer={footer}>
+      {other ? (
+        <Text>{t("place.mergeBody", { other: placeText(other), kept: placeText(place) })}</Text>
+      ) : (
+        <PlaceChooser near={place} exceptId={place.id} onChoose={setOther} />
+      )}
+    </Sheet>
+  );
+}

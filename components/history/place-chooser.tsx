@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from "react";
+
+import { SearchField } from "@/components/ui/field";
+import { Row, RowGroup } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useUnits } from "@/hooks/use-overview";
+import { usePlaces } from "@/hooks/use-places";
+import { distanceM, pointOf, type Point } from "@/lib/rules/geometry";
+import type { KnownPlace } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+import { distanceText, dotted, placeText } from "@/lib/strings/format";
+
+const SHOWN = 12;
+
+interface Props {
+  near: Point;
+  exceptId: string | null;
+  onChoose(place: KnownPlace): void;
+}
+
+/** The nearest places, and a search for the rest. */
+export function PlaceChooser({ near, exceptId, onChoose }: Props): ReactElement {
+  const units = useUnits();
+  const [search, setSearch] = useState("");
+  const places = usePlaces({ order: "nearest", origin: pointOf(near), search, limit: SHOWN }).data?.filter(
+    ({ id }) => id !== exceptId,
+  );
+  return (
+    <>
+      <SearchField value={search} onChange={setSearch} />
+      {places?.length ? (
+        <RowGroup>
+          {places.map((place) => (
+            <Row
+              key={place.id}
+              testID="place-choice"
+              title={placeText(place)}
+              detail={dotted(
+                distanceText(distanceM(near, place), units),
+                t("history.count", { count: place.visitCount }),
+              )}
+              onPress={() => onChoose(place)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        places && <Text tone="quiet">{t("place.noOthers")}</Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Chip, ChipStrip } from "@/components/ui/chip";
+import { useChosenVehicle, useVehicles } from "@/hooks/use-overview";
+import { t } from "@/lib/strings";
+
+interface Props {
+  /** The vehicle that parked here. If it has been deleted, the one chosen on Home parks instead. */
+  originalId: string | undefined;
+  onReuse(vehicleId: string | undefined): void;
+}
+
+export function ReuseBar({ originalId, onReuse }: Props): ReactElement {
+  const [vehicles, chosen] = [useVehicles(), useChosenVehicle()];
+  const [pickedId, setPickedId] = useState<string>();
+  const vehicleId = (vehicles.find(({ id }) => id === (pickedId ?? originalId)) ?? chosen)?.id;
+  return (
+    <>
+      {vehicles.length > 1 && (
+        <ChipStrip>
+          {vehicles.map(({ id, name }) => (
+            <Chip
+              key={id}
+              icon="directions-car"
+              label={name}
+              isChosen={id === vehicleId}
+              onPress={() => setPickedId(id)}
+            />
+          ))}
+        </ChipStrip>
+      )}
+      <Button icon="local-parking" label={t("visit.reuse")} onPress={() => onReuse(vehicleId)} />
+    </>
+  );
+}

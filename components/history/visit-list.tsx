@@ -1,0 +1,83 @@
+import { useCallback, useMemo, type ReactElement } from "react";
+import { FlatList, View } from "react-native";
+
+import { Pending } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import type { Visits } from "@/hooks/use-history";
+import { useOverview } from "@/hooks/use-overview";
+import { usePark } from "@/hooks/use-park";
+import { useRoutes } from "@/hooks/use-routes";
+import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import type { Totals, Visit } from "@/lib/db/history";
+import type { Total } from "@/lib/rules/money";
+import { t } from "@/lib/strings";
+import { dotted, monthText, spendText } from "@/lib/strings/format";
+
+import { VisitCard } from "./visit-card";
+
+function MonthHeading({ month, total }: { month: string; total: Total | undefined }): ReactElement {
+  return (
+    <View testID="month-heading" className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pb-2 pt-2">
+      <Text role="heading" aria-level={2} variant="heading">
+        {monthText(month)}
+      </Text>
+      <Text variant="secondary" tone="quiet" className="shrink">
+        {total && dotted(t("history.count", { count: total.visits }), spendText(total))}
+      </Text>
+    </View>
+  );
+}
+
+interface Props extends Visits {
+  totals: Totals | undefined;
+  header: ReactElement;
+  empty?: ReactElement;
+}
+
+const keyOf = (visit: Visit): string => visit.id;
+
+export function VisitList({ visits, error, refetch, loadMore, totals, header, empty }: Props): ReactElement {
+  const vehicles = useOverview((all) => all.everyVehicle);
+  const { open } = useRoutes();
+  const { againAtVisit } = usePark();
+  const onOpen = useCallback(({ id }: Visit) => open("Visit", { id }), [open]);
+  const onReuse = useSteadyCallback(({ id, vehicleId }: Visit) => againAtVisit(id, vehicleId));
+  const monthStarts = useMemo(
+    () => new Set(visits?.filter((visit, at) => visit.month !== visits[at - 1]?.month)),
+    [visits],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Visit }) => (
+      <View className="pb-2.5">
+        {monthStarts.has(item) && <MonthHeading month={item.month} total={totals?.months[item.month]} />}
+        <VisitCard
+          visit={item}
+          vehicleName={vehicles.find(({ id }) => id === item.vehicleId)?.name}
+          onOpen={onOpen}
+          onReuse={onReuse}
+        />
+      </View>
+    ),
+    [monthStarts, totals, vehicles, onOpen, onReuse],
+  );
+  return (
+    <FlatList
+      testID="visit-list"
+      data={error ? [] : visits}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
+      ListEmptyComponent={visits && !error ? empty : <Pending error={error} refetch={refetch} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={3}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      windowSize={7}
+      // Android drops the search field's focus when its header is clipped.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow px-4"
+    />
+  );
+}

@@ -1,0 +1,38 @@
+// Figures that change by themselves. Each is its own component, so that a tick or a fix renders nothing else.
+import type { ReactElement } from "react";
+
+import { useNow } from "@/hooks/use-now";
+import { useUnits } from "@/hooks/use-overview";
+import { freshFix, usePosition } from "@/hooks/use-position";
+import { distanceM, type Point } from "@/lib/rules/geometry";
+import type { Timer } from "@/lib/rules/records";
+import { timerStateAt } from "@/lib/rules/timers";
+import { t } from "@/lib/strings";
+import { countdownText, distanceText, spanText } from "@/lib/strings/format";
+
+import { Text } from "./ui/text";
+
+export function LiveDistance({ to, testID }: { to: Point; testID?: string }): ReactElement | null {
+  const units = useUnits();
+  const text = usePosition((now) => freshFix(now) && distanceText(distanceM(now.fix!, to), units));
+  return text ? (
+    <Text isLive variant="heading" testID={testID}>
+      {text}
+    </Text>
+  ) : null;
+}
+
+export function TimeParked({ since }: { since: number }): string {
+  return t("parking.parkedFor", { span: spanText(useNow(10_000) - since) });
+}
+
+export function Countdown({ timer }: { timer: Timer }): ReactElement {
+  const now = useNow(1000);
+  const state = timerStateAt(timer, now);
+  const left = timer.expiresAt - now;
+  return (
+    <Text isLive variant="control" tone={state === "scheduled" ? "good" : state === "warned" ? "caution" : "danger"}>
+      {left > 0 ? t("timer.left", { time: countdownText(left) }) : t("timer.over", { span: spanText(-left) })}
+    </Text>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { useUnits } from "@/hooks/use-overview";
+import { metresPerPt, type MapView } from "@/lib/rules/map-view";
+import { distanceText, METRES_PER_UNIT } from "@/lib/strings/format";
+
+import { drawing } from "./map-surface";
+import type { MapLayers } from "./map-surface.types";
+
+const LONGEST_BAR_PT = 90;
+
+function ScaleBar({ view }: { view: MapView }): ReactElement {
+  const units = useUnits();
+  const longestM = metresPerPt(view) * LONGEST_BAR_PT;
+  const { small, large } = METRES_PER_UNIT[units];
+  const unitM = longestM >= large ? large : small;
+  const magnitude = 10 ** Math.floor(Math.log10(Math.min(longestM / unitM, unitM === small ? 999 : Infinity)));
+  const metres = ([5, 2].find((step) => step * magnitude * unitM <= longestM) ?? 1) * magnitude * unitM;
+  return (
+    <View aria-hidden className="rounded bg-card px-1 pb-1">
+      <Text variant="caption" maxFontSizeMultiplier={1.2}>
+        {distanceText(metres, units)}
+      </Text>
+      <View className="h-1 border-x border-b border-ink" style={{ width: metres / metresPerPt(view) }} />
+    </View>
+  );
+}
+
+/** The scale and the credit for the tiles. On a platform map they stay clear of its own logo and legal link. */
+export function MapFootnotes({ view, layers }: { view: MapView; layers: MapLayers }): ReactElement {
+  const { regions, source, isOfflineOnly } = layers;
+  const showsSource = drawing === "browser" && !isOfflineOnly;
+  const credits = new Set([showsSource && source?.credit, ...regions.map((region) => region.credit)].filter(Boolean));
+  const position = drawing === "platform" ? "bottom-8" : "bottom-1.5";
+  return (
+    <View pointerEvents="none" className={`absolute inset-x-1.5 flex-row items-end justify-between gap-2 ${position}`}>
+      {drawing !== "platform" || isOfflineOnly ? <ScaleBar view={view} /> : <View />}
+      {credits.size > 0 && (
+        <Text variant="caption" maxFontSizeMultiplier={1.2} numberOfLines={2} className="shrink rounded bg-card px-1">
+          {[...credits].join(" · ")}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,135 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { classes } from "@/components/ui/classes";
+import { useMapCamera, type MapCamera } from "@/hooks/use-map-camera";
+import { useOverview, useSettings } from "@/hooks/use-overview";
+import { usePosition } from "@/hooks/use-position";
+import { useRoutes } from "@/hooks/use-routes";
+import type { Point } from "@/lib/rules/geometry";
+import { ZOOM, zoomedBy, type MapView, type Size } from "@/lib/rules/map-view";
+import { t } from "@/lib/strings";
+
+import { MapFootnotes } from "./map-footnotes";
+import { drawing, MapSurface } from "./map-surface";
+import type { MapEvents, MapPin } from "./map-surface.types";
+
+interface Props extends MapEvents {
+  ref?: Ref<Pick<MapCamera, "moveTo">>;
+  pins?: MapPin[];
+  /** Kept in frame until the user moves the map. With none, the map opens on the user or somewhere familiar. */
+  focus?: Point[];
+  /** Keeps the user in frame too. */
+  followsUser?: boolean;
+  lineTo?: Point;
+  maxZoom?: number;
+  isFixed?: boolean;
+  /** Says how to get streets on a map that has none. */
+  offersSource?: boolean;
+  onViewChange?(view: MapView, size: Size): void;
+  className?: string;
+  /** Drawn over the map. */
+  children?: ReactNode;
+}
+
+function SizedMap({
+  ref,
+  size,
+  pins = [],
+  focus = [],
+  followsUser,
+  lineTo,
+  ...rest
+}: Props & { size: Size }): ReactElement {
+  const {
+    maxZoom = ZOOM.street,
+    isFixed = false,
+    offersSource,
+    onViewChange,
+    onTap,
+    onLongPress,
+    onPinPress,
+    onPinDrop,
+  } = rest;
+  const routes = useRoutes();
+  const { tileSource, offlineMapOnly } = useSettings();
+  const regions = useOverview((all) => all.regions.filter(({ state }) => state === "ready"));
+  const familiarPoint = useOverview((all) => all.familiarPoint);
+  const { fix, isStale, lastKnown } = usePosition(({ fix, isStale, lastKnown }) => ({ fix, isStale, lastKnown }));
+  const layers = useMemo(
+    () => ({ regions, source: tileSource, isOfflineOnly: offlineMapOnly }),
+    [regions, tileSource, offlineMapOnly],
+  );
+
+  const framed = followsUser && fix ? [...focus, fix] : focus;
+  const fallback = fix ?? lastKnown ?? familiarPoint;
+  const camera = useMapCamera(framed.length === 0 && fallback ? [fallback] : framed, size, maxZoom);
+  useImperativeHandle(ref, () => camera, [camera]);
+  const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
+  useEffect(() => reportView(), [camera.shown, size]);
+
+  const lacksStreets = drawing !== "platform" && !tileSource && regions.length === 0;
+  return (
+    <>
+      <MapSurface
+        {...{ size, pins, layers, isFixed, onTap, onLongPress, onPinPress, onPinDrop }}
+        view={camera.target}
+        user={fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isStale }}
+        line={fix && lineTo ? [fix, lineTo] : null}
+        onUserMove={camera.stopFollowing}
+        onViewSettled={camera.settleAt}
+      />
+      <MapFootnotes view={camera.shown} layers={layers} />
+      {!isFixed && (
+        <View
+          pointerEvents="box-none"
+          className={classes("absolute right-3 gap-1.5", drawing === "platform" ? "bottom-14" : "bottom-8")}
+        >
+          {!camera.isFollowing && <IconButton icon="my-location" label={t("map.recentre")} onPress={camera.follow} />}
+          <IconButton icon="add" label={t("map.zoomIn")} onPress={() => camera.moveTo((view) => zoomedBy(view, 1))} />
+          <IconButton
+            icon="remove"
+            label={t("map.zoomOut")}
+            onPress={() => camera.moveTo((view) => zoomedBy(view, -1))}
+          />
+        </View>
+      )}
+      {offersSource && lacksStreets && (
+        <Chip
+          icon="layers"
+          label={t("map.addSource")}
+          onPress={() => routes.open("MapSource")}
+          className="absolute bottom-10 left-3"
+        />
+      )}
+    </>
+  );
+}
+
+/** The map as screens use it: framing, zoom buttons, the user's position and the layers that Settings chose. */
+export function MapPanel({ className, children, ...rest }: Props): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="map-panel"
+      className={classes("overflow-hidden bg-raised", className)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {size && <SizedMap size={size} {...rest} />}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Point } from "@/lib/rules/geometry";
+import type { MapView, Size } from "@/lib/rules/map-view";
+import type { Region } from "@/lib/rules/records";
+import type { TileSource } from "@/lib/rules/tile-source";
+
+export interface MapPin extends Point {
+  id: string;
+  /** What a screen reader says. */
+  label: string;
+  /** What the pin shows: a letter or a price. */
+  text: string;
+  color: string;
+}
+
+export interface MapLayers {
+  /** Downloaded areas that are ready. */
+  regions: Region[];
+  source: TileSource | null;
+  /** Shows the grid in place of the base map. */
+  isOfflineOnly: boolean;
+}
+
+export interface MapEvents {
+  onTap?(point: Point): void;
+  onLongPress?(point: Point): void;
+  onPinPress?(id: string): void;
+  /** Giving this makes the pins draggable. */
+  onPinDrop?(point: Point): void;
+}
+
+/** The one contract of the three drawings: the phone's own map, the keyless plan and Leaflet. */
+export interface MapSurfaceProps extends MapEvents {
+  /** The map moves here each time this is a new object. */
+  view: MapView;
+  size: Size;
+  pins: MapPin[];
+  user: (Point & { accuracyM: number | null; isStale: boolean }) | null;
+  line: [Point, Point] | null;
+  layers: MapLayers;
+  /** The map stays put, so that the page around it can scroll. */
+  isFixed: boolean;
+  onUserMove(): void;
+  onViewSettled(view: MapView): void;
+}
+
+/** A platform map draws streets and a scale of its own. The other two need a source, and a scale drawn for them. */
+export type Drawing = "platform" | "plan" | "browser";
+
+export const PIN_HEIGHT = 42;
+export const LONG_PRESS_MS = 500;

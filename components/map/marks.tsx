@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { Text, View } from "react-native";
+
+import { inkOn } from "@/lib/rules/colour";
+
+import type { MapPin } from "./map-surface.types";
+
+// The browser's map builds the same marks from plain elements.
+export const MARK_CLASSES = {
+  head: "h-8 min-w-8 items-center justify-center rounded-full border-2 border-paper px-1.5",
+  text: "font-heavy text-secondary",
+  stem: "h-2.5 w-0.5 bg-ink",
+  user: "h-4.5 w-4.5 rounded-full border-2 border-paper",
+};
+
+export function PinMark({ pin }: { pin: MapPin }): ReactElement {
+  return (
+    <View className="items-center">
+      <View className={MARK_CLASSES.head} style={{ backgroundColor: pin.color }}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          className={MARK_CLASSES.text}
+          style={{ color: inkOn(pin.color) }}
+        >
+          {pin.text}
+        </Text>
+      </View>
+      <View className={MARK_CLASSES.stem} />
+    </View>
+  );
+}
+
+export function UserMark({ isStale }: { isStale: boolean }): ReactElement {
+  return <View className={`${MARK_CLASSES.user} ${isStale ? "bg-quiet" : "bg-info"}`} />;
+}

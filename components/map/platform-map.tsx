@@ -1,0 +1,147 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { Platform, StyleSheet, useColorScheme } from "react-native";
+import NativeMap, {
+  Circle,
+  LocalTile,
+  Marker,
+  Polyline,
+  UrlTile,
+  type LatLng,
+  type MapMarkerProps,
+  type Region,
+} from "react-native-maps";
+
+import { regionTilesPath, useGridTile } from "@/hooks/use-tile-files";
+import { usePalette } from "@/hooks/use-palette";
+import { shortTurn, type Point } from "@/lib/rules/geometry";
+import { boundsOf, degreesAcross, TILE_PT, ZOOM, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
+
+import { PIN_HEIGHT, type MapSurfaceProps } from "./map-surface.types";
+import { PinMark, UserMark } from "./marks";
+
+const MOVE_MS = 250;
+const MARK_DRAWN_MS = 600;
+const LAYER = { grid: 1, region: 2, accuracy: 3, line: 4, user: 5, pin: 6 };
+
+const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
+const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: shortTurn(longitude) });
+
+function toRegion(view: MapView, size: Size): Region {
+  const { n, s } = boundsOf(view, size);
+  return { ...toLatLng(view), latitudeDelta: n - s, longitudeDelta: degreesAcross(view.zoom, size.width) };
+}
+
+/** Android redraws a tracked marker without pause, so tracking stops once it is drawn. A new key draws it again. */
+function DrawnMarker(props: MapMarkerProps): ReactElement {
+  const [isDrawn, setIsDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), MARK_DRAWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker tracksViewChanges={!isDrawn} {...props} />;
+}
+
+export function PlatformMap(props: MapSurfaceProps): ReactElement {
+  const { view, size, pins, user, line, layers, isFixed } = props;
+  const palette = usePalette();
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const map = useRef<NativeMap>(null);
+  const [isReady, setIsReady] = useState(false);
+  const gridPath = useGridTile(layers.isOfflineOnly);
+  const moveTo = useEffectEvent((target: MapView) => map.current?.animateToRegion(toRegion(target, size), MOVE_MS));
+  useEffect(() => {
+    if (isReady) moveTo(view);
+  }, [view, isReady]);
+
+  // Apple's map stacks overlays in the order they were added, so later layers are added again above a new one.
+  const layersKey = [gridPath, ...layers.regions.map(({ id }) => id)].join();
+  return (
+    <NativeMap
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(view, size)}
+      mapType={layers.isOfflineOnly && Platform.OS === "android" ? "none" : "standard"}
+      userInterfaceStyle={scheme}
+      scrollEnabled={!isFixed}
+      zoomEnabled={!isFixed}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onPanDrag={isFixed ? undefined : props.onUserMove}
+      onRegionChangeComplete={(region, details) => {
+        if (details?.isGesture) props.onUserMove();
+        // Google's map gives a negative span across the antimeridian.
+        const degrees = region.longitudeDelta < 0 ? region.longitudeDelta + 360 : region.longitudeDelta;
+        if (degrees > 0) props.onViewSettled({ ...toPoint(region), zoom: zoomForDegrees(degrees, size.width) });
+      }}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== "marker-press" && props.onTap?.(toPoint(nativeEvent.coordinate))
+      }
+      onLongPress={({ nativeEvent }) => props.onLongPress?.(toPoint(nativeEvent.coordinate))}
+    >
+      {gridPath && <LocalTile key={gridPath} pathTemplate={gridPath} tileSize={TILE_PT} zIndex={LAYER.grid} />}
+      {layers.regions.map((region) => (
+        <UrlTile
+          key={`${region.id} ${gridPath}`}
+          // Required, but never fetched in offline mode.
+          urlTemplate="file:///{z}/{x}/{y}"
+          offlineMode
+          tileCachePath={regionTilesPath(region.id)}
+          tileSize={region.tilePx}
+          minimumZ={region.minZoom}
+          maximumNativeZ={region.maxZoom}
+          maximumZ={ZOOM.max + 2}
+          zIndex={LAYER.region}
+        />
+      ))}
+      {user?.accuracyM ? (
+        <Circle
+          key={`accuracy ${layersKey}`}
+          center={toLatLng(user)}
+          radius={user.accuracyM}
+          strokeColor={`${palette.info}40`}
+          fillColor={`${palette.info}20`}
+          zIndex={LAYER.accuracy}
+        />
+      ) : null}
+      {line && (
+        <Polyline
+          key={`line ${layersKey}`}
+          coordinates={line.map(toLatLng)}
+          strokeColor={palette.fill}
+          strokeWidth={4}
+          zIndex={LAYER.line}
+        />
+      )}
+      {user && (
+        <DrawnMarker
+          key={`user ${user.isStale} ${scheme}`}
+          coordinate={toLatLng(user)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          zIndex={LAYER.user}
+        >
+          <UserMark isStale={user.isStale} />
+        </DrawnMarker>
+      )}
+      {pins.map((pin) => (
+        <DrawnMarker
+          key={`${pin.id} ${pin.text} ${pin.color} ${scheme}`}
+          testID="map-pin"
+          accessibilityLabel={pin.label}
+          coordinate={toLatLng(pin)}
+          // Google's map stands a marker on its point by the anchor, and Apple's by the offset.
+          anchor={{ x: 0.5, y: 1 }}
+          centerOffset={{ x: 0, y: -PIN_HEIGHT / 2 }}
+          zIndex={LAYER.pin}
+          draggable={props.onPinDrop !== undefined}
+          onPress={() => props.onPinPress?.(pin.id)}
+          onDragEnd={({ nativeEvent }) => props.onPinDrop?.(toPoint(nativeEvent.coordinate))}
+        >
+          <PinMark pin={pin} />
+        </DrawnMarker>
+      ))}
+    </NativeMap>
+  );
+}

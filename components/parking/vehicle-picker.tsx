@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Row, RowGroup } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
+import { VehicleTile } from "@/components/vehicle-tile";
+import { useChangeSettings } from "@/hooks/use-change-settings";
+import { useVehicles } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import type { Vehicle } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+
+/** The chip over Home's map, and the sheet that it opens. */
+export function VehiclePicker({ chosen }: { chosen: Vehicle }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const vehicles = useVehicles();
+  const change = useChangeSettings();
+  const routes = useRoutes();
+  const insets = useSafeAreaInsets();
+  const closeAnd = (step: () => void) => (): void => {
+    setIsOpen(false);
+    step();
+  };
+  const add = (
+    <Button
+      kind="secondary"
+      icon="add"
+      label={t("vehicle.add")}
+      onPress={closeAnd(() => routes.open("Vehicle", { id: null }))}
+    />
+  );
+  return (
+    <View className="absolute left-4 max-w-[75%]" style={{ top: insets.top + 12 }}>
+      <Touch
+        aria-label={t("home.vehicle", { name: chosen.name })}
+        onPress={() => setIsOpen(true)}
+        className="flex-row items-center gap-2 rounded-button border border-line bg-card px-1.5"
+      >
+        <VehicleTile color={chosen.color} size={32} />
+        <Text variant="strong" numberOfLines={1} className="shrink">
+          {chosen.name}
+        </Text>
+        <Icon name="expand-more" tone="quiet" />
+      </Touch>
+      {isOpen && (
+        <Sheet title={t("home.chooseVehicle")} onClose={() => setIsOpen(false)} footer={add}>
+          <RowGroup>
+            {vehicles.map(({ id, name, plate, color }) => (
+              <Row
+                key={id}
+                title={name}
+                detail={plate}
+                tile={<VehicleTile color={color} size={36} />}
+                isChosen={id === chosen.id}
+                onPress={closeAnd(() => change({ chosenVehicleId: id }))}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </View>
+  );
+}

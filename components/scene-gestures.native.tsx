@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from "react";
+import { Platform, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+
+const EDGE_PT = 24;
+const SWIPE_PT = 70;
+
+/** The root of a screen's gestures. iOS has no back button, so there a swipe from the edge goes back. */
+export function SceneGestures({ onBack, children }: { onBack?(): void; children: ReactNode }): ReactElement {
+  const swipe = Gesture.Pan()
+    .withTestId("back-swipe")
+    .enabled(Platform.OS === "ios" && onBack !== undefined)
+    .hitSlop({ left: 0, width: EDGE_PT })
+    .activeOffsetX(12)
+    .runOnJS(true)
+    .onEnd(({ translationX }, isComplete) => isComplete && translationX > SWIPE_PT && onBack?.());
+  return (
+    <GestureHandlerRootView>
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} className="flex-1">
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useRoutes } from "@/hooks/use-routes";
+import { t } from "@/lib/strings";
+
+import { Button, IconButton } from "./ui/button";
+import { EmptyState } from "./ui/states";
+import { Text } from "./ui/text";
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  /** A tab has a large title, and no way back. */
+  isTab?: boolean;
+  aside?: ReactNode;
+  /** Stays in reach of the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  /** For a map or a list, which takes all the room and scrolls by itself. */
+  isFilled?: boolean;
+  children: ReactNode;
+}
+
+export const SCREEN_CONTENT = "grow gap-4 px-4 pb-4";
+
+export function Screen({ title, subtitle, isTab, aside, footer, isFilled, children }: Props): ReactElement {
+  const { back } = useRoutes();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View style={{ height: insets.top }} />
+      <View className={`flex-row flex-wrap items-center gap-x-1 pr-4 ${isTab ? "pb-3 pl-4 pt-4" : "py-1.5 pl-1"}`}>
+        {!isTab && <IconButton isPlain icon="arrow-back" label={t("action.back")} onPress={back} />}
+        <View className={isTab ? "shrink grow" : "flex-1"}>
+          <Text role="heading" aria-level={1} variant={isTab ? "title" : "heading"} numberOfLines={1}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" tone="quiet" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {aside}
+      </View>
+      {isFilled ? (
+        <View className="flex-1">{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName={SCREEN_CONTENT}>
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View className="gap-2 border-t border-line px-4 py-2.5">{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** What Back or a reminder leads to when its subject is no longer there. */
+export function GoneScreen({ title, reason }: { title: string; reason: string }): ReactElement {
+  const { home } = useRoutes();
+  return (
+    <Screen title={title}>
+      <EmptyState icon="search-off" title={reason}>
+        <Button label={t("action.goHome")} onPress={home} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** What stands under a map that fills the screen. It scrolls before it would crowd the map out. */
+export function UnderMap({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      className="max-h-[65%] grow-0 border-t border-line"
+      contentContainerClassName="gap-3 px-4 py-3"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button, IconButton } from "@/components/ui/button";
+import { Row } from "@/components/ui/row";
+import { ProgressBar } from "@/components/ui/states";
+import { useApp } from "@/hooks/use-app";
+import { useAreaCommands, useDownloadShare } from "@/hooks/use-areas";
+import { useSettings } from "@/hooks/use-overview";
+import { useRoutes } from "@/hooks/use-routes";
+import type { Region } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+import { dateText, dotted, sizeText } from "@/lib/strings/format";
+
+export function AreaRow({ region }: { region: Region }): ReactElement {
+  const { name, state, failure } = region;
+  const { tileSource } = useSettings();
+  const { open } = useRoutes();
+  const { retry, remove } = useAreaCommands();
+  const share = useDownloadShare(region.id);
+  const date = dateText(region.createdAt, useApp().clock.timeZone());
+  const detail = {
+    ready: dotted(sizeText(region.sizeBytes), date),
+    downloading: t("area.downloading", { percent: Math.round(share * 100) }),
+    failed: failure ? dotted(t("area.failed"), failure) : t("area.restored"),
+  }[state];
+  const isDownloading = state === "downloading";
+  const removeLabel = t("area.named", { action: t(isDownloading ? "action.cancel" : "action.delete"), name });
+  return (
+    <View testID="area-row">
+      <Row
+        icon={state === "failed" ? "error-outline" : "map"}
+        tone={state === "failed" ? "caution" : "brand"}
+        title={name}
+        detail={detail}
+        aside={
+          <IconButton
+            isPlain
+            icon={isDownloading ? "close" : "delete-outline"}
+            label={removeLabel}
+            onPress={() => remove(region)}
+          />
+        }
+      />
+      {state !== "ready" && (
+        <View className="px-4 pb-3">
+          {isDownloading ? (
+            <ProgressBar label={name} share={share} />
+          ) : (
+            <Button
+              kind="secondary"
+              label={t("area.retry")}
+              onPress={() => (tileSource ? retry(tileSource, region) : open("MapSource"))}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps } from "react-native";
+
+import { classes } from "./classes";
+
+export interface TouchProps extends Omit<PressableProps, "onPress"> {
+  onPress(): void;
+  /** For a choice that is on or off. */
+  isChosen?: boolean;
+}
+
+/** The one pressable: a button of thumb size that shows a press. */
+export function Touch({ onPress, isChosen, disabled, className, ...rest }: TouchProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      // Phones read the first, and browsers the second.
+      accessibilityState={{ selected: isChosen }}
+      aria-pressed={isChosen}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={classes("min-h-11 min-w-11 active:opacity-85", disabled && "opacity-50", className)}
+      {...rest}
+    />
+  );
+}
