@@ -7,6 +7,7 @@ import { freshFix, usePosition } from "@/hooks/use-position";
 import { distanceM, type Point } from "@/lib/rules/geometry";
 import type { Timer } from "@/lib/rules/records";
 import { timerStateAt } from "@/lib/rules/timers";
+import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 import { countdownText, distanceText, spanText } from "@/lib/strings/format";
 
@@ -23,7 +24,8 @@ export function LiveDistance({ to, testID }: { to: Point; testID?: string }): Re
 }
 
 export function TimeParked({ since }: { since: number }): string {
-  return t("parking.parkedFor", { span: spanText(useNow(10_000) - since) });
+  const ms = useNow(10_000) - since;
+  return ms < MINUTE_MS ? t("parking.justParked") : t("parking.parkedFor", { span: spanText(ms) });
 }
 
 export function Countdown({ timer }: { timer: Timer }): ReactElement {

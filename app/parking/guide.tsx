@@ -22,7 +22,7 @@ import { ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
 import { whereText } from "@/lib/strings/format";
 
-const SHORT_NOTE = 40;
+const SHORT_NOTE = 20;
 
 function Guide({ session, photos, place }: SessionDetails): ReactElement {
   useStayAwake();
@@ -70,18 +70,22 @@ function Guide({ session, photos, place }: SessionDetails): ReactElement {
       <UnderMap>
         <GuideReadout session={session} />
         <LocationNotice />
-        {(note || place?.note) && (
-          <Card className="gap-1 px-4 py-3">
-            {note && <Text variant={note.length <= SHORT_NOTE ? "title" : "heading"}>{note}</Text>}
-            {note && noteFrom && (
-              <Text variant="secondary" tone="caution">
-                {noteFrom}
-              </Text>
+        {(note || place?.note || photos.length > 0) && (
+          <Card className="flex-row flex-wrap items-center gap-3 p-3">
+            {(note || place?.note) && (
+              <View className="shrink grow basis-[10rem] gap-1 px-1">
+                {note && <Text variant={note.length <= SHORT_NOTE ? "title" : "heading"}>{note}</Text>}
+                {note && noteFrom && (
+                  <Text variant="secondary" tone="caution">
+                    {noteFrom}
+                  </Text>
+                )}
+                {place?.note && <Text tone="quiet">{place.note}</Text>}
+              </View>
             )}
-            {place?.note && <Text tone="quiet">{place.note}</Text>}
+            <PhotoStrip photos={photos} />
           </Card>
         )}
-        <PhotoStrip photos={photos} />
       </UnderMap>
     </Screen>
   );

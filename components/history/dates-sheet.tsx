@@ -10,7 +10,7 @@ import { useApp } from "@/hooks/use-app";
 import { useTotals } from "@/hooks/use-history";
 import { addDays, monthOf, monthRange, wallTime, type DateRange } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import { monthText, rangeText } from "@/lib/strings/format";
+import { rangeText, shortMonthText } from "@/lib/strings/format";
 
 export interface NamedRange extends DateRange {
   label: string;
@@ -46,7 +46,7 @@ export function DatesSheet({ chosen, onChoose, onClose }: Props): ReactElement {
       label={range.label}
       isChosen={range.label === chosen?.label}
       onPress={() => choose(range)}
-      className="grow"
+      className="min-w-[31%]"
     />
   );
   return (
@@ -57,7 +57,7 @@ export function DatesSheet({ chosen, onChoose, onClose }: Props): ReactElement {
     >
       <ChipGroup label={t("dates.months")}>
         {recentMonths(wallTime(clock.now(), clock.timeZone()).date).map((month) =>
-          chip({ ...monthRange(month), label: monthText(month) }),
+          chip({ ...monthRange(month), label: shortMonthText(month) }),
         )}
       </ChipGroup>
       {years.length > 0 && (
@@ -67,7 +67,7 @@ export function DatesSheet({ chosen, onChoose, onClose }: Props): ReactElement {
       )}
       <View className="flex-row flex-wrap gap-2">
         {(["from", "to"] as const).map((end) => (
-          <Labelled key={end} label={t(`dates.${end}`)} className="grow">
+          <Labelled key={end} label={t(`dates.${end}`)} className="grow basis-[9rem]">
             <WhenInput
               mode="date"
               label={t(`dates.${end}`)}

@@ -29,10 +29,10 @@ export function PlaceCard({ place, origin }: { place: KnownPlace; origin: Point 
           title={placeText(place)}
           aside={price && <Badge label={price} tone="ink" />}
         />
-        <Text variant="secondary" tone="quiet" numberOfLines={2}>
+        <Text variant="secondary" tone="quiet" numberOfLines={3}>
+          {place.name && place.address && `${place.address}\n`}
           {dotted(
             origin && distanceText(distanceM(origin, place), units),
-            place.name && place.address,
             lastVisit && t("place.last", { date: lastVisit }),
           )}
         </Text>

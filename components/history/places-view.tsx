@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { Chip, ChipStrip } from "@/components/ui/chip";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { EmptyState, Pending } from "@/components/ui/states";
@@ -46,12 +46,18 @@ export function PlacesView(): ReactElement {
           {!isMap && <Chip icon="map" label={t("places.map")} onPress={() => setIsMap(true)} />}
         </View>
         {!isMap && (
-          <ChipStrip>
-            {within && <Chip isChosen icon="close" label={t("places.inArea")} onPress={() => setWithin(null)} />}
+          <ChipGroup>
             {PLACE_ORDERS.map((each) => (
-              <Chip key={each} label={t(`places.${each}`)} isChosen={each === order} onPress={() => setOrder(each)} />
+              <Chip
+                key={each}
+                label={t(`places.${each}`)}
+                isChosen={each === order}
+                onPress={() => setOrder(each)}
+                className="grow px-1"
+              />
             ))}
-          </ChipStrip>
+            {within && <Chip isChosen icon="close" label={t("places.inArea")} onPress={() => setWithin(null)} />}
+          </ChipGroup>
         )}
         {!isMap && order === "nearest" && !origin && <Notice text={t("places.noPosition")} />}
       </View>

@@ -31,13 +31,9 @@ export const VisitCard = memo(function VisitCard({ visit, vehicleName, onOpen, o
           title={title}
           aside={<Badge label={t(`type.${visit.type}`)} />}
         />
-        <Text variant="secondary" tone="quiet" numberOfLines={2}>
-          {dotted(
-            placeName && whereText(visit),
-            clockText(startedAt, timeZone),
-            spanText(visit.endedAt! - startedAt),
-            vehicleName,
-          )}
+        <Text variant="secondary" tone="quiet" numberOfLines={3}>
+          {placeName && `${whereText(visit)}\n`}
+          {dotted(clockText(startedAt, timeZone), spanText(visit.endedAt! - startedAt), vehicleName)}
         </Text>
         {visit.note && (
           <Text variant="secondary" numberOfLines={1}>

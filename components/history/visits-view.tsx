@@ -29,17 +29,25 @@ const NO_FILTERS: Filters = { search: "", vehicleId: null, type: null, dates: nu
 function TotalCard({ total, onExport }: { total: Total; onExport(): void }): ReactElement {
   const { visits, withoutCost } = total;
   return (
-    <Card className="flex-row flex-wrap items-center gap-x-2 py-2.5 pl-4 pr-2">
-      <View testID="history-total" className="shrink grow basis-[9rem]">
-        <Text variant="heading">{spendText(total) || t("visit.noCost")}</Text>
-        <Text variant="secondary" tone="quiet">
-          {dotted(
-            t("history.count", { count: visits }),
-            withoutCost > 0 && t("history.withoutCost", { count: withoutCost }),
-          )}
-        </Text>
+    <Card>
+      <View testID="history-total" className="flex-row items-center gap-2 py-2.5 pl-4 pr-2">
+        <View className="flex-1">
+          <Text variant="strong">{spendText(total) || t("visit.noCost")}</Text>
+          <Text variant="secondary" tone="quiet">
+            {dotted(
+              t("history.count", { count: visits }),
+              withoutCost > 0 && t("history.withoutCost", { count: withoutCost }),
+            )}
+          </Text>
+        </View>
+        <Button
+          kind="link"
+          icon="ios-share"
+          label={t("history.csv")}
+          aria-label={t("history.export")}
+          onPress={onExport}
+        />
       </View>
-      <Button kind="link" icon="ios-share" label={t("history.export")} onPress={onExport} />
     </Card>
   );
 }

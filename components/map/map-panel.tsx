@@ -94,7 +94,7 @@ function SizedMap({
       {!isFixed && (
         <View
           pointerEvents="box-none"
-          className={classes("absolute right-3 gap-1.5", drawing === "platform" ? "bottom-14" : "bottom-8")}
+          className={classes("absolute right-3 z-10 gap-1.5", drawing === "platform" ? "bottom-14" : "bottom-8")}
         >
           {!camera.isFollowing && <IconButton icon="my-location" label={t("map.recentre")} onPress={camera.follow} />}
           <IconButton icon="add" label={t("map.zoomIn")} onPress={() => camera.moveTo((view) => zoomedBy(view, 1))} />

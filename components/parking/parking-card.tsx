@@ -41,11 +41,11 @@ export function ParkingCard({ session, vehicle, timer }: Parking): ReactElement 
       <CardFoot>
         <Button kind="quiet" label={t("parking.end")} onPress={end} className="-ml-2" />
         <Button
-          kind="link"
+          kind="tinted"
           icon="navigation"
           label={t("parking.guide")}
           onPress={() => routes.open("Guide", { id })}
-          className="-mr-2"
+          className="my-2"
         />
       </CardFoot>
     </Card>

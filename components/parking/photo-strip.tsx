@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { ChipStrip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -14,7 +13,7 @@ import type { Photo } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 export const THUMBNAIL =
-  "min-h-20 min-w-20 items-center justify-center overflow-hidden rounded-chip border border-line bg-raised";
+  "min-h-18 min-w-18 items-center justify-center overflow-hidden rounded-chip border border-line bg-raised";
 
 function Picture({ photo, fit }: { photo: Photo; fit: "cover" | "contain" }): ReactElement | null {
   const uri = useFileUri(photo.fileUri);
@@ -55,7 +54,7 @@ export function PhotoStrip({ photos, children }: { photos: Photo[]; children?: R
   if (photos.length === 0 && !children) return null;
   return (
     <>
-      <ChipStrip>
+      <View className="shrink flex-row flex-wrap gap-2">
         {children}
         {photos.map((photo) => (
           <Touch
@@ -68,7 +67,7 @@ export function PhotoStrip({ photos, children }: { photos: Photo[]; children?: R
             <Picture photo={photo} fit="cover" />
           </Touch>
         ))}
-      </ChipStrip>
+      </View>
       {open && (
         <Sheet
           isFull

@@ -10,6 +10,7 @@ const KINDS = {
   primary: { box: "min-h-13 bg-fill px-3", tone: "onfill" },
   secondary: { box: "min-h-13 border border-line bg-card px-3", tone: "ink" },
   danger: { box: "min-h-13 border border-line bg-card px-3", tone: "danger" },
+  tinted: { box: "rounded-chip bg-fill/12 px-4", tone: "brand" },
   link: { box: "px-2", tone: "brand" },
   quiet: { box: "px-2", tone: "quiet" },
 } satisfies Record<string, { box: string; tone: Tone }>;

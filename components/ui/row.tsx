@@ -43,7 +43,7 @@ interface RowProps {
 const ROW = "min-h-14 flex-row items-center gap-3 px-4 py-2.5";
 
 export function Row({ title, detail, icon, tone, tile, aside, isChosen, onPress, testID }: RowProps): ReactElement {
-  const mark = isChosen === undefined ? "chevron-right" : isChosen && "check";
+  const mark = isChosen === undefined ? tone !== "danger" && "chevron-right" : isChosen && "check";
   const content = (
     <>
       {icon ? <IconTile name={icon} tone={tone} size="small" /> : tile}

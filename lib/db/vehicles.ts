@@ -8,14 +8,13 @@ import { validated } from "./validation";
 
 /** Archived vehicles too, since their names label old visits. */
 export async function allVehicles(db: Db): Promise<Vehicle[]> {
-  return validated(
-    db,
-    "vehicles",
-    await db
-      .select()
-      .from(vehicles)
-      .orderBy(vehicles.createdAt, sql`rowid`),
-  );
+  const rows = await db
+    .select()
+    .from(vehicles)
+    .orderBy(vehicles.createdAt, sql`rowid`);
+  const sound = await validated(db, "vehicles", rows);
+  // A damaged vehicle has just been given a stand-in.
+  return sound.length === rows.length ? sound : allVehicles(db);
 }
 
 export const inUse = (all: Vehicle[]): Vehicle[] => all.filter((vehicle) => vehicle.archivedAt === null);

@@ -17,6 +17,7 @@ const DATE_STYLES = {
   clock: { hour: "numeric", minute: "2-digit" },
   day: { weekday: "short", day: "numeric", month: "short" },
   date: { day: "numeric", month: "short", year: "numeric" },
+  shortMonth: { month: "short", year: "numeric" },
   month: { month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
@@ -39,6 +40,7 @@ export const dayText = inZone("day");
 export const dateText = inZone("date");
 export const momentText = (at: number, zone: string): string => `${dateText(at, zone)}, ${clockText(at, zone)}`;
 export const monthText = (month: string): string => dates("month").format(Date.parse(`${month}-01`));
+export const shortMonthText = (month: string): string => dates("shortMonth").format(Date.parse(`${month}-01`));
 export const calendarText = (date: string): string => dates("date").format(Date.parse(date));
 export const zoneText = (zone: string): string => t("time.zone", { city: zone.split("/").at(-1)!.replace(/_/g, " ") });
 

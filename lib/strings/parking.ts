@@ -41,7 +41,8 @@ export const parking = {
 
   "parking.title": "Parking",
   "parking.badge": "Parked",
-  "parking.parkedFor": "Parked {span}",
+  "parking.justParked": "Parked just now",
+  "parking.parkedFor": "Parked for {span}",
   "parking.open": "Opens this parking's details",
   "parking.guide": "Guide me",
   "parking.mapApp": "Open in map app",

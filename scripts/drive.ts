@@ -1,0 +1,44 @@
+// Steps through the browser build as a user would. The journeys, the benchmark and the screenshots share them.
+import type { Locator, Page } from "@playwright/test";
+
+import type { Point } from "@/lib/rules/geometry";
+
+export const button = (page: Page, name: string | RegExp): Locator => page.getByRole("button", { name, exact: true });
+export const field = (page: Page, name: string): Locator => page.getByRole("textbox", { name, exact: true });
+
+export async function tap(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await button(page, name).click();
+}
+
+export const openTab = (page: Page, name: string): Promise<void> => page.getByTestId(`tab-${name}`).click();
+export const confirm = (page: Page): Promise<void> => page.getByTestId("confirm").click();
+
+export const standAt = (page: Page, { lat, lng }: Point, accuracy: number = 5): Promise<void> =>
+  page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy });
+
+/** Chromium's own orientation override gives no absolute heading. */
+export async function face(page: Page, heading: number): Promise<void> {
+  const init = JSON.stringify({ alpha: (360 - heading) % 360, beta: 0, gamma: 0, absolute: true });
+  await page.evaluate(`dispatchEvent(new DeviceOrientationEvent("deviceorientationabsolute", ${init}))`);
+}
+
+export async function chooseBackup(page: Page, file: string): Promise<void> {
+  await openTab(page, "settings");
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, "Restore")]);
+  await chooser.setFiles(file);
+}
+
+export async function restoreFrom(page: Page, file: string): Promise<void> {
+  await chooseBackup(page, file);
+  await confirm(page);
+  await page.getByText("Backup restored.").waitFor();
+  await tap(page, "Dismiss");
+}
+
+export async function setMapSource(page: Page, url: string, credit: string): Promise<void> {
+  await openTab(page, "settings");
+  await tap(page, "Map source");
+  await field(page, "Tile address").fill(url);
+  await field(page, "Credit line").fill(credit);
+  await tap(page, "Save", "Dismiss");
+}

@@ -1,0 +1,112 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { endParking, movePin, resumeParking, saveDetails, spotByHand, startParking } from "@/lib/actions/parking";
+import { addPhoto } from "@/lib/actions/photos";
+import { editPlace, forgetPlace, mergePlaces, reusePlace } from "@/lib/actions/places";
+import { setTimer } from "@/lib/actions/timers";
+import { deleteVehicle } from "@/lib/actions/vehicles";
+import { deleteVisit, moveVisit, retimeVisit, reuseVisit } from "@/lib/actions/visits";
+import { visitTotals } from "@/lib/db/history";
+import { findPlace } from "@/lib/db/places";
+import { readBackupJson } from "@/lib/rules/backup-format";
+import { placeFiguresOf } from "@/lib/rules/places";
+import { Refusal } from "@/lib/rules/refusal";
+import { wallTime } from "@/lib/rules/zoned-time";
+import { HELSINKI, shifted } from "@/scripts/sample/points";
+
+import { makeWorld, MINUTE } from "../support/world";
+
+const DAY = 24 * 60 * MINUTE;
+const spot = (n) => spotByHand(shifted(HELSINKI, (n % 8) * 35));
+
+// Each step gets the world, rows picked by the random numbers, and one of those numbers.
+const STEPS = {
+  park: async (w, { vehicle, n }) => (await startParking(w.context, await w.requestFor(vehicle), spot(n))).replacement,
+  end: (w, { active }) => endParking(w.context, active),
+  reuseVisit: async (w, { vehicle, session }) =>
+    (await reuseVisit(w.context, await w.requestFor(vehicle), session)).replacement,
+  reusePlace: async (w, { vehicle, place }) =>
+    (await reusePlace(w.context, await w.requestFor(vehicle), place)).replacement,
+  resume: (w, { session }) => resumeParking(w.context, session),
+  price: (w, { session, n }) => saveDetails(w.context, session, { costCents: n, costCurrency: n % 3 ? "EUR" : "SEK" }),
+  retime: (w, { session, n }) => retimeVisit(w.context, session, w.time.now - (n % 70) * DAY - n, w.time.now),
+  movePin: (w, { active, n }) => movePin(w.context, active, spot(n)),
+  moveVisit: (w, { session, place, n }) => moveVisit(w.context, session, ["new", "none", { id: place }][n % 3]),
+  name: (w, { place, n }) => editPlace(w.context, place, { name: n % 2 ? "Work" : null }),
+  merge: (w, { place, otherPlace }) => mergePlaces(w.context, place, otherPlace),
+  photo: (w, { session }) => addPhoto(w.context, session, { bytes: Uint8Array.of(1) }),
+  timer: (w, { active }) => setTimer(w.context, active, w.time.now + DAY, 5),
+  deleteVisit: (w, { session }) => deleteVisit(w.context, session),
+  forget: (w, { place }) => forgetPlace(w.context, place),
+  deleteVehicle: (w, { vehicle, n }) => n % 4 === 0 && deleteVehicle(w.context, vehicle.id, n % 8 ? "keep" : "delete"),
+  undo: (w, { n }) => w.undoables.splice(n % w.undoables.length, 1)[0]?.undo(),
+};
+
+function totalOf(visits) {
+  const spend = {};
+  for (const { costCents, costCurrency } of visits)
+    if (costCurrency) spend[costCurrency] = (spend[costCurrency] ?? 0) + costCents;
+  return { visits: visits.length, withoutCost: visits.filter(({ costCents }) => costCents === null).length, spend };
+}
+
+async function expectSound(world) {
+  const all = await world.contents();
+  // A backup's checks cover broken references and two active sessions for a vehicle.
+  readBackupJson(JSON.stringify({ schemaVersion: 1, createdAt: 0, ...all }));
+  expect(all.setAside).toEqual([]);
+
+  const visits = all.sessions.filter(({ status }) => status === "ended").sort((a, b) => b.startedAt - a.startedAt);
+  const totals = await world.read((db) => visitTotals(db, {}));
+  expect(totals.all).toEqual(totalOf(visits));
+  for (const [month, total] of Object.entries(totals.months)) {
+    expect(total).toEqual(
+      totalOf(visits.filter((visit) => wallTime(visit.startedAt, visit.timeZone).date.startsWith(month))),
+    );
+  }
+  for (const { id, name } of all.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
+    const own = visits.filter(({ placeId }) => placeId === id);
+    expect(await world.read((db) => findPlace(db, id))).toMatchObject(placeFiguresOf(own, own.length));
+    expect(name !== null || all.sessions.some(({ placeId }) => placeId === id), "something keeps the place").toBe(true);
+  }
+  const activeIds = all.sessions.filter(({ status }) => status === "active").map(({ id }) => id);
+  expect(activeIds).toEqual(
+    expect.arrayContaining([...world.context.reminders.all.values()].map(({ sessionId }) => sessionId)),
+  );
+  return all;
+}
+
+test("no sequence of actions parks a vehicle twice, orphans a row or puts a total out", async () => {
+  const names = fc.constantFrom(...Object.keys(STEPS), "park", "park", "end", "undo", "undo");
+  const steps = fc.array(fc.tuple(names, fc.nat(999), fc.nat(999)), { minLength: 30, maxLength: 50 });
+  const succeeded = new Set();
+  const property = fc.asyncProperty(steps, async (sequence) => {
+    const world = { ...(await makeWorld()), undoables: [] };
+    const vehicles = [world.car, await world.newVehicle("Van")];
+    let all = await world.contents();
+    for (const [name, n, m] of sequence) {
+      world.time.now += (m + 1) * 10 * MINUTE;
+      const pick = (rows, at) => rows[at % rows.length]?.id ?? "none";
+      const active = pick(
+        all.sessions.filter(({ status }) => status === "active"),
+        m,
+      );
+      const rows = {
+        vehicle: vehicles[m % 2],
+        session: pick(all.sessions, m),
+        place: pick(all.places, m),
+        otherPlace: pick(all.places, n),
+      };
+      try {
+        const result = await STEPS[name](world, { ...rows, active, n });
+        if (result?.undo) world.undoables.push(result);
+        succeeded.add(name);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+      }
+      all = await expectSound(world);
+    }
+  });
+  await fc.assert(property, { seed: Number(process.env.SEED ?? 11), numRuns: 30 });
+  expect([...succeeded].sort()).toEqual(Object.keys(STEPS).sort());
+});

@@ -1,0 +1,173 @@
+import fs from "node:fs";
+
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+
+import { addArea, deleteArea, downloadArea, estimateArea, trySource } from "@/lib/actions/areas";
+import { tidyAtLaunch } from "@/lib/actions/housekeeping";
+import { boundsAround } from "@/lib/rules/geometry";
+import { AREA_ZOOMS, imageWidth, tileAt, tilePath, tilesOf } from "@/lib/rules/tiles";
+import { HELSINKI } from "@/scripts/sample/points";
+
+import { startTileServer, TILE } from "../support/tile-server";
+import { makeWorld } from "../support/world";
+
+const BOUNDS = boundsAround(HELSINKI, 200);
+const TILES = tilesOf({ bounds: BOUNDS, ...AREA_ZOOMS }).count;
+const HASTY = { tries: 3, timeoutMs: 1500, firstRetryMs: 1 };
+const answer =
+  (status, headers = {}, body = "") =>
+  (_, response) =>
+    response.writeHead(status, headers).end(body);
+
+async function withServer(misbehave) {
+  const server = await startTileServer(misbehave);
+  onTestFinished(server.close);
+  const world = await makeWorld({ clock: { now: () => Date.now(), timeZone: () => "UTC" } });
+  const region = await addArea(world.context, "Centre", BOUNDS, 1000);
+  async function download(onProgress = () => {}) {
+    await downloadArea(world.context, region, server.source, onProgress, HASTY);
+    return (await world.contents()).regions[0];
+  }
+  const storedTiles = () =>
+    fs.readdirSync(world.folder, { recursive: true }).filter((path) => path.split(/[\\/]/).length === 5);
+  return { ...world, server, region, download, storedTiles };
+}
+
+test("an area is stored tile by tile, with its size, credit and progress", async () => {
+  const { context, download, storedTiles, region, server } = await withServer();
+  const shares = [];
+  expect(await estimateArea(context, server.source, BOUNDS)).toBe(TILES * TILE.length);
+  expect(await download((share) => shares.push(share))).toMatchObject({
+    state: "ready",
+    sizeBytes: TILES * TILE.length,
+    tilePx: 256,
+    credit: "© Test maps",
+  });
+  expect([storedTiles().length, shares.at(-1)]).toEqual([TILES, 1]);
+  expect(await context.files.read(tilePath(region.id, tileAt(HELSINKI, 17)))).toEqual(Buffer.from(TILE));
+});
+
+test("no more than four requests are open at once", async () => {
+  let [open, most] = [0, 0];
+  const { download } = await withServer((_, response) => {
+    most = Math.max(most, (open += 1));
+    return setTimeout(() => ((open -= 1), response.end(TILE)), 10);
+  });
+  await download();
+  expect(most).toBeLessThanOrEqual(4);
+});
+
+test("missing tiles are holes, and the area ends at the last zoom that the source has", async () => {
+  const { download } = await withServer(
+    (request, response) => request.url.startsWith("/17/") && answer(404)(request, response),
+  );
+  expect(await download()).toMatchObject({ state: "ready", maxZoom: 16 });
+});
+
+describe("a server that", () => {
+  const FAULTS = {
+    stalls: [() => true, /did not answer in time/],
+    "stalls half-way": [
+      (_, response) => response.writeHead(200).write(TILE.subarray(0, 40)) || true,
+      /did not answer in time/,
+    ],
+    drops: [(request) => request.socket.destroy(), /could not be reached/],
+    "answers HTML with 200": [
+      answer(200, {}, "<html>Sign in to this Wi-Fi network to go on</html>"),
+      /other than a PNG or JPEG/,
+    ],
+    "sends half an image": [answer(200, {}, TILE.subarray(0, 90)), /other than a PNG or JPEG/],
+    "rate-limits": [answer(429), /limiting requests/],
+    fails: [answer(500), /HTTP 500/],
+  };
+
+  test.each(Object.keys(FAULTS))("%s once is tried again", async (name) => {
+    const { download, storedTiles } = await withServer(
+      (request, response, count) => count === 5 && FAULTS[name][0](request, response),
+    );
+    expect(await download()).toMatchObject({ state: "ready" });
+    expect(storedTiles()).toHaveLength(TILES);
+  });
+
+  test.each(Object.keys(FAULTS))(
+    "%s for good fails with the cause, keeps nothing, and can be retried",
+    async (name) => {
+      const [fault, cause] = FAULTS[name];
+      let isBroken = true;
+      const { download, storedTiles, server } = await withServer(
+        (request, response, count) => isBroken && count > 5 && fault(request, response),
+      );
+      const failed = await download();
+      expect(failed).toMatchObject({ state: "failed", sizeBytes: 0, failure: expect.stringMatching(cause) });
+      expect(failed.failure).not.toMatch(/SECRET|127\.0/);
+      expect(storedTiles()).toEqual([]);
+      expect(server.requests.length).toBeLessThanOrEqual(5 + 4 * HASTY.tries);
+      isBroken = false;
+      expect(await download()).toMatchObject({ state: "ready", failure: null });
+    },
+  );
+
+  test("asks for a pause gets it", async () => {
+    const { download, server } = await withServer(
+      (request, response, count) => count === 1 && answer(429, { "retry-after": "1" })(request, response),
+    );
+    expect(await download()).toMatchObject({ state: "ready" });
+    const [first, again] = server.requests.filter(({ url }) => url === server.requests[0].url);
+    expect(again.at - first.at).toBeGreaterThanOrEqual(990);
+  });
+
+  test.each([401, 403])("answers %i is not asked again", async (status) => {
+    const { download, server } = await withServer(answer(status));
+    expect((await download()).failure).toMatch(/Check the key/);
+    expect(server.requests.length).toBeLessThanOrEqual(4);
+  });
+
+  test("has no tile of the area fails it", async () => {
+    const { context, download, server } = await withServer(answer(404));
+    expect(await trySource(context, server.source, HELSINKI)).toBe(false);
+    expect((await download()).failure).toMatch(/no map of this area/);
+  });
+});
+
+test("OpenStreetMap's servers and oversized areas are refused before any request", async () => {
+  const get = vi.fn();
+  const { context, contents } = await makeWorld({ network: { get } });
+  const osm = { url: "https://tile.openstreetmap.org/{z}/{x}/{y}.png", credit: "c" };
+  await expect(estimateArea(context, osm, BOUNDS)).rejects.toThrow(/forbid/);
+  await downloadArea(context, await addArea(context, "Centre", BOUNDS, 1), osm, () => {});
+  expect((await contents()).regions[0].failure).toMatch(/forbid/);
+  const other = { ...osm, url: "https://example.com/{z}/{x}/{y}" };
+  await expect(estimateArea(context, other, boundsAround(HELSINKI, 900_000))).rejects.toThrow(/500 MB/);
+  await expect(addArea(context, "Big", BOUNDS, 500_000_001)).rejects.toThrow(/500 MB/);
+  expect(get).not.toHaveBeenCalled();
+});
+
+test("an area that would fill the phone is refused", async () => {
+  const { context } = await makeWorld();
+  vi.spyOn(context.files, "freeBytes").mockResolvedValue(60e6);
+  await expect(addArea(context, "Big", BOUNDS, 20e6)).rejects.toThrow(
+    "This needs 70 MB of storage, and 60 MB is free.",
+  );
+});
+
+test("cancelling keeps nothing", async () => {
+  const { context, download, storedTiles, region, contents } = await withServer((_, __, count) => count > 6);
+  const downloading = download();
+  await vi.waitFor(() => expect(storedTiles()).toHaveLength(6));
+  await deleteArea(context, region.id);
+  await downloading;
+  expect([storedTiles(), (await contents()).regions]).toEqual([[], []]);
+});
+
+test("a download that the app died in is failed and swept at launch", async () => {
+  const { context, region, storedTiles, contents } = await withServer();
+  await context.files.write(tilePath(region.id, tileAt(HELSINKI, 12)), TILE);
+  await tidyAtLaunch(context);
+  expect(storedTiles()).toEqual([]);
+  expect((await contents()).regions).toMatchObject([{ state: "failed", failure: "The download was interrupted." }]);
+});
+
+test("a JPEG tile's width is read from its frame header", () => {
+  const jpeg = Buffer.from(`ffd8ffe00010${"00".repeat(14)}ffc0001108020002000301${"00".repeat(12)}ffd9`, "hex");
+  expect([imageWidth(jpeg), imageWidth(jpeg.subarray(0, -2))]).toEqual([512, null]);
+});

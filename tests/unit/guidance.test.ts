@@ -1,0 +1,141 @@
+import fc from "fast-check";
+import { afterEach, describe, expect, test, vi } from "vitest";
+
+import { watchHeading } from "@/lib/actions/heading";
+import { contrast, inkOn } from "@/lib/rules/colour";
+import { bearingDeg, distanceM, shortTurn } from "@/lib/rules/geometry";
+import { arrowDeg, clockHourOf, hasArrived, roughEnd, windOf } from "@/lib/rules/guidance";
+import { steadyHeading } from "@/lib/rules/heading-filter";
+import { frame, offsetOf, pointAt } from "@/lib/rules/map-view";
+import { areaHasTile, tilesOf } from "@/lib/rules/tiles";
+import { distanceText } from "@/lib/strings/format";
+import { HELSINKI, shifted } from "@/scripts/sample/points";
+import { palettes, vehiclePaints } from "@/theme.config";
+
+const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+const point = fc.record({ lat: degrees(80), lng: degrees(180) });
+afterEach(() => vi.useRealTimers());
+
+test("distance and bearing follow the great circle", () => {
+  const origin = { lat: 0, lng: 0 };
+  expect(distanceM(origin, { lat: 90, lng: 0 })).toBeCloseTo((Math.PI / 2) * 6_371_000, 3);
+  expect(distanceM({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(111_194.927, 2);
+  expect(bearingDeg({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(90);
+  expect(bearingDeg(origin, { lat: 45, lng: -90 })).toBeCloseTo(315);
+  fc.assert(
+    fc.property(point, point, (a, b) => Math.abs(distanceM(a, b) - distanceM(b, a)) < 1e-3),
+    { seed: 3 },
+  );
+});
+
+test("the arrow is the bearing less the heading, also said as a wind and an hour", () => {
+  expect([arrowDeg(10, 350), arrowDeg(350, 10)]).toEqual([20, 340]);
+  expect([0, 44, 200, 340].map(windOf)).toEqual(["n", "ne", "s", "n"]);
+  expect([0, 60, 350].map(clockHourOf)).toEqual([12, 2, 12]);
+});
+
+test("arrival begins at 15 m and lasts to 20 m", () => {
+  let arrived = false;
+  expect([16, 15, 19, 20, 21, 16].map((metres) => (arrived = hasArrived(metres, arrived)))).toEqual([
+    false,
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
+
+test("the rougher end is named only when its error exceeds the distance", () => {
+  expect(roughEnd(30, 10, 80)).toEqual({ end: "pin", accuracyM: 80 });
+  expect(roughEnd(30, 45, null)).toEqual({ end: "fix", accuracyM: 45 });
+  expect(roughEnd(100, 45, 80)).toBeNull();
+});
+
+test.each([
+  [0, "metric", "0 m"],
+  [999.6, "metric", "1 km"],
+  [1250, "metric", "1.3 km"],
+  [100, "imperial", "328 ft"],
+  [3219, "imperial", "2 mi"],
+])("%d m in %s is %s", (metres, units, text) => expect(distanceText(metres, units)).toBe(text));
+
+describe("the heading", () => {
+  test("stays near north while readings straddle it", () => {
+    let steady = null;
+    for (let step = 0; step < 60; step += 1) steady = steadyHeading(steady, step * 50, step % 2 ? 352 : 8);
+    expect(Math.abs(shortTurn(steady.degrees))).toBeLessThan(2);
+  });
+
+  function watch() {
+    vi.useFakeTimers();
+    const seen = { headings: [], statuses: [], stop: vi.fn() };
+    const compass = { watch: async (listener) => ((seen.send = listener), seen.stop) };
+    seen.end = watchHeading(
+      { compass, clock: Date },
+      (heading) => seen.headings.push(heading),
+      (status) => seen.statuses.push(status),
+    );
+    return seen;
+  }
+
+  test("reaches the last reading when readings stop", async () => {
+    const { send, headings, statuses } = watch();
+    send({ degrees: 0, isPoor: true });
+    await vi.advanceTimersByTimeAsync(50);
+    send({ degrees: 90, isPoor: false });
+    expect(headings.at(-1)).toBeLessThan(45);
+    await vi.advanceTimersByTimeAsync(10_000);
+    expect(headings.at(-1)).toBe(90);
+    expect(statuses).toEqual(["poor", "good"]);
+  });
+
+  test("is missing after three silent seconds, and lets go of the sensor", async () => {
+    const { statuses, stop, end } = watch();
+    await vi.advanceTimersByTimeAsync(3000);
+    expect(statuses).toEqual(["missing"]);
+    end();
+    await vi.advanceTimersByTimeAsync(0);
+    expect(stop).toHaveBeenCalledOnce();
+  });
+});
+
+describe("the map", () => {
+  const size = { width: 360, height: 300 };
+
+  test("frames both ends of a walk anywhere, and then holds still", () => {
+    const property = fc.property(point, degrees(5000), degrees(5000), (car, north, east) => {
+      const points = [car, shifted(car, north, east)];
+      const view = frame(points, size, 18, null);
+      for (const { x, y } of points.map((each) => offsetOf(each, view))) {
+        expect(Math.abs(x)).toBeLessThan(size.width / 2);
+        expect(Math.abs(y)).toBeLessThan(size.height / 2);
+      }
+      expect(frame(points, size, 18, view)).toBe(view);
+    });
+    fc.assert(property, { seed: 4 });
+  });
+
+  test("turns a touch back into the point that was drawn there", () => {
+    const [view, car] = [{ ...HELSINKI, zoom: 16.5 }, shifted(HELSINKI, 120, -80)];
+    expect(distanceM(pointAt(offsetOf(car, view), view), car)).toBeLessThan(0.001);
+  });
+
+  test("an area across the antimeridian has tiles on both sides, each once", () => {
+    const area = { bounds: { n: -16.7, s: -16.8, w: 179.95, e: -179.95 }, minZoom: 12, maxZoom: 13 };
+    const { count, at } = tilesOf(area);
+    const tiles = Array.from({ length: count }, (_, index) => at(index));
+    expect(new Set(tiles.map((tile) => JSON.stringify(tile))).size).toBe(count);
+    expect(new Set(tiles.filter(({ z }) => z === 12).map(({ x }) => x))).toEqual(new Set([4095, 0]));
+    expect(tiles.every((tile) => areaHasTile(area, tile))).toBe(true);
+    expect(areaHasTile(area, { ...tiles[0], x: 2000 })).toBe(false);
+  });
+});
+
+test.each(Object.entries(palettes))("%s text reaches 4.5:1 on every surface", (_, palette) => {
+  for (const text of ["ink", "quiet", "brand", "good", "caution", "danger", "info"]) {
+    for (const surface of ["page", "card", "raised"])
+      expect(contrast(palette[text], palette[surface]), `${text} on ${surface}`).toBeGreaterThanOrEqual(4.5);
+  }
+  for (const paint of Object.values(vehiclePaints)) expect(contrast(inkOn(paint), paint)).toBeGreaterThanOrEqual(4.5);
+});
