@@ -8,7 +8,7 @@ const SWIPE_PT = 70;
 /** The root of a screen's gestures. iOS has no back button, so there a swipe from the edge goes back. */
 export function SceneGestures({ onBack, children }: { onBack?(): void; children: ReactNode }): ReactElement {
   const swipe = Gesture.Pan()
-    .withTestId("back-swipe")
+    .withTestId(onBack ? "back-swipe" : "no-swipe")
     .enabled(Platform.OS === "ios" && onBack !== undefined)
     .hitSlop({ left: 0, width: EDGE_PT })
     .activeOffsetX(12)

@@ -41,13 +41,7 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
               className="min-h-15 flex-1 items-center justify-center gap-0.5 py-1"
             >
               <Icon name={ICONS[name]} tone={tone} size={24} />
-              <Text
-                variant="badge"
-                tone={tone}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="web:text-[min(0.75rem,14px)]"
-              >
+              <Text variant="badge" tone={tone} numberOfLines={1} isCapped>
                 {t(`tab.${name}`)}
               </Text>
             </Touch>

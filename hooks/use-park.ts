@@ -57,7 +57,9 @@ function useParkFlow(): (way: Way) => Promise<void> {
       () => {
         const { session, replacement } = parked!;
         lightTap();
-        if (replacement) showToast({ message: t("park.replaced"), undoable: replacement });
+        // Undoing deletes the parking that is about to open, so it leaves that screen.
+        const undo = (): Promise<void> => (routes.home(), replacement!.undo());
+        if (replacement) showToast({ message: t("park.replaced"), undoable: { undo } });
         routes.home();
         routes.open("Parking", { id: session.id, isReused });
       },

@@ -52,8 +52,8 @@ export function usePlaceCommands(place: KnownPlace): {
         const title = t("place.forgetTitle", { name: placeText(place) });
         const body = t("place.forgetBody", { count: place.visitCount });
         if (!(await ask({ title, body, confirm: t("place.forget"), isDestructive: true }))) return;
-        showToast({ message: t("place.forgotten"), undoable: await forgetPlace(context, place.id) });
         routes.back();
+        showToast({ message: t("place.forgotten"), undoable: await forgetPlace(context, place.id) });
       }),
   };
 }

@@ -12,9 +12,9 @@ import { useApp, useIsShowing } from "./use-app";
 import { useOtherApps } from "./use-other-apps";
 
 /** Keeps the position watch running while the screen shows. Only a change in what `select` picks re-renders. */
-export function usePosition<T>(select: (whereabouts: Whereabouts) => T): T {
+export function usePosition<T>(select: (whereabouts: Whereabouts) => T, isWanted: boolean = true): T {
   const { locator } = useApp();
-  const isShowing = useIsShowing();
+  const isShowing = useIsShowing() && isWanted;
   useEffect(() => (isShowing ? locator.hold() : undefined), [locator, isShowing]);
   const selectWhileShowing = (now: Whereabouts): T => select(isShowing ? now : locator.state.getInitialState());
   return useStore(locator.state, useShallow(selectWhileShowing));
@@ -30,10 +30,10 @@ const rounded = (degrees: number): number => Math.round(degrees / STEP_DEG) * ST
 /** Null without a fix, and with one so rough that "nearest" would be a guess. */
 export function useRoughPosition(isWanted: boolean = true): Point | null {
   return usePosition((now) => {
-    const fix = isWanted ? freshFix(now) : null;
+    const fix = freshFix(now);
     const isUsable = fix && (fix.accuracyM ?? Infinity) <= USABLE_ACCURACY_M;
     return isUsable ? { lat: rounded(fix.lat), lng: rounded(fix.lng) } : null;
-  });
+  }, isWanted);
 }
 
 export function useLocationAccess(): { access: LocationAccess | null; resolve(): void } {

@@ -60,16 +60,15 @@ export function useSessionCommands(id: string): SessionCommands {
   const run = useCommand();
   const routes = useRoutes();
   return {
-    end: () =>
-      run(async (context) => {
-        showToast({ message: t("parking.ended"), undoable: await endParking(context, id) });
-        routes.home();
-      }),
-    remove: () =>
-      run(async (context) => {
-        showToast({ message: t("visit.deleted"), undoable: await deleteVisit(context, id) });
-        routes.back();
-      }),
+    // These leave first: leaving once the write is done could pull the user off a screen they have since opened.
+    end() {
+      routes.home();
+      void run(async (context) => showToast({ message: t("parking.ended"), undoable: await endParking(context, id) }));
+    },
+    remove() {
+      routes.back();
+      void run(async (context) => showToast({ message: t("visit.deleted"), undoable: await deleteVisit(context, id) }));
+    },
     resume: () => run((context) => resumeParking(context, id), routes.home),
     movePinTo: (point, onDone) => run((context) => movePin(context, id, spotByHand(point)), onDone),
     movePinToFix: (fix) => run((context) => movePin(context, id, spotOfFix(fix))),

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { MapPanel } from "@/components/map/map-panel";
 import { GoneScreen, Screen, UnderMap } from "@/components/screen";
 import { Button } from "@/components/ui/button";
-import { Field } from "@/components/ui/field";
+import { Field, Labelled } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useAreaCommands, useAreaEstimate } from "@/hooks/use-areas";
@@ -68,14 +68,13 @@ function AddArea({ source }: { source: TileSource }): ReactElement {
           selectTextOnFocus
           onChangeText={(typed) => draft.set({ name: typed })}
         />
-        <Text testID="area-estimate" aria-live="polite" variant="strong">
-          {t("area.estimate", {
-            size:
-              estimate.bytes === undefined
-                ? t(estimate.error ? "area.unknown" : "area.estimating")
-                : sizeText(estimate.bytes),
-          })}
-        </Text>
+        <Labelled label={t("area.estimate")}>
+          <Text testID="area-estimate" aria-live="polite" variant="heading" numberOfLines={1}>
+            {estimate.bytes === undefined
+              ? t(estimate.error ? "area.unknown" : "area.estimating")
+              : sizeText(estimate.bytes)}
+          </Text>
+        </Labelled>
       </UnderMap>
     </Screen>
   );

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Screen } from "@/components/screen";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import { useApp } from "@/hooks/use-app";
 import { useChangeSettings } from "@/hooks/use-change-settings";
 import { useDataCommands } from "@/hooks/use-data-commands";
@@ -66,20 +65,17 @@ export function SettingsScreen(): ReactElement {
           onPress={() => open("MapSource")}
         />
       </RowGroup>
-      <RowGroup title={t("settings.backup")}>
-        <Row icon="backup" tone="info" title={t("backup.now")} detail={lastBackup} onPress={backUp} />
+      <RowGroup title={t("settings.backup")} footnote={lastBackup}>
+        <Row icon="backup" tone="info" title={t("backup.now")} onPress={backUp} />
         <Row
           icon="settings-backup-restore"
           tone="info"
           title={t("restore.title")}
-          detail={t("restore.body")}
+
           onPress={restore}
         />
       </RowGroup>
-      <RowGroup title={t("settings.privacy")}>
-        <Text variant="secondary" tone="quiet" className="p-4">
-          {t("settings.privacyBody")}
-        </Text>
+      <RowGroup title={t("settings.privacy")} footnote={t("settings.privacyBody")}>
         <Row icon="delete-forever" tone="danger" title={t("erase.title")} onPress={erase} />
       </RowGroup>
     </Screen>

@@ -46,7 +46,7 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
   const arrivedText = t(session.status === "active" ? "guide.arrived" : "guide.arrivedAtSpot");
   const hasHeading = status === "good" || status === "poor";
   return (
-    <View className="gap-3">
+    <View testID="guide-readout" className="gap-3">
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
         {hasHeading ? (
           <CompassDial bearing={bearing} headings={headings} />

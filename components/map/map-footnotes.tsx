@@ -20,7 +20,7 @@ function ScaleBar({ view }: { view: MapView }): ReactElement {
   const metres = ([5, 2].find((step) => step * magnitude * unitM <= longestM) ?? 1) * magnitude * unitM;
   return (
     <View aria-hidden className="rounded bg-card px-1 pb-1">
-      <Text variant="caption" maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" isCapped>
         {distanceText(metres, units)}
       </Text>
       <View className="h-1 border-x border-b border-ink" style={{ width: metres / metresPerPt(view) }} />
@@ -38,7 +38,7 @@ export function MapFootnotes({ view, layers }: { view: MapView; layers: MapLayer
     <View pointerEvents="none" className={`absolute inset-x-1.5 flex-row items-end justify-between gap-2 ${position}`}>
       {drawing !== "platform" || isOfflineOnly ? <ScaleBar view={view} /> : <View />}
       {credits.size > 0 && (
-        <Text variant="caption" maxFontSizeMultiplier={1.2} numberOfLines={2} className="shrink rounded bg-card px-1">
+        <Text variant="caption" isCapped numberOfLines={2} className="shrink rounded bg-card px-1">
           {[...credits].join(" · ")}
         </Text>
       )}

@@ -11,8 +11,8 @@ import NativeMap, {
   type Region,
 } from "react-native-maps";
 
-import { regionTilesPath, useGridTile } from "@/hooks/use-tile-files";
 import { usePalette } from "@/hooks/use-palette";
+import { regionTilesPath, useGridTile } from "@/hooks/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
 import { boundsOf, degreesAcross, TILE_PT, ZOOM, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
 

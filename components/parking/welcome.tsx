@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { Button } from "@/components/ui/button";
 import { useNewVehicle } from "@/hooks/use-vehicle-form";
 import { t } from "@/lib/strings";
 

@@ -7,7 +7,13 @@ import { Icon, IconTile, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touch } from "./touch";
 
-export function RowGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
+interface GroupProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
+
+export function RowGroup({ title, footnote, children }: GroupProps): ReactElement {
   return (
     <View className="gap-2">
       {title && (
@@ -22,6 +28,11 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
           </View>
         ))}
       </Card>
+      {footnote && (
+        <Text variant="secondary" tone="quiet" className="px-1">
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }
@@ -61,17 +72,8 @@ export function Row({ title, detail, icon, tone, tile, aside, isChosen, onPress,
     </>
   );
   if (!onPress) return <View className={ROW}>{content}</View>;
-  const hint = typeof detail === "string" && !aside ? detail : undefined;
   return (
-    <Touch
-      // A row with figures beside it is named by all that it shows.
-      aria-label={aside ? undefined : title}
-      accessibilityHint={hint}
-      isChosen={isChosen}
-      onPress={onPress}
-      testID={testID}
-      className={ROW}
-    >
+    <Touch isChosen={isChosen} onPress={onPress} testID={testID} className={ROW}>
       {content}
     </Touch>
   );

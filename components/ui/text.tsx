@@ -23,9 +23,23 @@ interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   isLive?: boolean;
+  /** For a caption in a space that cannot grow: it follows the reader's text size only a little. */
+  isCapped?: boolean;
 }
 
-export function Text({ variant = "body", tone = "ink", isLive, className, ...rest }: Props): ReactElement {
-  const names = classes(VARIANTS[variant], TEXT_TONES[tone], className);
-  return <NativeText className={names} style={isLive ? TABULAR : undefined} {...rest} />;
+export function Text({ variant = "body", tone = "ink", isLive, isCapped, className, ...rest }: Props): ReactElement {
+  const names = classes(
+    VARIANTS[variant],
+    TEXT_TONES[tone],
+    isCapped && "web:text-[min(0.75rem,14px)] web:leading-[18px]",
+    className,
+  );
+  return (
+    <NativeText
+      className={names}
+      style={isLive ? TABULAR : undefined}
+      maxFontSizeMultiplier={isCapped ? 1.2 : undefined}
+      {...rest}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import { isEnded, requireSession, updateSession } from "@/lib/db/sessions";
 import { allVehicles } from "@/lib/db/vehicles";
 import { CACHE } from "@/lib/device/files.types";
 import { checkStay } from "@/lib/rules/forms";
+import type { Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 import { visitsCsv } from "@/lib/rules/visits-csv";
 import { wallTime } from "@/lib/rules/zoned-time";
@@ -14,7 +15,6 @@ import { wallTime } from "@/lib/rules/zoned-time";
 import type { Context, Undoable } from "./context";
 import { startParking, type Parked, type ParkRequest, type Spot, type Carried } from "./parking";
 import { removeSessions, undoableRemoval } from "./removal";
-import type { Session } from "@/lib/rules/records";
 
 const EXPORT_PAGE_SIZE = 1000;
 

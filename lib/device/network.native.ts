@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
-import Constants from "expo-constants";
 import { fetch } from "expo/fetch";
+import Constants from "expo-constants";
 
 import type { Network } from "./network.types";
 

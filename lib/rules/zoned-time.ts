@@ -18,6 +18,7 @@ function zoneClock(timeZone: string): Intl.DateTimeFormat {
 
 function exactOffset(at: number, zone: string): number {
   if (!zoneClocks.has(zone)) zoneClocks.set(zone, zoneClock(zone));
+  // eslint-disable-next-line no-restricted-syntax -- Hermes has this for dates, and lacks it only for numbers.
   const parts = zoneClocks.get(zone)!.formatToParts(at);
   const part = (type: string): number => Number(parts.find((each) => each.type === type)?.value);
   const wall = Date.UTC(part("year"), part("month") - 1, part("day"), part("hour") % 24, part("minute"));

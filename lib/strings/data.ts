@@ -16,10 +16,10 @@ export const data = {
   "area.add": "Add area",
   "area.name": "Name",
   "area.defaultName": "Area {number}",
-  "area.hint": "Move the map to frame the area",
-  "area.estimating": "measuring…",
-  "area.unknown": "unknown",
-  "area.estimate": "Estimated size: {size}",
+  "area.hint": "Pan and zoom the map",
+  "area.estimating": "Measuring…",
+  "area.unknown": "Unknown",
+  "area.estimate": "Estimated size",
   "area.download": "Download",
   "area.downloading": "Downloading, {percent}%",
   "area.failed": "Failed",
@@ -63,7 +63,7 @@ export const data = {
   "source.unreachable": "The map source could not be reached. Check the connection and the address.",
 
   "backup.now": "Back up now",
-  "backup.never": "Makes one file for your own drive. None made yet.",
+  "backup.never": "A backup is one file, which you save to your own drive. None has been made yet.",
   "backup.last": "Last backup file made {time}",
   "backup.working": "Making the backup",
   "backup.missingPhotos":
@@ -71,7 +71,6 @@ export const data = {
   "backup.tooLarge": "A backup holds up to 4 GB and 60,000 files. Delete some old photos, then try again.",
 
   "restore.title": "Restore",
-  "restore.body": "Replaces the data on this device with a backup",
   "restore.checking": "Checking the backup",
   "restore.working": "Restoring",
   "restore.confirmTitle": "Replace all data with this backup?",

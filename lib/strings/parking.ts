@@ -140,6 +140,7 @@ export const parking = {
   "photo.title": "Photos",
   "photo.add": "Add photo",
   "photo.open": "Photo {number}",
+  "photo.alt": "The parking spot",
   "photo.missing": "Photo missing",
   "photo.remove": "Remove photo",
   "photo.removed": "Photo removed.",

@@ -1,7 +1,6 @@
-import { gridPng } from "@/lib/rules/grid-png";
 import { listen } from "@/scripts/static-server";
 
-export const TILE = gridPng("#CDE6C7", "#3A7D44");
+import { TILE } from "./tile";
 
 /** A loopback tile server. `misbehave` answers a request itself by returning true. */
 export async function startTileServer(misbehave = () => false) {

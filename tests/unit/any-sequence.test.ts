@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { endParking, movePin, resumeParking, saveDetails, spotByHand, startParking } from "@/lib/actions/parking";

@@ -8,7 +8,8 @@ import { boundsAround } from "@/lib/rules/geometry";
 import { AREA_ZOOMS, imageWidth, tileAt, tilePath, tilesOf } from "@/lib/rules/tiles";
 import { HELSINKI } from "@/scripts/sample/points";
 
-import { startTileServer, TILE } from "../support/tile-server";
+import { TILE } from "../support/tile";
+import { startTileServer } from "../support/tile-server";
 import { makeWorld } from "../support/world";
 
 const BOUNDS = boundsAround(HELSINKI, 200);

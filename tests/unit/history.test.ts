@@ -1,10 +1,10 @@
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
 
+import { editPlace } from "@/lib/actions/places";
 import { exportVisits, retimeVisit } from "@/lib/actions/visits";
 import { replaceContents } from "@/lib/db/contents";
 import { visitPage, visitTotals } from "@/lib/db/history";
-import { editPlace } from "@/lib/actions/places";
 import { monthRange } from "@/lib/rules/zoned-time";
 import { sampleHistory } from "@/scripts/sample/history";
 import { HELSINKI, shifted } from "@/scripts/sample/points";

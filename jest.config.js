@@ -1,0 +1,26 @@
+const ES_MODULES =
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|unzipit|country-to-currency";
+
+function project(displayName, platform, hasAndroidMapsKey) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName,
+    globals: { hasAndroidMapsKey },
+    roots: ["<rootDir>/tests/phone"],
+    testMatch: ["**/*.test.tsx"],
+    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/$1" },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`, ...preset.transformIgnorePatterns.slice(1)],
+    setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/phone/native/install.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    project("iOS", "ios", false),
+    project("Android", "android", true),
+    project("Android, no Maps key", "android", false),
+  ],
+};

@@ -1,0 +1,21 @@
+import { defineConfig } from "@playwright/test";
+
+import { launchOptions } from "./scripts/browser";
+
+export default defineConfig({
+  testDir: "tests/journeys",
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: launchOptions(),
+    actionTimeout: 30_000,
+    viewport: { width: 360, height: 740 },
+    locale: "en-IE",
+    timezoneId: "Europe/Helsinki",
+    permissions: ["geolocation", "camera", "notifications"],
+    screenshot: "only-on-failure",
+  },
+});

@@ -1,0 +1,69 @@
+// The phone under the app. Only native modules are stood in for: each library's own JavaScript runs.
+import { randomUUID } from "node:crypto";
+
+import { locationModule } from "./location";
+import { notificationModules } from "./notifications";
+import { sqliteModule } from "./sqlite";
+
+const nativeModule = (members = {}) =>
+  Object.assign(new globalThis.expo.NativeModule(), { __expo_module_name__: "StandIn" }, members);
+const fileSystem = () => require("expo-file-system");
+
+function writeCacheFile(folder, bytes) {
+  const { File, Paths } = fileSystem();
+  const file = new File(Paths.cache, folder, randomUUID());
+  file.create({ intermediates: true });
+  file.write(bytes);
+  return file.uri;
+}
+
+export const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
+const notifications = notificationModules();
+const storage = { database: null };
+
+function imageManipulator() {
+  const saveAsync = jest.fn(async () => ({ uri: writeCacheFile("ImageManipulator", JPEG), width: 1440, height: 1920 }));
+  const resize = jest.fn();
+  return {
+    saveAsync,
+    resize,
+    manipulate: () => ({ resize, release() {}, renderAsync: async () => ({ saveAsync, release() {} }) }),
+  };
+}
+
+export const modules = {
+  ExpoLocation: locationModule(nativeModule()),
+  ...Object.fromEntries(
+    Object.entries({
+      ...notifications.modules,
+      ExpoSQLite: sqliteModule(storage),
+      ExpoCrypto: { randomUUID },
+      ExpoHaptics: { impactAsync: jest.fn(async () => {}) },
+      ExpoKeepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
+      ExpoSharing: { shareAsync: jest.fn(() => new Promise(() => {})) },
+      ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+      ExpoImageManipulator: imageManipulator(),
+      ExpoCamera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true, status: "granted" })) },
+      ExpoLocalization: {
+        getLocales: () => [
+          { regionCode: "FI", measurementSystem: "metric", currencyCode: null, decimalSeparator: "," },
+        ],
+        getCalendars: () => [{ timeZone: "Europe/Helsinki" }],
+      },
+    }).map(([name, members]) => [name, nativeModule(members)]),
+  ),
+};
+
+export const phone = {
+  storage,
+  notifications,
+  location: modules.ExpoLocation,
+  takePicture: async () => ({ uri: writeCacheFile("Camera", JPEG), width: 3024, height: 4032 }),
+  /** The picker hands over a copy in the app's cache. */
+  offerDocument(bytes) {
+    modules.ExpoDocumentPicker.getDocumentAsync.mockImplementation(async () => ({
+      canceled: false,
+      assets: [{ uri: writeCacheFile("DocumentPicker", bytes), name: "backup" }],
+    }));
+  },
+};

@@ -1,0 +1,59 @@
+import { Platform } from "react-native";
+
+/** ExpoLocation, as its Kotlin and Swift sources behave. */
+export function locationModule(module) {
+  const isAndroid = Platform.OS === "android";
+  const state = {
+    permission: "undetermined",
+    answer: "granted",
+    isPrecise: true,
+    isOn: true,
+    watches: new Map(),
+    headingWatch: null,
+    addresses: [],
+  };
+  function permission() {
+    const granted = state.permission === "granted";
+    const detail = isAndroid
+      ? { android: { accuracy: granted ? (state.isPrecise ? "fine" : "coarse") : "none" } }
+      : { ios: { scope: granted ? "whenInUse" : "none", accuracy: state.isPrecise ? "full" : "reduced" } };
+    return { status: state.permission, granted, canAskAgain: true, expires: "never", ...detail };
+  }
+  const methods = {
+    hasServicesEnabledAsync: async () => state.isOn,
+    getForegroundPermissionsAsync: async () => permission(),
+    requestForegroundPermissionsAsync: async () => ((state.permission = state.answer), permission()),
+    enableNetworkProviderAsync: () =>
+      Promise.reject(new Error("Location request failed due to unsatisfied device settings")),
+    getLastKnownPositionAsync: async () => null,
+    async watchPositionImplAsync(id, options) {
+      if (state.permission !== "granted") throw new Error("Not authorized to use location services");
+      state.watches.set(id, options);
+    },
+    watchDeviceHeading: async (id) => void (state.headingWatch = id),
+    async removeWatchAsync(id) {
+      state.watches.delete(id);
+      if (state.headingWatch === id) state.headingWatch = null;
+    },
+    async reverseGeocodeAsync() {
+      if (isAndroid && state.permission !== "granted") throw new Error("Not authorized to use location services");
+      return state.addresses;
+    },
+  };
+  return Object.assign(Object.assign(module, methods), {
+    state,
+    sendFix({ lat, lng }, accuracy = 5) {
+      const coords = {
+        latitude: lat,
+        longitude: lng,
+        accuracy,
+        speed: isAndroid ? 0 : -1,
+        heading: isAndroid ? 0 : -1,
+      };
+      for (const watchId of state.watches.keys())
+        module.emit("Expo.locationChanged", { watchId, location: { coords, timestamp: Date.now() } });
+    },
+    sendHeading: (heading) =>
+      module.emit("Expo.headingChanged", { watchId: state.headingWatch, heading: { accuracy: 3, ...heading } }),
+  });
+}

@@ -1,0 +1,3 @@
+import { gridPng } from "@/lib/rules/grid-png";
+
+export const TILE = gridPng("#CDE6C7", "#3A7D44");
