@@ -10,6 +10,8 @@ const variables = (palette) =>
 module.exports = {
   content: ["./app/**/*.tsx", "./components/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // On a phone these need Reanimated, which metro.config.js leaves out.
+  corePlugins: { animation: false, transitionProperty: false, transitionDuration: false },
   theme: {
     colors: {
       transparent: "transparent",

@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
-import { View } from "react-native";
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { Animated, Easing, Platform, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import type { HeadingFeed } from "@/hooks/use-guidance";
@@ -11,23 +10,23 @@ import { t } from "@/lib/strings";
 
 const SIDE_PT = 124;
 // Only bridges the gap between two readings: the filter has done the steadying.
-const TURN = { duration: 120, easing: Easing.linear };
+const TURN = { duration: 120, easing: Easing.linear, useNativeDriver: Platform.OS !== "web" };
 const FILL = { width: SIDE_PT, height: SIDE_PT, position: "absolute" } as const;
 
-/** Headings turn the arrow through a shared value, and render nothing. */
+/** Headings turn the arrow through an animated value, which a phone runs off the JavaScript thread. */
 export function CompassDial({ bearing, headings }: { bearing: number; headings: HeadingFeed }): ReactElement {
   const palette = usePalette();
-  const rotation = useSharedValue(arrowDeg(bearing, headings.getState() ?? 0));
-  const target = useRef<number | null>(null);
+  const angleNow = (): number => arrowDeg(bearing, headings.getState() ?? 0);
+  const target = useRef(angleNow());
+  const [rotation] = useState(() => new Animated.Value(angleNow()));
+  const [rotate] = useState(() => rotation.interpolate({ inputRange: [0, 360], outputRange: ["0deg", "360deg"] }));
   const aim = useEffectEvent(() => {
-    const from = target.current ?? rotation.get();
     // The angle is left to run past 360, so that the arrow never spins the long way round.
-    target.current = from + shortTurn(arrowDeg(bearing, headings.getState() ?? 0) - from);
-    rotation.set(withTiming(target.current, TURN));
+    target.current += shortTurn(angleNow() - target.current);
+    Animated.timing(rotation, { toValue: target.current, ...TURN }).start();
   });
   useEffect(() => headings.subscribe(() => aim()), [headings]);
   useEffect(() => aim(), [bearing]);
-  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
 
   return (
     <View role="img" accessible aria-label={t("guide.arrow")} style={{ width: SIDE_PT, height: SIDE_PT }}>
@@ -42,7 +41,7 @@ export function CompassDial({ bearing, headings }: { bearing: number; headings: 
           strokeDashoffset={0.4}
         />
       </Svg>
-      <Animated.View testID="guide-arrow" style={[FILL, turned]}>
+      <Animated.View testID="guide-arrow" style={[FILL, { transform: [{ rotate }] }]}>
         <Svg viewBox="-50 -50 100 100" style={FILL}>
           <Path
             d="M0 -35 L22 24 L0 12 L-22 24 Z"

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo, BackHandler, Linking, StyleSheet } from "react-native";
+import { AccessibilityInfo, BackHandler, Linking, NativeModules, StyleSheet } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import NativeMap, { Marker, Polyline } from "react-native-maps";
-import { getAnimatedStyle } from "react-native-reanimated";
 
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
@@ -22,7 +21,8 @@ import {
 } from "./app";
 import { modules, phone } from "./native";
 
-const arrow = () => parseFloat(getAnimatedStyle(screen.getByTestId("guide-arrow")).transform[0].rotate);
+// The phone turns the arrow itself, to the angle that it was last given.
+const arrow = () => NativeModules.NativeAnimatedModule.startAnimatingNode.mock.lastCall[2].toValue;
 const pins = () =>
   hasPlatformMap
     ? screen.UNSAFE_getAllByType(Marker).filter(({ props }) => props.testID === "map-pin")

@@ -21,7 +21,9 @@ function CameraPreview({ ref, onCameraReady }) {
   return null;
 }
 
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// As metro.config.js leaves them out of the app.
+jest.mock("react-native-reanimated", () => ({}));
+jest.mock("react-native-worklets", () => ({}));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({ __esModule: true, default: {} }));
 jest.mock("expo/devtools", () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
@@ -50,7 +52,6 @@ jest.mock("expo-constants", () => ({
 
 NativeModules.RNCNetInfo.getCurrentState = async () => globalThis.connection;
 Object.defineProperty(Platform, "Version", { value: Platform.OS === "android" ? 35 : "18.4" });
-require("react-native-reanimated").setUpTests();
 
 globalThis.compiledCss = execFileSync(process.execPath, [require.resolve("tailwindcss/lib/cli"), "-i", "global.css"], {
   encoding: "utf8",
