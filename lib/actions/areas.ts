@@ -6,6 +6,7 @@ import type { Bounds, Point } from "@/lib/rules/geometry";
 import { TILE_PT } from "@/lib/rules/map-view";
 import { regionRecord, type Region } from "@/lib/rules/records";
 import { explain, refuse } from "@/lib/rules/refusal";
+import { sampleLevel, type Measured } from "@/lib/rules/tile-sampling";
 import type { TileSource } from "@/lib/rules/tile-source";
 import {
   AREA_ZOOMS,
@@ -23,9 +24,7 @@ import { sizeText } from "@/lib/strings/format";
 import type { Context } from "./context";
 import { createTileClient, DOWNLOAD_PATIENCE, inParallel, ONE_TRY, type Patience } from "./tile-client";
 
-const SAMPLE_TILES = 16;
 const TRIAL_ZOOM = 15;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 // Leaves room for the database, so that a download cannot stop the next parking from being saved.
 const SPARE_BYTES = 50_000_000;
 
@@ -45,17 +44,18 @@ export async function estimateArea(
   stop: AbortController = new AbortController(),
 ): Promise<number> {
   const fetchTile = createTileClient(context, source, stop.signal, ONE_TRY);
-  const tiles = tilesOf({ bounds, ...AREA_ZOOMS });
-  if (tiles.count > MAX_AREA_TILES) refuseAsTooLarge();
-  const samples = Math.min(SAMPLE_TILES, tiles.count);
-  let sampledBytes = 0;
-  await inParallel(samples, stop, async (sample) => {
-    // An uneven step, so that the samples do not all fall on one row of the area.
-    const share = (sample + ((sample * GOLDEN_RATIO) % 1)) / samples;
-    const image = await fetchTile(tiles.at(Math.floor(share * tiles.count)));
-    sampledBytes += image?.bytes.length ?? 0;
-  });
-  return Math.round((sampledBytes / samples) * tiles.count);
+  const area = { bounds, ...AREA_ZOOMS };
+  if (tilesOf(area).count > MAX_AREA_TILES) refuseAsTooLarge();
+  let [estimate, above] = [0, [] as Measured[]];
+  for (let z = area.minZoom; z <= area.maxZoom; z += 1) {
+    const level = sampleLevel(area, z, above).map((sample) => ({ ...sample, bytes: 0 }));
+    await inParallel(level.length, stop, async (index) => {
+      level[index]!.bytes = (await fetchTile(level[index]!.tile))?.bytes.length ?? 0;
+    });
+    estimate += level.reduce((sum, { standsFor, bytes }) => sum + standsFor * bytes, 0);
+    above = level;
+  }
+  return Math.round(estimate);
 }
 
 export async function checkRoomForArea({ files }: Context, estimateBytes: number): Promise<void> {

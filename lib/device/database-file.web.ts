@@ -14,6 +14,8 @@ export function claimDatabase(): Promise<void> {
     navigator.locks
       .request("parking.db", { signal: AbortSignal.timeout(RELOAD_GRACE_MS) }, () => {
         isClaimed = true;
+        // Asks the browser not to evict the data when its disk runs low.
+        void navigator.storage.persist();
         resolve();
         return new Promise(() => undefined);
       })

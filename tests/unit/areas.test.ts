@@ -5,8 +5,9 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { addArea, deleteArea, downloadArea, estimateArea, trySource } from "@/lib/actions/areas";
 import { tidyAtLaunch } from "@/lib/actions/housekeeping";
 import { boundsAround } from "@/lib/rules/geometry";
-import { AREA_ZOOMS, imageWidth, tileAt, tilePath, tilesOf } from "@/lib/rules/tiles";
-import { HELSINKI } from "@/scripts/sample/points";
+import { AREA_ZOOMS, areaHasTile, imageWidth, tileAt, tilePath, tilesOf } from "@/lib/rules/tiles";
+import { HELSINKI, shifted } from "@/scripts/sample/points";
+import { seededRandom } from "@/scripts/sample/random";
 
 import { TILE } from "../support/tile";
 import { startTileServer } from "../support/tile-server";
@@ -172,3 +173,27 @@ test("a JPEG tile's width is read from its frame header", () => {
   const jpeg = Buffer.from(`ffd8ffe00010${"00".repeat(14)}ffc0001108020002000301${"00".repeat(12)}ffd9`, "hex");
   expect([imageWidth(jpeg), imageWidth(jpeg.subarray(0, -2))]).toEqual([512, null]);
 });
+
+test.each([1, 2, 3, 4])(
+  "a town whose tiles weigh 100 times the sea around it is estimated within a factor of three, seed %i",
+  async (seed) => {
+    const random = seededRandom(seed);
+    const town = {
+      bounds: boundsAround(shifted(HELSINKI, random.between(-2000, 2000), random.between(-2000, 2000)), 900),
+      ...AREA_ZOOMS,
+    };
+    const padded = Buffer.concat([TILE.subarray(0, -12), Buffer.alloc(99 * TILE.length), TILE.subarray(-12)]);
+    const bytesOf = (tile) => (areaHasTile(town, tile) ? padded : TILE);
+    const { context, server } = await withServer(({ url }, response) => {
+      const [z, x, y] = url.match(/\d+/g).map(Number);
+      return response.end(bytesOf({ z, x, y }));
+    });
+    const bounds = boundsAround(HELSINKI, 4000);
+    const { count, at } = tilesOf({ bounds, ...AREA_ZOOMS });
+    const real = Array.from({ length: count }, (_, index) => bytesOf(at(index)).length).reduce(
+      (sum, bytes) => sum + bytes,
+    );
+    const estimate = await estimateArea(context, server.source, bounds);
+    expect(Math.max(estimate / real, real / estimate)).toBeLessThan(3);
+  },
+);

@@ -1,0 +1,70 @@
+import { execFileSync } from "node:child_process";
+import fs from "node:fs";
+
+import { expect, test } from "vitest";
+
+function introspect(env = {}) {
+  const args = ["node_modules/expo/bin/cli", "config", "--type", "introspect", "--json"];
+  const options = {
+    encoding: "utf8",
+    stdio: "pipe",
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_DOTENV: "1", ANDROID_MAPS_KEY: "", ...env },
+  };
+  const config = JSON.parse(execFileSync(process.execPath, args, options));
+  const { android, ios } = config._internal.modResults;
+  const { application, "uses-permission": permissions } = android.manifest.manifest;
+  const mapsKey = application[0]["meta-data"].find(({ $ }) => $["android:name"] === "com.google.android.geo.API_KEY")
+    ?.$["android:value"];
+  return { config, ios, application: application[0], permissions: permissions.map(({ $ }) => $), mapsKey };
+}
+
+/** What the libraries' own manifests add when Android merges them. */
+function libraryPermissions() {
+  const { dependencies } = JSON.parse(fs.readFileSync("package.json", "utf8"));
+  const manifests = Object.keys(dependencies).map(
+    (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+  );
+  const xml = manifests.filter(fs.existsSync).map((file) => fs.readFileSync(file, "utf8"));
+  return [...xml.join().matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g)].map(([, name]) => name);
+}
+
+const { config, ios, application, permissions, mapsKey } = introspect();
+
+test("Android asks for the least that the app needs, and is not backed up to Google", () => {
+  const removed = permissions.filter((each) => each["tools:node"] === "remove").map((each) => each["android:name"]);
+  const asked = new Set(
+    [...permissions.map((each) => each["android:name"]), ...libraryPermissions()].filter(
+      (name) => !removed.includes(name),
+    ),
+  );
+  expect([...asked].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
+    ...[
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_WIFI_STATE",
+      "CAMERA",
+      "INTERNET",
+    ],
+    ...["POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "SCHEDULE_EXACT_ALARM", "VIBRATE"],
+  ]);
+  expect(application.$["android:allowBackup"]).toBe("false");
+  expect(application.activity[0].$["android:screenOrientation"]).toBe("portrait");
+});
+
+test("iOS asks for the camera and location in use, with no push and no background mode", () => {
+  const usages = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
+  expect(usages.sort()).toEqual(["NSCameraUsageDescription", "NSLocationWhenInUseUsageDescription"]);
+  expect(ios.entitlements).toEqual({ "com.apple.developer.usernotifications.time-sensitive": true });
+  expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+});
+
+test("the Maps key comes from the build's environment, and the app is told whether there is one", () => {
+  expect([mapsKey, config.extra.hasAndroidMapsKey]).toEqual([undefined, false]);
+  const keyed = introspect({ ANDROID_MAPS_KEY: "test-key" });
+  expect([keyed.mapsKey, keyed.config.extra.hasAndroidMapsKey]).toEqual(["test-key", true]);
+});
+
+test("a malformed map source stops the build", () => {
+  expect(() => introspect({ EXPO_PUBLIC_TILE_URL: "https://example.com/tiles" })).toThrow(/must hold \{z\}/);
+});
