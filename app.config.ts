@@ -10,6 +10,18 @@ if (tileUrl && !/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/i.test(tileUrl)) {
   throw new Error("EXPO_PUBLIC_TILE_URL must hold {z}, {x} and {y}.");
 }
 
+// What Expo's template and the notification library's dependencies would add, for push and icon badges.
+const UNWANTED_PERMISSIONS = Object.entries({
+  "android.permission": [
+    "RECORD_AUDIO",
+    "SYSTEM_ALERT_WINDOW",
+    "READ_EXTERNAL_STORAGE",
+    "WRITE_EXTERNAL_STORAGE",
+    "READ_APP_BADGE",
+  ],
+  "com.google.android": ["c2dm.permission.RECEIVE", "finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"],
+}).flatMap(([prefix, names]) => names.map((name) => `${prefix}.${name}`));
+
 const { light, dark } = palettes;
 
 const config: ExpoConfig = {
@@ -33,9 +45,7 @@ const config: ExpoConfig = {
       backgroundColor: light.fill,
     },
     permissions: ["SCHEDULE_EXACT_ALARM", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
-    blockedPermissions: ["RECORD_AUDIO", "SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNWANTED_PERMISSIONS,
   },
   web: { name: "Car Parking Location Finder", favicon: "./assets/icon.png", output: "single" },
   extra: { hasAndroidMapsKey: mapsKey !== undefined },

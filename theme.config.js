@@ -52,6 +52,8 @@ const typeScale = {
   title: [28, 34],
   heading: [17, 23],
   body: [15, 21],
+  // With a line height iOS sets a field's text too low, and under 16 Safari zooms in on it.
+  field: [16],
   secondary: [13, 18],
   caption: [12, 16],
 };

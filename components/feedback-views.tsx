@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { dismissToast, undoToast, useFeedback } from "@/hooks/feedback";
 import { t } from "@/lib/strings";
 
+import { AlertText } from "./ui/alert";
 import { Button, IconButton } from "./ui/button";
 import { Card } from "./ui/card";
 import { Icon } from "./ui/icon";
@@ -22,9 +23,9 @@ export function ToastBar(): ReactElement | null {
         tone={toast.isError ? "danger" : "good"}
         size={20}
       />
-      <Text role="alert" variant="secondary" className="flex-1 py-2">
+      <AlertText variant="secondary" className="flex-1 py-2">
         {toast.message}
-      </Text>
+      </AlertText>
       {toast.undoable && <Button kind="link" label={t("action.undo")} onPress={undoToast} />}
       <IconButton isPlain icon="close" label={t("action.dismiss")} onPress={dismissToast} />
     </View>
@@ -65,9 +66,7 @@ export function LongJobCover(): ReactElement | null {
       className="absolute inset-0 justify-center bg-onfill/60 p-6"
     >
       <Card className="gap-3 p-4">
-        <Text role="alert" variant="heading">
-          {job.label}
-        </Text>
+        <AlertText variant="heading">{job.label}</AlertText>
         <ProgressBar label={job.label} share={job.share} />
       </Card>
     </View>

@@ -3,6 +3,8 @@ import { useState } from "react";
 import type { Point } from "@/lib/rules/geometry";
 import { frame, type MapView, type Size } from "@/lib/rules/map-view";
 
+import { useIsShowing } from "./use-app";
+
 export interface MapCamera {
   /** Where the map is told to go. */
   target: MapView;
@@ -22,6 +24,8 @@ export function useMapCamera(points: Point[], size: Size, maxZoom: number): MapC
   const [state, setState] = useState(() => aimedAt(frame(points, size, maxZoom, null), true));
   const framed = state.isFollowing ? frame(points, size, maxZoom, state.target) : state.target;
   if (framed !== state.target) setState(aimedAt(framed, true));
+  // A hidden map may be taken down, and is to come back where it was left.
+  if (!useIsShowing() && state.shown !== state.target) setState(aimedAt(state.shown, false));
   return {
     ...state,
     follow: () => setState(aimedAt(frame(points, size, maxZoom, null), true)),

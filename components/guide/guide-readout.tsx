@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { AlertText } from "@/components/ui/alert";
 import { IconTile } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
@@ -66,9 +67,9 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
             {distance}
           </Text>
           {isArrived ? (
-            <Text role="alert" variant="heading" tone="good">
+            <AlertText variant="heading" tone="good">
               {arrivedText}
-            </Text>
+            </AlertText>
           ) : (
             <>
               <Text variant="heading">{t("guide.direction", { distance, wind: t(`wind.${windOf(bearing)}`) })}</Text>
@@ -85,7 +86,7 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
       {staleSince !== null && <StaleNotice since={staleSince} />}
       {status === "missing" && <Notice icon="explore-off" text={t("guide.noCompass")} />}
       {status === "poor" && <Notice icon="explore" text={t("guide.calibrate")} />}
-      <SpokenGuidance guidance={guidance} headings={headings} arrivedText={arrivedText} />
+      <SpokenGuidance guidance={guidance} headings={headings} />
     </View>
   );
 }

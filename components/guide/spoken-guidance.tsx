@@ -14,11 +14,10 @@ const EVERY_MS = 8000;
 interface Props {
   guidance: Guidance;
   headings: HeadingFeed;
-  arrivedText: string;
 }
 
-/** What a screen reader hears: seldom enough to be followed, and at once on arrival. */
-export function SpokenGuidance({ guidance, headings, arrivedText }: Props): ReactElement {
+/** What a screen reader hears on the way, seldom enough to be followed. */
+export function SpokenGuidance({ guidance, headings }: Props): ReactElement {
   const units = useUnits();
   const [onTheWay, setOnTheWay] = useState("");
   const describe = useEffectEvent(() => {
@@ -36,14 +35,14 @@ export function SpokenGuidance({ guidance, headings, arrivedText }: Props): Reac
     };
   }, []);
 
-  const words = guidance.isArrived ? arrivedText : onTheWay;
+  const words = guidance.isArrived ? "" : onTheWay;
   useEffect(() => {
     if (words) AccessibilityInfo.announceForAccessibility(words);
   }, [words]);
-  // A browser has no announcements, and reads a live region instead. The arrival is one already.
+  // A browser has no announcements, and reads a live region instead.
   return Platform.OS === "web" ? (
     <Text testID="guide-spoken" aria-live="polite" className="sr-only">
-      {guidance.isArrived ? "" : onTheWay}
+      {words}
     </Text>
   ) : (
     <></>

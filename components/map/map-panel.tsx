@@ -2,7 +2,6 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -18,7 +17,7 @@ import { useOverview, useSettings } from "@/hooks/use-overview";
 import { usePosition } from "@/hooks/use-position";
 import { useRoutes } from "@/hooks/use-routes";
 import type { Point } from "@/lib/rules/geometry";
-import { ZOOM, zoomedBy, type MapView, type Size } from "@/lib/rules/map-view";
+import { isInReach, ZOOM, zoomedBy, type MapView, type Size } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
 
 import { MapFootnotes } from "./map-footnotes";
@@ -64,13 +63,8 @@ function SizedMap({
   } = rest;
   const routes = useRoutes();
   const { tileSource, offlineMapOnly } = useSettings();
-  const regions = useOverview((all) => all.regions.filter(({ state }) => state === "ready"));
   const familiarPoint = useOverview((all) => all.familiarPoint);
   const { fix, isStale, lastKnown } = usePosition(({ fix, isStale, lastKnown }) => ({ fix, isStale, lastKnown }));
-  const layers = useMemo(
-    () => ({ regions, source: tileSource, isOfflineOnly: offlineMapOnly }),
-    [regions, tileSource, offlineMapOnly],
-  );
 
   const framed = followsUser && fix ? [...focus, fix] : focus;
   const fallback = fix ?? lastKnown ?? familiarPoint;
@@ -79,6 +73,11 @@ function SizedMap({
   const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
   useEffect(() => reportView(), [camera.shown, size]);
 
+  // Android does work for every area at every tile, so only those in reach of the view are drawn.
+  const regions = useOverview((all) =>
+    all.regions.filter((area) => area.state === "ready" && isInReach(area.bounds, camera.shown, size)),
+  );
+  const layers = { regions, source: tileSource, isOfflineOnly: offlineMapOnly };
   const lacksStreets = drawing !== "platform" && !tileSource && regions.length === 0;
   return (
     <>

@@ -15,7 +15,8 @@ export const MARK_CLASSES = {
 
 export function PinMark({ pin }: { pin: MapPin }): ReactElement {
   return (
-    <View className="items-center">
+    // Apple's map measures a marker by its first view, so this one must not be flattened away.
+    <View collapsable={false} className="items-center">
       <View className={MARK_CLASSES.head} style={{ backgroundColor: pin.color }}>
         <Text
           allowFontScaling={false}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line, Path } from "react-native-svg";
@@ -53,7 +53,10 @@ export function PlanMap(props: MapSurfaceProps): ReactElement {
     props.onUserMove();
     setMoved((last) => ({ from: props.view, view: change(last.from === props.view ? last.view : props.view) }));
   }
-  const settle = (): void => props.onViewSettled(view);
+  // Through state, since a flick can end before its last moves have been rendered.
+  const [gestures, settle] = useReducer((count: number) => count + 1, 0);
+  const report = useEffectEvent(() => props.onViewSettled(view));
+  useEffect(() => report(), [gestures]);
 
   const pan = Gesture.Pan()
     .withTestId("plan-pan")

@@ -11,6 +11,7 @@ import NativeMap, {
   type Region,
 } from "react-native-maps";
 
+import { useIsShowing } from "@/hooks/use-app";
 import { usePalette } from "@/hooks/use-palette";
 import { regionTilesPath, useGridTile } from "@/hooks/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
@@ -41,7 +42,7 @@ function DrawnMarker(props: MapMarkerProps): ReactElement {
   return <Marker tracksViewChanges={!isDrawn} {...props} />;
 }
 
-export function PlatformMap(props: MapSurfaceProps): ReactElement {
+function MountedMap(props: MapSurfaceProps): ReactElement {
   const { view, size, pins, user, line, layers, isFixed } = props;
   const palette = usePalette();
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -53,6 +54,7 @@ export function PlatformMap(props: MapSurfaceProps): ReactElement {
     if (isReady) moveTo(view);
   }, [view, isReady]);
 
+  const onTouch = isFixed ? undefined : props.onUserMove;
   // Apple's map stacks overlays in the order they were added, so later layers are added again above a new one.
   const layersKey = [gridPath, ...layers.regions.map(({ id }) => id)].join();
   return (
@@ -69,7 +71,10 @@ export function PlatformMap(props: MapSurfaceProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPanDrag={isFixed ? undefined : props.onUserMove}
+      // Apple's map does not say whether a move was a gesture, so each kind of touch reports itself.
+      onPanDrag={onTouch}
+      onDoublePress={onTouch}
+      onTouchMove={onTouch}
       onRegionChangeComplete={(region, details) => {
         if (details?.isGesture) props.onUserMove();
         // Google's map gives a negative span across the antimeridian.
@@ -117,7 +122,7 @@ export function PlatformMap(props: MapSurfaceProps): ReactElement {
       )}
       {user && (
         <DrawnMarker
-          key={`user ${user.isStale} ${scheme}`}
+          key={`user ${user.isStale}`}
           coordinate={toLatLng(user)}
           anchor={{ x: 0.5, y: 0.5 }}
           zIndex={LAYER.user}
@@ -127,7 +132,7 @@ export function PlatformMap(props: MapSurfaceProps): ReactElement {
       )}
       {pins.map((pin) => (
         <DrawnMarker
-          key={`${pin.id} ${pin.text} ${pin.color} ${scheme}`}
+          key={`${pin.id} ${pin.text} ${pin.color}`}
           testID="map-pin"
           accessibilityLabel={pin.label}
           coordinate={toLatLng(pin)}
@@ -144,4 +149,10 @@ export function PlatformMap(props: MapSurfaceProps): ReactElement {
       ))}
     </NativeMap>
   );
+}
+
+/** Google's map reads the theme only when it is made, and leaks itself each time its hidden tab is shown again. */
+export function PlatformMap(props: MapSurfaceProps): ReactElement | null {
+  const [isShowing, scheme] = [useIsShowing(), useColorScheme()];
+  return isShowing || Platform.OS !== "android" ? <MountedMap key={scheme} {...props} /> : null;
 }

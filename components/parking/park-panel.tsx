@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { LocationNotice } from "@/components/location-notice";
 import { TYPE_ICONS } from "@/components/parking-type";
+import { AlertText } from "@/components/ui/alert";
 import { Button, IconButton } from "@/components/ui/button";
 import { Chip, ChipStrip } from "@/components/ui/chip";
 import { Notice, NoticeAction } from "@/components/ui/notice";
@@ -86,9 +87,7 @@ export function ParkPanel({ parking }: { parking: Parking | undefined }): ReactE
     progress.phase === "waiting" ? (
       <View className="min-h-15 flex-row items-center justify-center gap-3 rounded-button bg-raised">
         <Spinner />
-        <Text role="alert" variant="strong">
-          {t("home.waiting")}
-        </Text>
+        <AlertText variant="strong">{t("home.waiting")}</AlertText>
       </View>
     ) : (
       <View className="flex-row gap-2">

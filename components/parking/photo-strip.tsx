@@ -32,7 +32,7 @@ function Picture({ photo, fit }: { photo: Photo; fit: "cover" | "contain" }): Re
   return uri ? (
     <Image
       source={{ uri }}
-      alt={t("photo.alt")}
+      accessibilityLabel={t("photo.alt")}
       contentFit={fit}
       cachePolicy="memory"
       onError={() => setIsBroken(true)}

@@ -4,18 +4,19 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import { t } from "@/lib/strings";
 
+import { AlertText } from "./alert";
 import { IconButton } from "./button";
 import { classes } from "./classes";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-export const INPUT_BOX = "min-h-12 rounded-chip border border-line bg-card px-3 font-regular text-body text-ink";
+export const INPUT_BOX = "min-h-12 rounded-chip border border-line bg-card px-3 font-regular text-field text-ink";
 
 export function FieldError({ error }: { error?: string | null }): ReactElement | null {
   return error ? (
-    <Text role="alert" variant="secondary" tone="danger">
+    <AlertText variant="secondary" tone="danger">
       {error}
-    </Text>
+    </AlertText>
   ) : null;
 }
 

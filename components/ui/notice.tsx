@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { AlertText } from "./alert";
 import { classes, TINTS } from "./classes";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -16,13 +17,12 @@ interface Props {
 }
 
 export function Notice({ tone = "info", icon, text, children }: Props): ReactElement {
+  const Words = tone === "info" ? Text : AlertText;
   return (
     <View className={classes("flex-row gap-2.5 rounded-button p-3", TINTS[tone])}>
       <Icon name={icon ?? ICONS[tone]} tone={tone} size={18} />
       <View className="flex-1">
-        <Text role={tone === "info" ? undefined : "alert"} variant="secondary">
-          {text}
-        </Text>
+        <Words variant="secondary">{text}</Words>
         {children ? <View className="-mb-3 flex-row flex-wrap gap-x-5">{children}</View> : null}
       </View>
     </View>

@@ -21,14 +21,25 @@ export async function tidyAtLaunch(context: Context): Promise<void> {
 }
 
 /** Retries pending addresses now, and whenever the connection returns. */
-export function followConnection({ network, addresses }: Context): () => void {
-  let wasOnline = true;
+export function followConnection({ network, addresses, locator }: Context): () => void {
+  let [wasOnline, isRetryDue] = [true, true];
+  // Android refuses lookups in the background, as when the phone leaves a garage in a pocket, so the retry waits.
+  function retryIfDue(): void {
+    if (!isRetryDue || !locator.state.getState().isForeground) return;
+    isRetryDue = false;
+    void addresses.retryPending();
+  }
   void network.isOnline().then((isOnline) => (wasOnline = isOnline));
-  void addresses.retryPending();
-  return network.onChange((isOnline) => {
-    if (isOnline && !wasOnline) void addresses.retryPending();
-    wasOnline = isOnline;
-  });
+  retryIfDue();
+  const stops = [
+    locator.state.subscribe(retryIfDue),
+    network.onChange((isOnline) => {
+      isRetryDue ||= isOnline && !wasOnline;
+      wasOnline = isOnline;
+      retryIfDue();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 /** The files go before the file is rewritten, which needs free space. If this is cut short, a launch sweeps the rest. */

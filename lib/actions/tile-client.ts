@@ -49,6 +49,7 @@ export function createTileClient(
   patience: Patience,
 ): (tile: Tile) => Promise<TileImage | null> {
   checkAllowsDownloads(source);
+  const unreachable = source.url.startsWith("http:") ? "source.unreachablePlain" : "source.unreachable";
   // Shared by all connections, since Retry-After speaks for the whole server.
   let pausedUntil = 0;
 
@@ -75,7 +76,7 @@ export function createTileClient(
       try {
         return await within(patience.timeoutMs, signal, (requestSignal) => request(tile, requestSignal));
       } catch (error) {
-        const failure = error instanceof Refusal ? error : new Refusal("source.unreachable");
+        const failure = error instanceof Refusal ? error : new Refusal(unreachable);
         if (failure.key === "source.refused" || attempt >= patience.tries || signal.aborted) throw failure;
       }
       await sleep(patience.firstRetryMs * 2 ** (attempt - 1), signal);

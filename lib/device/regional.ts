@@ -17,6 +17,7 @@ export function regionalDefaults(): RegionalDefaults {
   return {
     units: isImperial ? "imperial" : "metric",
     currency: currencyCode ?? (currencyByCountry as Record<string, string>)[regionCode ?? ""] ?? "USD",
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? undefined,
     decimalMark: decimalSeparator === "," ? "," : ".",
   };
 }

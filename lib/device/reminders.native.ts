@@ -28,8 +28,9 @@ async function ensureChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
 }
 
-const accessOf = ({ granted, status }: Notifications.NotificationPermissionsStatus): ReminderAccess =>
-  granted ? "granted" : status === "undetermined" ? "unasked" : "denied";
+// The status will not do: Android 13 calls a fresh install "denied".
+const accessOf = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): ReminderAccess =>
+  granted ? "granted" : canAskAgain ? "unasked" : "denied";
 
 export const reminders: ReminderScheduler = {
   needs: Platform.OS === "android" && Platform.Version >= ANDROID_12 ? "exactAlarms" : "nothing",

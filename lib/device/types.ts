@@ -19,6 +19,8 @@ export interface RegionalDefaults {
   units: Units;
   currency: string;
   decimalMark: "." | ",";
+  /** The phone's own switch, which Intl does not see on Android. */
+  uses24HourClock?: boolean;
 }
 
 export interface Devices {

@@ -1,4 +1,13 @@
-import { longitudesAround, METRES_PER_DEGREE, RADIANS, shortTurn, type Bounds, type Point } from "./geometry";
+import {
+  distanceM,
+  longitudesAround,
+  METRES_PER_DEGREE,
+  middleOf,
+  RADIANS,
+  shortTurn,
+  type Bounds,
+  type Point,
+} from "./geometry";
 
 /** What a map shows, in Web Mercator with 256-point tiles. */
 export interface MapView extends Point {
@@ -95,4 +104,13 @@ export function spreadOut<T extends Point>(points: T[], view: MapView, room: Siz
     if (!isCovered) taken.push({ x, y });
     return !isCovered;
   });
+}
+
+const REACH_SCREENS = 4;
+
+/** Whether a box is in view, or near enough for one drag to bring it in. */
+export function isInReach(bounds: Bounds, view: MapView, { width, height }: Size): boolean {
+  const middle = middleOf(bounds);
+  const radiusM = distanceM(middle, { lat: bounds.n, lng: bounds.e });
+  return distanceM(middle, view) < radiusM + REACH_SCREENS * Math.max(width, height) * metresPerPt(view);
 }

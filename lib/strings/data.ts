@@ -60,6 +60,8 @@ export const data = {
   "source.busy": "The map source is limiting requests. Try again later.",
   "source.status": "The map source answered with an error (HTTP {status}).",
   "source.timeout": "The map source did not answer in time.",
+  "source.unreachablePlain":
+    "The map source could not be reached. Phones block http:// addresses, so use https:// if it has one.",
   "source.unreachable": "The map source could not be reached. Check the connection and the address.",
 
   "backup.now": "Back up now",

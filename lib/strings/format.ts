@@ -22,8 +22,14 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+let hourCycle: "h23" | "h12" | undefined;
+/** Call it before any time is shown. */
+export function followClockSwitch(uses24HourClock: boolean | undefined): void {
+  hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? "h23" : "h12";
+}
+
 const dates = cached(
-  (style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: "UTC" }),
+  (style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], hourCycle, timeZone: "UTC" }),
 );
 const decimals = cached((digits: number) => new Intl.NumberFormat(undefined, { maximumFractionDigits: digits }));
 const twoDecimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };

@@ -182,7 +182,7 @@ test("a commuter's week: the garage is reused in one tap, underground too, and r
     await tap(page, "Use my position");
     await expect(page.getByTestId("coordinates")).toHaveText("60.17769, 24.94450");
     await tap(page, "End parking");
-    await button(page, "Park here").waitFor();
+    await expect(page.getByTestId("active-card")).toBeHidden();
   });
 
   await test.step("Monday, with Park here", async () => {

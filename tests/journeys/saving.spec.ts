@@ -139,6 +139,7 @@ test("a timer takes an end time, offers only leads that fit, and is extended and
   await page.getByLabel("Ends at").fill("08:00");
   await expect(text(page, /Ends tomorrow at 0?8:00/)).toBeVisible();
   await tap(page, "Start timer");
+  await expect(page.getByRole("dialog")).toBeHidden();
   // The clocks go forward that night.
   await expect(text(page, /^8:59:\d\d left/)).toBeVisible();
   await tap(page, /^Timer/, "Extend by 30 min");

@@ -92,6 +92,26 @@ test.each([
   },
 );
 
+test("the crosshair saves where the map was moved to, by any gesture", async () => {
+  phone.location.state.answer = "denied";
+  await launch();
+  await tap("Add vehicle", "Mark on map");
+  if (hasPlatformMap) {
+    const { props } = screen.UNSAFE_getAllByType(NativeMap).at(-1);
+    act(() => props.onDoublePress());
+    act(() =>
+      props.onRegionChangeComplete({ latitude: 25, longitude: -45, latitudeDelta: 0.01, longitudeDelta: 0.01 }, {}),
+    );
+  } else {
+    // A flick, whose moves and end all come before the next render.
+    const { handlers } = getByGestureTestId("plan-pan");
+    act(() => void [handlers.onChange({ changeX: 128, changeY: 0 }), handlers.onEnd()]);
+  }
+  await wait();
+  await tap("Confirm spot");
+  expect(stored("select round(lat, 6), lng from sessions")).toEqual([[25, -45]]);
+});
+
 test("an unknown accuracy is never taken for a good one", async () => {
   await launch();
   await tap("Add vehicle", "Park here");

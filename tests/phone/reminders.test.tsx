@@ -29,7 +29,7 @@ test("check 5: two dated notifications go to the system, and a relaunch neither 
     ["end", 20, "My car: parking time is up"],
   ].map(([kind, minutes, title]) => ({
     identifier: `${timerId}:${kind}`,
-    content: { title, sound: true, interruptionLevel: "timeSensitive" },
+    content: { title, body: expect.stringMatching(/ at 10:20\. /), sound: true, interruptionLevel: "timeSensitive" },
     trigger: { type: "date", timestamp: startedAt + minutes * MINUTE, channelId: "parking-timer" },
   }));
   expect(waiting()).toMatchObject(expected);
@@ -100,6 +100,7 @@ test("denied notifications keep the timer and warn, and allowing them in Setting
 test("the sheet leads to Android's exact-alarm setting, and asks for nothing on iOS", async () => {
   await launchAndPark();
   await tap(/^Timer/);
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
   Linking.sendIntent.mockResolvedValue();
   if (isAndroid) await tap("Alarms & reminders");
   expect(screen.queryAllByText(/can hold a reminder back/)).toHaveLength(isAndroid ? 1 : 0);

@@ -179,6 +179,19 @@ describe("the address", () => {
     expect(await saved()).toMatchObject({ address: null, addressPending: false });
   });
 
+  test("keeps its retry for the foreground when the signal returns in a pocket", async () => {
+    const { context, park, saved, connect, geocoder } = await outdoors({ lookup: async () => "Kaivokatu 1" });
+    followConnection(context);
+    await connect(false);
+    await park();
+    context.locator.setForeground(false);
+    await connect(true);
+    expect(geocoder.lookup).not.toHaveBeenCalled();
+    context.locator.setForeground(true);
+    await wait(0);
+    expect((await saved()).address).toBe("Kaivokatu 1");
+  });
+
   test("keeps its retry while the geocoder cannot work", async () => {
     const { context, park, saved, gps } = await outdoors({ lookup: async () => "Kaivokatu 1" });
     gps.isReady = false;

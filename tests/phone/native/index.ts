@@ -48,7 +48,7 @@ export const modules = {
         getLocales: () => [
           { regionCode: "FI", measurementSystem: "metric", currencyCode: null, decimalSeparator: "," },
         ],
-        getCalendars: () => [{ timeZone: "Europe/Helsinki" }],
+        getCalendars: () => [{ timeZone: "Europe/Helsinki", uses24hourClock: true }],
       },
     }).map(([name, members]) => [name, nativeModule(members)]),
   ),

@@ -10,7 +10,11 @@ export function notificationModules() {
     channels: new Map(),
     lastResponse: null,
   };
-  const permission = () => ({ status: state.permission, granted: state.permission === "granted", canAskAgain: true });
+  const permission = () => ({
+    status: Platform.OS === "android" && state.permission === "undetermined" ? "denied" : state.permission,
+    granted: state.permission === "granted",
+    canAskAgain: state.permission !== "denied",
+  });
   const modules = {
     ExpoNotificationPermissionsModule: {
       getPermissionsAsync: async () => permission(),
