@@ -22,8 +22,6 @@ interface Props {
   children: ReactNode;
 }
 
-export const SCREEN_CONTENT = "grow gap-4 px-4 pb-4";
-
 export function Screen({ title, subtitle, isTab, aside, footer, isFilled, children }: Props): ReactElement {
   const { back } = useRoutes();
   const insets = useSafeAreaInsets();
@@ -47,7 +45,11 @@ export function Screen({ title, subtitle, isTab, aside, footer, isFilled, childr
       {isFilled ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName={SCREEN_CONTENT}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+          contentContainerClassName="grow gap-4 px-4 pb-4"
+        >
           {children}
         </ScrollView>
       )}

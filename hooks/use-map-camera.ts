@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import type { Point } from "@/lib/rules/geometry";
-import { frame, type MapView, type Size } from "@/lib/rules/map-view";
+import { frame, type Framing, type MapView } from "@/lib/rules/map-view";
 
 import { useIsShowing } from "./use-app";
 
@@ -20,15 +20,15 @@ export interface MapCamera {
 const aimedAt = (view: MapView, isFollowing: boolean) => ({ target: view, shown: view, isFollowing });
 
 /** Keeps the points in frame until the user moves the map. */
-export function useMapCamera(points: Point[], size: Size, maxZoom: number): MapCamera {
-  const [state, setState] = useState(() => aimedAt(frame(points, size, maxZoom, null), true));
-  const framed = state.isFollowing ? frame(points, size, maxZoom, state.target) : state.target;
+export function useMapCamera(points: Point[], framing: Framing): MapCamera {
+  const [state, setState] = useState(() => aimedAt(frame(points, framing, null), true));
+  const framed = state.isFollowing ? frame(points, framing, state.target) : state.target;
   if (framed !== state.target) setState(aimedAt(framed, true));
   // A hidden map may be taken down, and is to come back where it was left.
   if (!useIsShowing() && state.shown !== state.target) setState(aimedAt(state.shown, false));
   return {
     ...state,
-    follow: () => setState(aimedAt(frame(points, size, maxZoom, null), true)),
+    follow: () => setState(aimedAt(frame(points, framing, null), true)),
     stopFollowing: () => setState((last) => (last.isFollowing ? { ...last, isFollowing: false } : last)),
     moveTo: (change) => setState((last) => aimedAt(change(last.shown), false)),
     // While following, the map only echoes the target, rounded to its pixels.

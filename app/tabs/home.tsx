@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { KeyboardAvoidingView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MapPanel } from "@/components/map/map-panel";
 import { vehiclePin } from "@/components/map/pins";
@@ -12,11 +13,14 @@ import { usePark } from "@/hooks/use-park";
 import { useRoutes } from "@/hooks/use-routes";
 import type { Point } from "@/lib/rules/geometry";
 
+const PICKER_HEIGHT = 44;
+
 export function HomeScreen(): ReactElement {
   const [vehicle, parkings] = [useChosenVehicle(), useParkings()];
   const [unconfirmed, setUnconfirmed] = useState<Point | null>(null);
   const { byHand } = usePark();
   const { open } = useRoutes();
+  const insets = useSafeAreaInsets();
   const change = useChangeSettings();
   const parking = parkings.find((each) => each.vehicle.id === vehicle?.id);
   const pins = parkings.map((each) => vehiclePin(each.session, each.vehicle));
@@ -39,6 +43,7 @@ export function HomeScreen(): ReactElement {
         followsUser
         offersSource={vehicle !== null}
         className="flex-1"
+        coveredTop={insets.top + PICKER_HEIGHT}
         pins={pins}
         focus={parking ? [parking.session] : []}
         onLongPress={vehicle ? placePin : undefined}

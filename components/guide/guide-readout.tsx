@@ -48,13 +48,13 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
   const hasHeading = status === "good" || status === "poor";
   return (
     <View testID="guide-readout" className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+      <View className="flex-row items-center gap-4">
         {hasHeading ? (
           <CompassDial bearing={bearing} headings={headings} />
         ) : (
           isArrived && <IconTile name="check" tone="good" size="large" />
         )}
-        <View className="shrink grow basis-[9rem]">
+        <View className="flex-1">
           <Text
             isLive
             testID="guide-distance"

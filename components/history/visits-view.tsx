@@ -29,23 +29,22 @@ const NO_FILTERS: Filters = { search: "", vehicleId: null, type: null, dates: nu
 function TotalCard({ total, onExport }: { total: Total; onExport(): void }): ReactElement {
   const { visits, withoutCost } = total;
   return (
-    <Card>
-      <View testID="history-total" className="flex-row items-center gap-2 py-2.5 pl-4 pr-2">
-        <View className="flex-1">
-          <Text variant="strong">{spendText(total) || t("visit.noCost")}</Text>
-          <Text variant="secondary" tone="quiet">
-            {dotted(
-              t("history.count", { count: visits }),
-              withoutCost > 0 && t("history.withoutCost", { count: withoutCost }),
-            )}
-          </Text>
-        </View>
+    <Card testID="history-total" className="px-4 pt-3">
+      <Text variant="strong">{spendText(total) || t("visit.noCost")}</Text>
+      <View className="-mt-2 flex-row items-center">
+        <Text variant="secondary" tone="quiet" className="flex-1 py-2">
+          {dotted(
+            t("history.count", { count: visits }),
+            withoutCost > 0 && t("history.withoutCost", { count: withoutCost }),
+          )}
+        </Text>
         <Button
           kind="link"
           icon="ios-share"
           label={t("history.csv")}
           aria-label={t("history.export")}
           onPress={onExport}
+          className="-mr-2"
         />
       </View>
     </Card>

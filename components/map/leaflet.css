@@ -19,6 +19,6 @@
 
 @media (prefers-color-scheme: dark) {
   .map-picture .leaflet-tile {
-    filter: invert(1) hue-rotate(180deg) brightness(1.1) contrast(0.85);
+    filter: invert(1) hue-rotate(180deg) saturate(0.45) brightness(1.25) contrast(0.88);
   }
 }

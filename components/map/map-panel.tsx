@@ -17,14 +17,14 @@ import { useOverview, useSettings } from "@/hooks/use-overview";
 import { usePosition } from "@/hooks/use-position";
 import { useRoutes } from "@/hooks/use-routes";
 import type { Point } from "@/lib/rules/geometry";
-import { isInReach, ZOOM, zoomedBy, type MapView, type Size } from "@/lib/rules/map-view";
+import { isInReach, ZOOM, zoomedBy, type Framing, type MapView, type Size } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
 
 import { MapFootnotes } from "./map-footnotes";
 import { drawing, MapSurface } from "./map-surface";
 import type { MapEvents, MapPin } from "./map-surface.types";
 
-interface Props extends MapEvents {
+interface Props extends MapEvents, Partial<Omit<Framing, "size">> {
   ref?: Ref<Pick<MapCamera, "moveTo">>;
   pins?: MapPin[];
   /** Kept in frame until the user moves the map. With none, the map opens on the user or somewhere familiar. */
@@ -32,7 +32,6 @@ interface Props extends MapEvents {
   /** Keeps the user in frame too. */
   followsUser?: boolean;
   lineTo?: Point;
-  maxZoom?: number;
   isFixed?: boolean;
   /** Says how to get streets on a map that has none. */
   offersSource?: boolean;
@@ -53,6 +52,7 @@ function SizedMap({
 }: Props & { size: Size }): ReactElement {
   const {
     maxZoom = ZOOM.street,
+    coveredTop,
     isFixed = false,
     offersSource,
     onViewChange,
@@ -68,7 +68,7 @@ function SizedMap({
 
   const framed = followsUser && fix ? [...focus, fix] : focus;
   const fallback = fix ?? lastKnown ?? familiarPoint;
-  const camera = useMapCamera(framed.length === 0 && fallback ? [fallback] : framed, size, maxZoom);
+  const camera = useMapCamera(framed.length === 0 && fallback ? [fallback] : framed, { size, maxZoom, coveredTop });
   useImperativeHandle(ref, () => camera, [camera]);
   const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
   useEffect(() => reportView(), [camera.shown, size]);

@@ -20,15 +20,17 @@ export function CardHead({ tile, label, title, aside }: HeadProps): ReactElement
   return (
     <View className="flex-row items-start gap-3">
       {tile}
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" tone="brand" numberOfLines={1}>
-          {label}
-        </Text>
+      <View className="flex-1">
+        <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" tone="brand" numberOfLines={1} className="shrink">
+            {label}
+          </Text>
+          {aside}
+        </View>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
       </View>
-      {aside}
     </View>
   );
 }
@@ -43,7 +45,7 @@ export function CardFoot({ children }: { children: ReactNode }): ReactElement {
 
 export function Badge({ label, tone = "quiet" }: { label: string; tone?: Tone }): ReactElement {
   return (
-    <View className="rounded-full bg-raised px-2.5 py-1">
+    <View className="rounded-full bg-raised px-2.5 py-0.5">
       <Text variant="badge" tone={tone}>
         {label}
       </Text>

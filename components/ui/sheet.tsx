@@ -27,7 +27,9 @@ function Panel({ title, onClose, children, footer, isFull }: Props): ReactElemen
         className={isFull ? "" : "grow"}
         style={{ minHeight: insets.top }}
       />
-      <View className={`w-full max-w-[640px] shrink self-center rounded-t-card bg-page ${isFull ? "grow" : ""}`}>
+      <View
+        className={`w-full max-w-[640px] shrink self-center rounded-t-card border-t border-line bg-page ${isFull ? "grow" : ""}`}
+      >
         <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
           <Text role="heading" aria-level={2} variant="heading" className="flex-1">
             {title}

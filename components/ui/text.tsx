@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps } from "react-native";
 import { classes, TEXT_TONES, type Tone } from "./classes";
 
 const VARIANTS = {
-  huge: "font-heavy text-huge",
+  huge: "font-heavy text-huge web:text-[min(48px,12vw)] web:leading-[56px]",
   title: "font-heavy text-title",
   heading: "font-strong text-heading",
   strong: "font-strong text-body",

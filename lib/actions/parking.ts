@@ -109,7 +109,7 @@ export async function movePin(context: Context, id: string, spot: Spot): Promise
 }
 
 /** A reused note loses its date once the user edits it. */
-export function withDetails(session: Session, details: Details): Session {
+function withDetails(session: Session, details: Details): Session {
   const isNoteEdited = details.note !== undefined && details.note !== session.note;
   return sessionRecord.parse({ ...session, ...(isNoteEdited && { noteFrom: null }), ...details });
 }

@@ -7,7 +7,7 @@ export interface Fix extends Point {
 }
 
 export const SAVE_WINDOW_MS = 15_000;
-export const GOOD_ACCURACY_M = 50;
+const GOOD_ACCURACY_M = 50;
 const MAX_CACHED_AGE_MS = 2_000;
 
 // A standing phone reports up to about 0.3 m/s, and nobody walks faster than 3.

@@ -3,6 +3,7 @@ import {
   longitudesAround,
   METRES_PER_DEGREE,
   middleOf,
+  pointOf,
   RADIANS,
   shortTurn,
   type Bounds,
@@ -24,11 +25,11 @@ export interface Pixel {
 
 export const TILE_PT = 256;
 export const ZOOM = { min: 2, district: 15, street: 17, closeUp: 18, max: 20 };
-export const WORLD_VIEW: MapView = { lat: 25, lng: 0, zoom: ZOOM.min };
+const WORLD_VIEW: MapView = { lat: 25, lng: 0, zoom: ZOOM.min };
 const MERCATOR_LIMIT = 85.0511;
 const PIN_MARGIN_PT = 56;
 
-export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
+const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
 
 /** A position on the world's square, from 0 to 1 eastwards and southwards. */
 export function project({ lat, lng }: Point): Pixel {
@@ -72,8 +73,15 @@ export function boundsOf(view: MapView, { width, height }: Size): Bounds {
 export const metresPerPt = (view: MapView): number =>
   degreesAcross(view.zoom, 1) * METRES_PER_DEGREE * Math.cos(view.lat * RADIANS);
 
+export interface Framing {
+  size: Size;
+  maxZoom: number;
+  /** How much of the top lies under the status bar and controls. */
+  coveredTop?: number;
+}
+
 /** The view that shows every point. It keeps the current one while that will do, so that the map does not twitch. */
-export function frame(points: Point[], size: Size, maxZoom: number, current: MapView | null): MapView {
+export function frame(points: Point[], { size, maxZoom, coveredTop = 0 }: Framing, current: MapView | null): MapView {
   if (!points[0]) return current ?? WORLD_VIEW;
   const origin = { ...points[0], zoom: 0 };
   const offsets = points.map((point) => offsetOf(point, origin));
@@ -84,15 +92,19 @@ export function frame(points: Point[], size: Size, maxZoom: number, current: Map
   };
   const [across, down] = [extent("x"), extent("y")];
   const room = (length: number): number => Math.max(length / 3, length - 2 * PIN_MARGIN_PT);
-  const fitting = Math.log2(Math.min(room(size.width) / across.length, room(size.height) / down.length));
+  const fitting = Math.log2(Math.min(room(size.width) / across.length, room(size.height - coveredTop) / down.length));
   const middle = points.length === 1 ? origin : pointAt({ x: across.middle, y: down.middle }, origin);
+  const viewAt = (zoom: number): MapView => ({
+    ...(coveredTop ? pointAt({ x: 0, y: -coveredTop / 2 }, { ...middle, zoom }) : pointOf(middle)),
+    zoom,
+  });
   const zoom = clamp(Math.floor(fitting), ZOOM.min, maxZoom);
 
   if (current && (current.zoom === zoom || Math.abs(fitting - current.zoom - 0.5) < 0.7)) {
-    const shift = offsetOf(middle, current);
+    const shift = offsetOf(viewAt(current.zoom), current);
     if (Math.hypot(shift.x, shift.y) < PIN_MARGIN_PT / 4) return current;
   }
-  return { lat: middle.lat, lng: middle.lng, zoom };
+  return viewAt(zoom);
 }
 
 /** Leaves out each point whose mark would cover an earlier one's. Zooming in brings it back. */

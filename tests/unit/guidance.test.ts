@@ -106,12 +106,14 @@ describe("the map", () => {
   test("frames both ends of a walk anywhere, and then holds still", () => {
     const property = fc.property(point, degrees(5000), degrees(5000), (car, north, east) => {
       const points = [car, shifted(car, north, east)];
-      const view = frame(points, size, 18, null);
+      const framing = { size, maxZoom: 18, coveredTop: 90 };
+      const view = frame(points, framing, null);
       for (const { x, y } of points.map((each) => offsetOf(each, view))) {
         expect(Math.abs(x)).toBeLessThan(size.width / 2);
-        expect(Math.abs(y)).toBeLessThan(size.height / 2);
+        expect(y).toBeLessThan(size.height / 2);
+        expect(y).toBeGreaterThan(framing.coveredTop - size.height / 2);
       }
-      expect(frame(points, size, 18, view)).toBe(view);
+      expect(frame(points, framing, view)).toBe(view);
     });
     fc.assert(property, { seed: 4 });
   });
