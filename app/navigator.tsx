@@ -16,7 +16,7 @@ import { TabBar } from "@/components/tab-bar";
 import { isTab, type Routes } from "@/constants/routes";
 import { ShowingContext, useApp } from "@/hooks/use-app";
 import { usePalette } from "@/hooks/use-palette";
-import { useRoutes } from "@/hooks/use-routes";
+import { useRoutes, useScreensKey } from "@/hooks/use-routes";
 import { t } from "@/lib/strings";
 
 import { SCREENS } from "./screens";
@@ -37,11 +37,12 @@ const DOCUMENT_TITLE = { formatter: () => t("app.name") };
 function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   const isFocused = useIsFocused();
   const { back } = useRoutes();
+  const screensKey = useScreensKey();
   if (!isFocused && !isTab(route.name)) return null;
   return (
     <ShowingContext value={isFocused}>
       <SceneGestures onBack={isTab(route.name) ? undefined : back}>
-        <CrashGuard key={JSON.stringify(route.params)}>
+        <CrashGuard key={JSON.stringify([route.params, screensKey])}>
           {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
         </CrashGuard>
       </SceneGestures>

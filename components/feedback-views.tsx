@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { dismissToast, undoToast, useFeedback } from "@/hooks/feedback";
+import { useTapGuard } from "@/hooks/use-tap-guard";
 import { t } from "@/lib/strings";
 
 import { AlertText } from "./ui/alert";
@@ -15,6 +16,7 @@ import { Text } from "./ui/text";
 /** It takes its own room above the tabs, so that it covers no button. */
 export function ToastBar(): ReactElement | null {
   const toast = useFeedback((feedback) => feedback.toast);
+  const isGuarded = useTapGuard(toast);
   if (!toast) return null;
   return (
     <View className="flex-row items-center gap-2 border-t border-line bg-raised pl-4 pr-1">
@@ -26,14 +28,15 @@ export function ToastBar(): ReactElement | null {
       <AlertText variant="secondary" className="flex-1 py-2">
         {toast.message}
       </AlertText>
-      {toast.undoable && <Button kind="link" label={t("action.undo")} onPress={undoToast} />}
-      <IconButton isPlain icon="close" label={t("action.dismiss")} onPress={dismissToast} />
+      {toast.undoable && <Button kind="link" label={t("action.undo")} isGuarded={isGuarded} onPress={undoToast} />}
+      <IconButton isPlain icon="close" label={t("action.dismiss")} isGuarded={isGuarded} onPress={dismissToast} />
     </View>
   );
 }
 
 export function QuestionSheet(): ReactElement | null {
   const question = useFeedback((feedback) => feedback.question);
+  const isGuarded = useTapGuard(question);
   if (!question) return null;
   const { title, body, confirm, alternative, isDestructive, answer } = question;
   const footer = (
@@ -42,9 +45,12 @@ export function QuestionSheet(): ReactElement | null {
         testID="confirm"
         kind={isDestructive ? "danger" : "primary"}
         label={confirm}
+        isGuarded={isGuarded}
         onPress={() => answer("confirm")}
       />
-      {alternative && <Button kind="danger" label={alternative} onPress={() => answer("alternative")} />}
+      {alternative && (
+        <Button kind="danger" label={alternative} isGuarded={isGuarded} onPress={() => answer("alternative")} />
+      )}
       <Button kind="secondary" label={t("action.cancel")} onPress={() => answer(null)} />
     </>
   );

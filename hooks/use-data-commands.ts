@@ -8,7 +8,7 @@ import { momentText } from "@/lib/strings/format";
 import { ask, dismissToast, showError, showToast, withProgress } from "./feedback";
 import { useCommand } from "./use-command";
 import { forgetDrafts } from "./use-draft";
-import { useRoutes } from "./use-routes";
+import { resetScreens, useRoutes } from "./use-routes";
 
 function describe({ backup, missingPhotos }: CheckedBackup, zone: string): string {
   const summary = t("restore.confirmBody", {
@@ -63,9 +63,13 @@ async function erase(context: Context): Promise<boolean> {
 export function useDataCommands(): { backUp(): void; restore(): void; erase(): void } {
   const run = useCommand();
   const routes = useRoutes();
+  function startAfresh(): void {
+    routes.home();
+    resetScreens();
+  }
   return {
     backUp: () => run(backUp),
-    restore: () => run(restore, routes.home),
-    erase: () => run(erase, routes.home),
+    restore: () => run(restore, startAfresh),
+    erase: () => run(erase, startAfresh),
   };
 }

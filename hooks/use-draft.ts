@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 
-import { check } from "@/lib/rules/refusal";
+import { check, Refusal } from "@/lib/rules/refusal";
 import { t } from "@/lib/strings";
 
 import { showError, showToast } from "./feedback";
@@ -36,7 +36,7 @@ export interface Part<T> {
   fields: (keyof T)[];
   /** Refuses values that cannot be stored, and otherwise returns the write. */
   prepare(values: T): () => Promise<unknown>;
-  /** Half-typed values are harmless, so it is also stored during a pause in typing. */
+  /** Also stored during a pause in typing, in case the app is killed. */
   isEager?: boolean;
 }
 
@@ -77,7 +77,8 @@ export function useAutosave<T extends object, P extends string>(
       if (reason && when === "leave") showToast({ message: t("field.notSaved", { reason }), isError: true });
       return !reason;
     } catch (error) {
-      showError(error);
+      // Leaving because the parking was undone leaves nothing to save to.
+      if (!(error instanceof Refusal && error.key === "error.parkingGone")) showError(error);
       return false;
     }
   }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import type { Context } from "@/lib/actions/context";
 import { parkHere, type ParkAttempt } from "@/lib/actions/park-here";
@@ -60,6 +60,8 @@ function useParkFlow(): (way: Way) => Promise<void> {
         // Undoing deletes the parking that is about to open, so it leaves that screen.
         const undo = (): Promise<void> => (routes.home(), replacement!.undo());
         if (replacement) showToast({ message: t("park.replaced"), undoable: { undo } });
+        // A fix can come late, when the user has gone on to something else.
+        if (!routes.isCurrent()) return void (replacement || showToast({ message: t("park.saved") }));
         routes.home();
         routes.open("Parking", { id: session.id, isReused });
       },
@@ -100,18 +102,19 @@ export function useParkHere(): ParkHere {
   const routes = useRoutes();
   const [progress, setProgress] = useState<ParkProgress>({ phase: "idle" });
   const attempt = useRef<ParkAttempt | null>(null);
-  const newestId = useParkings()[0]?.session.id;
+  const asked = useRef<ParkRequest | null>(null);
+  const parkings = useParkings();
+  const cancel = (): void => (attempt.current ? attempt.current.cancel() : setProgress({ phase: "idle" }));
 
-  // Parking another way, as at a suggested place, ends the wait and its message.
-  useEffect(
-    () => () => {
-      attempt.current?.cancel();
-      setProgress({ phase: "idle" });
-    },
-    [newestId],
-  );
+  // Parking that vehicle another way, as at a suggested place, ends the wait and its message.
+  const stopIfOvertaken = useEffectEvent(() => {
+    const { vehicleId, replacing } = asked.current ?? {};
+    if (parkings.some(({ session }) => session.vehicleId === vehicleId && session.id !== replacing)) cancel();
+  });
+  useEffect(() => stopIfOvertaken(), [parkings]);
 
   async function start(context: Context, request: ParkRequest): Promise<Parked | null> {
+    asked.current = request;
     attempt.current = parkHere(context, request, (best) => setProgress({ phase: "waiting", best }));
     const outcome = await attempt.current.outcome.finally(() => {
       attempt.current = null;
@@ -126,6 +129,6 @@ export function useParkHere(): ParkHere {
     progress,
     start: () => void park({ start }),
     saveNow: () => attempt.current?.saveNow(),
-    cancel: () => (attempt.current ? attempt.current.cancel() : setProgress({ phase: "idle" })),
+    cancel,
   };
 }

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation, type NavigationProp, type NavigationState } from "@react-navigation/native";
 import { useMemo } from "react";
+import { create } from "zustand";
 
 import type { Routes, TabName } from "@/constants/routes";
 import { lightTap } from "@/lib/device/haptics";
@@ -9,6 +10,8 @@ interface Router {
   back(): void;
   /** Also forgets the way here, so that Back does not return to a finished step. */
   home(): void;
+  /** Whether the user is still on this screen. */
+  isCurrent(): boolean;
 }
 
 function onlyHome(state: Readonly<NavigationState>): ReturnType<typeof CommonActions.reset> {
@@ -19,7 +22,12 @@ export function useRoutes(): Router {
   const navigation = useNavigation<NavigationProp<Routes>>();
   return useMemo(() => {
     const home = (): void => navigation.dispatch(onlyHome);
-    return { open: navigation.navigate, home, back: () => (navigation.canGoBack() ? navigation.goBack() : home()) };
+    return {
+      open: navigation.navigate,
+      isCurrent: navigation.isFocused,
+      home,
+      back: () => (navigation.canGoBack() ? navigation.goBack() : home()),
+    };
   }, [navigation]);
 }
 
@@ -32,3 +40,7 @@ export function useTabPress(): (name: TabName) => void {
     if (name !== "Home") open(name);
   };
 }
+
+/** Changes when all the data is replaced, so that no search, filter or map position outlives what it was about. */
+export const useScreensKey = create(() => 0);
+export const resetScreens = (): void => useScreensKey.setState((key) => key + 1);

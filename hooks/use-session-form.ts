@@ -26,7 +26,11 @@ export function useDetailsForm(session: Session): DetailsForm {
   return useAutosave(draft, {
     type: { fields: ["type"], isEager: true, prepare: ({ type }) => write({ type }) },
     note: { fields: ["note"], isEager: true, prepare: ({ note }) => write({ note: readNote(note) }) },
-    cost: { fields: ["cost", "currency"], prepare: (typed) => write(readCost(typed.cost, typed.currency)) },
+    cost: {
+      fields: ["cost", "currency"],
+      isEager: true,
+      prepare: (typed) => write(readCost(typed.cost, typed.currency)),
+    },
   });
 }
 

@@ -25,12 +25,15 @@ export async function tourScreens(
   await field(page, "Note").fill("Level 2, bay 41, by the lift");
   await visit("parking");
   await tap(page, "Garage", "Add photo");
+  await button(page, "Take photo").click({ trial: true });
   await visit("camera");
   await tap(page, "Take photo");
+  await page.getByTestId("photo").waitFor();
   await field(page, "Cost").fill("3,50");
   await tap(page, /^Timer/);
   await visit("timer");
   await tap(page, "Start timer");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
   await visit("parking-details");
   await tap(page, "Adjust pin");
   await visit("mark");

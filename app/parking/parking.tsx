@@ -87,7 +87,12 @@ function ActiveParking({ parking, isReused }: { parking: Parking; isReused?: boo
           onPress={() => setIsTimerOpen(true)}
         />
         <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(session)} />
-        <Row icon="logout" tone="danger" title={t("parking.end")} onPress={end} />
+        <Row
+          icon="logout"
+          tone="danger"
+          title={t("parking.end")}
+          onPress={async () => (await form.submit()) && end()}
+        />
       </RowGroup>
       {timer && <RemindersDeniedNotice />}
       {isTimerOpen && <TimerSheet parking={parking} onClose={() => setIsTimerOpen(false)} />}

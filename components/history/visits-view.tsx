@@ -77,10 +77,10 @@ export function VisitsView(): ReactElement {
             isChosen={!vehicleId}
             onPress={() => change({ vehicleId: null })}
           />
-          {vehicles.map(({ id, name }) => (
+          {vehicles.map(({ id, name, archivedAt }) => (
             <Chip
               key={id}
-              label={name}
+              label={archivedAt === null ? name : t("history.deletedVehicle", { name })}
               count={countText(totals?.vehicles[id] ?? 0)}
               isChosen={id === vehicleId}
               onPress={() => change({ vehicleId: id })}

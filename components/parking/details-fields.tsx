@@ -14,7 +14,7 @@ export const noteFromText = ({ noteFrom, timeZone }: Session): string | null =>
   noteFrom === null ? null : t("parking.noteFrom", { date: dateText(noteFrom, timeZone) });
 
 export function DetailsFields({ session, form }: { session: Session; form: DetailsForm }): ReactElement {
-  const { values, set, errors, save } = form;
+  const { values, set, errors } = form;
   const { confirmNote } = useSessionCommands(session.id);
   const oldNote = values.note === session.note && noteFromText(session);
   return (
@@ -53,7 +53,7 @@ export function DetailsFields({ session, form }: { session: Session; form: Detai
             inputMode="decimal"
             value={values.cost}
             onChangeText={(cost) => set({ cost })}
-            onBlur={save}
+
             className="flex-[3]"
           />
           <Field
@@ -62,7 +62,7 @@ export function DetailsFields({ session, form }: { session: Session; form: Detai
             autoCorrect={false}
             value={values.currency}
             onChangeText={(currency) => set({ currency })}
-            onBlur={save}
+
             className="flex-[2]"
           />
         </View>

@@ -14,6 +14,7 @@ import { useOverview, useUnits } from "@/hooks/use-overview";
 import { usePark, useParkHere, type ParkHere } from "@/hooks/use-park";
 import { useSuggestedPlaces } from "@/hooks/use-places";
 import { useRoutes } from "@/hooks/use-routes";
+import { useTapGuard } from "@/hooks/use-tap-guard";
 import type { Parking } from "@/lib/db/sessions";
 import type { Fix } from "@/lib/rules/fix-choice";
 import { t } from "@/lib/strings";
@@ -23,7 +24,7 @@ import { HomePanel } from "./home-panel";
 import { ParkingCard } from "./parking-card";
 import { RemindersDeniedNotice } from "./reminders-denied-notice";
 
-function Suggestions(): ReactElement | null {
+function Suggestions({ isGuarded }: { isGuarded: boolean }): ReactElement | null {
   const places = useSuggestedPlaces();
   const { againAtPlace } = usePark();
   if (places.length === 0) return null;
@@ -37,6 +38,7 @@ function Suggestions(): ReactElement | null {
           <Chip
             key={place.id}
             testID="suggestion"
+            isGuarded={isGuarded}
             icon={place.pinned ? "push-pin" : TYPE_ICONS[place.usualType ?? "other"]}
             label={placeText(place)}
             aria-label={t("home.reuse", { place: placeText(place) })}
@@ -82,6 +84,8 @@ function Waiting({ best, saveNow, cancel }: { best: Fix | null } & Pick<ParkHere
 export function ParkPanel({ parking }: { parking: Parking | undefined }): ReactElement {
   const routes = useRoutes();
   const { progress, start, saveNow, cancel } = useParkHere();
+  // When a parking ends, these slide to where its End button was.
+  const isGuarded = useTapGuard(parking?.session.id) && !parking;
   const mark = (): void => routes.open("Mark", { id: null });
   const footer =
     progress.phase === "waiting" ? (
@@ -91,7 +95,13 @@ export function ParkPanel({ parking }: { parking: Parking | undefined }): ReactE
       </View>
     ) : (
       <View className="flex-row gap-2">
-        <Button icon="local-parking" label={t("home.park")} onPress={start} className="min-h-15 flex-1" />
+        <Button
+          icon="local-parking"
+          label={t("home.park")}
+          isGuarded={isGuarded}
+          onPress={start}
+          className="min-h-15 flex-1"
+        />
         <IconButton icon="edit-location-alt" label={t("home.mark")} onPress={mark} className="w-15 rounded-button" />
       </View>
     );
@@ -108,7 +118,7 @@ export function ParkPanel({ parking }: { parking: Parking | undefined }): ReactE
       {parking && progress.phase === "idle" && <ParkingCard {...parking} />}
       <LocationNotice />
       {parking?.timer && <RemindersDeniedNotice />}
-      <Suggestions />
+      <Suggestions isGuarded={isGuarded} />
     </HomePanel>
   );
 }

@@ -4,6 +4,7 @@ import { sessionRow } from "@/lib/db/derived";
 import { insertPlace, placeOfSession, refreshPlaces } from "@/lib/db/places";
 import { sessions, timers } from "@/lib/db/schema";
 import { activeSessionOf, canResume, requireActiveSession, requireSession, updateSession } from "@/lib/db/sessions";
+import { writeSettings } from "@/lib/db/settings";
 import type { Db } from "@/lib/db/store";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
 import { isRoughSpot, type Fix } from "@/lib/rules/fix-choice";
@@ -51,6 +52,8 @@ async function reopen(db: Db, id: string): Promise<void> {
   await updateSession(db, { ...session, status: "active", endedAt: null });
   await db.update(timers).set({ state: "scheduled" }).where(eq(timers.sessionId, id));
   await refreshPlaces(db, [session.placeId]);
+  // Home shows the chosen vehicle's parking, and this is the one that the user now looks for.
+  await writeSettings(db, { chosenVehicleId: session.vehicleId });
 }
 
 export async function startParking(context: Context, request: ParkRequest, spot: Spot & Carried): Promise<Parked> {

@@ -5,6 +5,7 @@ export const history = {
   "history.searchHint": "Place, address or note",
   "history.clearSearch": "Clear text",
   "history.allVehicles": "All",
+  "history.deletedVehicle": "{name} (deleted)",
   "history.csv": "CSV",
   "history.export": "Export CSV",
   "history.count": "{count} visit|{count} visits",

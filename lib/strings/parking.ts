@@ -33,6 +33,7 @@ export const parking = {
   "park.replaceTitle": "{name} is already parked",
   "park.replaceBody": "The parking at {where} will end and move to History.",
   "park.replace": "End it and park",
+  "park.saved": "Your spot is saved.",
   "park.replaced": "The earlier parking has ended.",
 
   "mark.title": "Mark the spot",

@@ -87,6 +87,7 @@ test("a bad cost is explained at its field, and nothing typed is lost on leaving
   await expect(field(page, "Cost")).toHaveValue("1,234");
   await field(page, "Cost").fill(" 3,5 ");
   await tap(page, "Guide me");
+  await expect(page.getByTestId("guide-distance")).toBeVisible();
   await expect(text(page, "<b>Level 2</b>")).toBeVisible();
   await tap(page, "Back");
   await expect(field(page, "Cost")).toHaveValue("3.50");

@@ -90,16 +90,21 @@ export async function quit() {
   jest.clearAllTimers();
 }
 
+/** A control that has just appeared ignores the second half of a double tap. */
+async function pressWhenReady(find) {
+  if (find().props.accessibilityState?.disabled) await wait(500);
+  fireEvent.press(find());
+  await wait();
+}
+
 export async function tap(...names) {
   for (const name of names) {
-    fireEvent.press(screen.getByRole("button", { name }));
-    await wait();
+    await pressWhenReady(() => screen.getByRole("button", { name }));
   }
 }
 
 export async function press(testId, index = 0) {
-  fireEvent.press(screen.getAllByTestId(testId)[index]);
-  await wait();
+  await pressWhenReady(() => screen.getAllByTestId(testId)[index]);
 }
 
 export async function type(label, words) {
