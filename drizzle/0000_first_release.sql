@@ -77,7 +77,7 @@ CREATE TABLE `sessions` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `one_active_per_vehicle` ON `sessions` (`vehicle_id`) WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX `sessions_by_time` ON `sessions` (`status`,`month`,`started_at`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_time` ON `sessions` (`status`,`month`,`started_at`,`id`,`place_id`,`search`);--> statement-breakpoint
 CREATE INDEX `sessions_by_place` ON `sessions` (`place_id`,`status`,`month`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_vehicle` ON `sessions` (`vehicle_id`,`started_at`);--> statement-breakpoint
 CREATE INDEX `sessions_for_totals` ON `sessions` (`status`,`month`,`vehicle_id`,`cost_currency`,`cost_cents`,`type`,`day`,`place_id`,`search`);--> statement-breakpoint

@@ -26,7 +26,7 @@ export function loadOverview({ store, regional }: Context): Promise<Overview> {
   return store.read(async (db) => {
     const settings = await loadSettings(db, regional);
     const everyVehicle = await allVehicles(db);
-    const parkings = await activeParkings(db);
+    const parkings = await activeParkings(db, everyVehicle);
     const regions = await allRegions(db);
     const vehicles = inUse(everyVehicle);
     const familiar = parkings[0]?.session ?? (await latestVisit(db)) ?? (regions[0] && middleOf(regions[0].bounds));

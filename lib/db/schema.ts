@@ -102,7 +102,8 @@ export const sessions = sqliteTable(
     uniqueIndex("one_active_per_vehicle")
       .on(table.vehicleId)
       .where(sql`status = 'active'`),
-    index("sessions_by_time").on(table.status, table.month, table.startedAt, table.id),
+    // The page order, then what a search reads, so that a search with few matches need not visit the rows.
+    index("sessions_by_time").on(table.status, table.month, table.startedAt, table.id, table.placeId, table.search),
     index("sessions_by_place").on(table.placeId, table.status, table.month, table.startedAt, table.id),
     index("sessions_by_vehicle").on(table.vehicleId, table.startedAt),
     // Holds all that a total reads, in the order that it groups by.

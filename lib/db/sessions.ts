@@ -47,8 +47,8 @@ export async function updateSession(db: Db, session: Session): Promise<void> {
 }
 
 /** The parked vehicles, newest first, each with its timer unless that was cancelled. */
-export async function activeParkings(db: Db): Promise<Parking[]> {
-  const vehicles = await allVehicles(db);
+export async function activeParkings(db: Db, loadedVehicles?: Vehicle[]): Promise<Parking[]> {
+  const vehicles = loadedVehicles ?? (await allVehicles(db));
   const rows = await db
     .select({ session: sessions, timer: timers })
     .from(sessions)
