@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Countdown, TimeParked } from "@/components/live-figures";
@@ -35,6 +35,8 @@ function ActiveParking({ parking, isReused }: { parking: Parking; isReused?: boo
   const { openMapApp } = useOtherApps();
   const { open, back } = useRoutes();
   const units = useUnits();
+  // The saved spot answers the tap, and the form follows a frame later.
+  const isSpotShown = useDeferredValue(true, false);
 
   const footer = (
     <ButtonRow>
@@ -76,25 +78,29 @@ function ActiveParking({ parking, isReused }: { parking: Parking; isReused?: boo
       </View>
       <RoughSpotNotice session={session} />
       {isReused && <FarFromSpotNotice session={session} />}
-      {details?.place && <KnownPlaceCard place={details.place} lastNote={details.lastNoteAtPlace} form={form} />}
-      <DetailsFields session={session} form={form} />
-      <PhotoField sessionId={id} photos={details?.photos ?? []} />
-      <RowGroup>
-        <Row
-          icon="timer"
-          title={t("timer.title")}
-          detail={timer ? <Countdown timer={timer} /> : t("timer.none")}
-          onPress={() => setIsTimerOpen(true)}
-        />
-        <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(session)} />
-        <Row
-          icon="logout"
-          tone="danger"
-          title={t("parking.end")}
-          onPress={async () => (await form.submit()) && end()}
-        />
-      </RowGroup>
-      {timer && <RemindersDeniedNotice />}
+      {isSpotShown && (
+        <>
+          {details?.place && <KnownPlaceCard place={details.place} lastNote={details.lastNoteAtPlace} form={form} />}
+          <DetailsFields session={session} form={form} />
+          <PhotoField sessionId={id} photos={details?.photos ?? []} />
+          <RowGroup>
+            <Row
+              icon="timer"
+              title={t("timer.title")}
+              detail={timer ? <Countdown timer={timer} /> : t("timer.none")}
+              onPress={() => setIsTimerOpen(true)}
+            />
+            <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(session)} />
+            <Row
+              icon="logout"
+              tone="danger"
+              title={t("parking.end")}
+              onPress={async () => (await form.submit()) && end()}
+            />
+          </RowGroup>
+          {timer && <RemindersDeniedNotice />}
+        </>
+      )}
       {isTimerOpen && <TimerSheet parking={parking} onClose={() => setIsTimerOpen(false)} />}
     </Screen>
   );

@@ -2,6 +2,8 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -118,14 +120,22 @@ function SizedMap({
 
 /** The map as screens use it: framing, zoom buttons, the user's position and the layers that Settings chose. */
 export function MapPanel({ className, children, ...rest }: Props): ReactElement {
+  const panel = useRef<View>(null);
   const [size, setSize] = useState<Size | null>(null);
+  function resize({ width, height }: Size): void {
+    const next = { width: Math.round(width), height: Math.round(height) };
+    if (next.height > 0) setSize((last) => (last?.width === next.width && last.height === next.height ? last : next));
+  }
+  // The layout event comes a frame late, so a browser's map would first show empty.
+  useLayoutEffect(() => {
+    if (drawing === "browser") resize(panel.current!.getBoundingClientRect());
+  }, []);
   return (
     <View
+      ref={panel}
       testID="map-panel"
       className={classes("overflow-hidden bg-raised", className)}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
       {size && <SizedMap size={size} {...rest} />}
       {children}
