@@ -22,19 +22,20 @@ export async function tidyAtLaunch(context: Context): Promise<void> {
 
 /** Retries pending addresses now, and whenever the connection returns. */
 export function followConnection({ network, addresses, locator }: Context): () => void {
-  let [wasOnline, isRetryDue] = [true, true];
+  let wasOnline: boolean | undefined;
+  let isRetryDue = true;
   // Android refuses lookups in the background, as when the phone leaves a garage in a pocket, so the retry waits.
   function retryIfDue(): void {
     if (!isRetryDue || !locator.state.getState().isForeground) return;
     isRetryDue = false;
     void addresses.retryPending();
   }
-  void network.isOnline().then((isOnline) => (wasOnline = isOnline));
+  void network.isOnline().then((isOnline) => (wasOnline ??= isOnline));
   retryIfDue();
   const stops = [
     locator.state.subscribe(retryIfDue),
     network.onChange((isOnline) => {
-      isRetryDue ||= isOnline && !wasOnline;
+      isRetryDue ||= isOnline && wasOnline === false;
       wasOnline = isOnline;
       retryIfDue();
     }),
