@@ -10,7 +10,7 @@ if (tileUrl && !/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/i.test(tileUrl)) {
   throw new Error("EXPO_PUBLIC_TILE_URL must hold {z}, {x} and {y}.");
 }
 
-// What Expo's template and the notification library's dependencies would add, for push and icon badges.
+// What Expo's template and the libraries would add, for push, icon badges and step counting.
 const UNWANTED_PERMISSIONS = Object.entries({
   "android.permission": [
     "RECORD_AUDIO",
@@ -18,9 +18,15 @@ const UNWANTED_PERMISSIONS = Object.entries({
     "READ_EXTERNAL_STORAGE",
     "WRITE_EXTERNAL_STORAGE",
     "READ_APP_BADGE",
+    "ACTIVITY_RECOGNITION",
   ],
   "com.google.android": ["c2dm.permission.RECEIVE", "finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"],
 }).flatMap(([prefix, names]) => names.map((name) => `${prefix}.${name}`));
+
+// App Store Connect rejects a build that links these frameworks without a text, though the app prompts for neither.
+const MOTION_USAGE = "The motion sensors keep the arrow pointing at your car as you turn.";
+const PHOTOS_USAGE =
+  "You can choose a photo of a receipt or a parking space. The app sees only the one that you choose.";
 
 const { light, dark } = palettes;
 
@@ -44,7 +50,14 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/mark.png",
       backgroundColor: light.fill,
     },
-    permissions: ["SCHEDULE_EXACT_ALARM", "POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "VIBRATE"],
+    permissions: [
+      "SCHEDULE_EXACT_ALARM",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "VIBRATE",
+      // Without it, Android 12 and later give about five motion samples a second. It needs no prompt.
+      "HIGH_SAMPLING_RATE_SENSORS",
+    ],
     blockedPermissions: UNWANTED_PERMISSIONS,
   },
   web: { name: "Car Parking Location Finder", favicon: "./assets/icon.png", output: "single" },
@@ -60,7 +73,7 @@ const config: ExpoConfig = {
           "Your location marks where you park and leads you back. It is used only while the app is open.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USAGE,
       },
     ],
     [
@@ -72,6 +85,10 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    ["expo-sensors", { motionPermission: MOTION_USAGE }],
+    ["expo-image-picker", { photosPermission: PHOTOS_USAGE, microphonePermission: false }],
+    // An app built with Xcode 27 stops at launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }],
     [
       "expo-splash-screen",

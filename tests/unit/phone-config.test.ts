@@ -44,6 +44,7 @@ test("Android asks for the least that the app needs, and is not backed up to Goo
       "ACCESS_NETWORK_STATE",
       "ACCESS_WIFI_STATE",
       "CAMERA",
+      "HIGH_SAMPLING_RATE_SENSORS",
       "INTERNET",
     ],
     ...["POST_NOTIFICATIONS", "RECEIVE_BOOT_COMPLETED", "SCHEDULE_EXACT_ALARM", "VIBRATE"],
@@ -52,11 +53,23 @@ test("Android asks for the least that the app needs, and is not backed up to Goo
   expect(application.activity[0].$["android:screenOrientation"]).toBe("portrait");
 });
 
-test("iOS asks for the camera and location in use, with no push and no background mode", () => {
+test("iOS has the usage texts that the store demands, with no push and no background mode", () => {
   const usages = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
-  expect(usages.sort()).toEqual(["NSCameraUsageDescription", "NSLocationWhenInUseUsageDescription"]);
+  expect(usages.sort()).toEqual([
+    "NSCameraUsageDescription",
+    "NSLocationWhenInUseUsageDescription",
+    "NSMotionUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
+  for (const key of usages) expect(ios.infoPlist[key], key).not.toContain("PRODUCT_NAME");
   expect(ios.entitlements).toEqual({ "com.apple.developer.usernotifications.time-sensitive": true });
   expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+});
+
+test("iOS uses the scene life cycle, which Xcode 27 needs to launch the app", () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
 });
 
 test("the Maps key comes from the build's environment, and the app is told whether there is one", () => {
