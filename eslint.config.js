@@ -1,28 +1,36 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
-// Imports run one way: a folder may not import those listed for it. Types pass freely from actions and below.
-const ABOVE_HOOKS = ["app", "components"];
-const ABOVE_ACTIONS = [...ABOVE_HOOKS, "hooks"];
-const ABOVE_STORAGE = [...ABOVE_ACTIONS, "lib/actions"];
-const BELOW_HOOKS = ["lib/actions", "lib/db", "lib/device"];
-const FORBIDDEN = {
-  app: [],
-  components: ["app"],
-  hooks: ABOVE_HOOKS,
-  "lib/actions": ABOVE_ACTIONS,
-  "lib/db": ABOVE_STORAGE,
-  "lib/device": [...ABOVE_STORAGE, "lib/db"],
-  "lib/{rules,strings}": [...ABOVE_ACTIONS, ...BELOW_HOOKS],
-};
-const paths = (folders) => folders.flatMap((folder) => [`@/${folder}`, `@/${folder}/*`]);
-const layerRules = Object.entries(FORBIDDEN).map(([folder, forbidden]) => {
-  const patterns = [{ group: [...paths([...forbidden, "scripts", "tests"]), "../*"], message: "Imports run one way." }];
-  if (ABOVE_HOOKS.includes(folder)) {
-    patterns.push({ group: paths(BELOW_HOOKS), allowTypeImports: true, message: "Screens reach these through hooks." });
+// From the top down, as docs/architecture.md lists them. A layer imports only those below it.
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "components/ui",
+  "lib/actions",
+  "lib/db",
+  "lib/device",
+  "lib/format",
+  "lib/rules",
+  "lib/strings",
+  "constants",
+];
+const BEHIND_HOOKS = ["lib/actions", "lib/db", "lib/device"];
+const ALSO_FORBIDDEN = { hooks: ["components/ui"], "components/ui": [...BEHIND_HOOKS, "lib/rules", "constants"] };
+
+const within = (folders) => `^@/(${folders.join("|")})(/|$)`;
+const layerRules = LAYERS.map((layer, depth) => {
+  const forbidden = [...LAYERS.slice(0, depth), ...(ALSO_FORBIDDEN[layer] ?? []), "scripts", "tests"];
+  const patterns = [{ regex: `${within(forbidden)}|^\\.\\./`, message: "Imports run one way." }];
+  if (depth < LAYERS.indexOf("hooks")) {
+    patterns.push({
+      regex: within(BEHIND_HOOKS),
+      allowTypeImports: true,
+      message: "Screens reach these through hooks.",
+    });
   }
   return {
-    files: [`${folder}/**/*.{ts,tsx}`],
+    files: [`${layer}/**/*.{ts,tsx}`],
     rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
   };
 });

@@ -13,10 +13,11 @@ import { Platform } from "react-native";
 import { CrashGuard } from "@/components/crash-guard";
 import { SceneGestures } from "@/components/scene-gestures";
 import { TabBar } from "@/components/tab-bar";
+import { AudibleContext } from "@/components/ui/alert";
+import { usePalette } from "@/components/ui/palette";
 import { isTab, type Routes } from "@/constants/routes";
-import { ShowingContext, useApp } from "@/hooks/use-app";
-import { usePalette } from "@/hooks/use-palette";
-import { useRoutes, useScreensKey } from "@/hooks/use-routes";
+import { ShowingContext, useApp } from "@/hooks/core/use-app";
+import { useRoutes, useScreensKey } from "@/hooks/core/use-routes";
 import { t } from "@/lib/strings";
 
 import { SCREENS } from "./screens";
@@ -41,11 +42,13 @@ function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   if (!isFocused && !isTab(route.name)) return null;
   return (
     <ShowingContext value={isFocused}>
-      <SceneGestures onBack={isTab(route.name) ? undefined : back}>
-        <CrashGuard key={JSON.stringify([route.params, screensKey])}>
-          {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
-        </CrashGuard>
-      </SceneGestures>
+      <AudibleContext value={isFocused}>
+        <SceneGestures onBack={isTab(route.name) ? undefined : back}>
+          <CrashGuard key={JSON.stringify([route.params, screensKey])}>
+            {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
+          </CrashGuard>
+        </SceneGestures>
+      </AudibleContext>
     </ShowingContext>
   );
 }

@@ -7,10 +7,10 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { CrashGuard } from "@/components/crash-guard";
 import { LongJobCover, QuestionSheet } from "@/components/feedback-views";
-import { ErrorState } from "@/components/ui/states";
-import { AppContext } from "@/hooks/use-app";
-import { useLifecycle } from "@/hooks/use-lifecycle";
-import { useStartup } from "@/hooks/use-startup";
+import { ErrorState } from "@/components/load-states";
+import { AppContext } from "@/hooks/core/use-app";
+import { useLifecycle } from "@/hooks/core/use-lifecycle";
+import { useStartup } from "@/hooks/core/use-startup";
 
 import { Navigator } from "./navigator";
 

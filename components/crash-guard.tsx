@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 
-import { ErrorState } from "./ui/states";
+import { ErrorState } from "./load-states";
 
 interface State {
   failure: { error: unknown } | null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { dismissToast, undoToast, useFeedback } from "@/hooks/feedback";
-import { useTapGuard } from "@/hooks/use-tap-guard";
+import { dismissToast, undoToast, useFeedback } from "@/hooks/core/feedback";
+import { useTapGuard } from "@/hooks/core/use-tap-guard";
 import { t } from "@/lib/strings";
 
 import { AlertText } from "./ui/alert";

@@ -1,15 +1,15 @@
 // Figures that change by themselves. Each is its own component, so that a tick or a fix renders nothing else.
 import type { ReactElement } from "react";
 
-import { useNow } from "@/hooks/use-now";
-import { useUnits } from "@/hooks/use-overview";
-import { freshFix, usePosition } from "@/hooks/use-position";
+import { useNow } from "@/hooks/core/use-now";
+import { useUnits } from "@/hooks/core/use-overview";
+import { freshFix, usePosition } from "@/hooks/map/use-position";
+import { countdownText, distanceText, spanText } from "@/lib/format";
 import { distanceM, type Point } from "@/lib/rules/geometry";
 import type { Timer } from "@/lib/rules/records";
 import { timerStateAt } from "@/lib/rules/timers";
 import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import { countdownText, distanceText, spanText } from "@/lib/strings/format";
 
 import { Text } from "./ui/text";
 

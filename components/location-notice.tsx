@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useLocationAccess } from "@/hooks/use-position";
+import { useLocationAccess } from "@/hooks/map/use-position";
 import { t } from "@/lib/strings";
 
 import { Notice, NoticeAction } from "./ui/notice";

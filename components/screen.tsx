@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useRoutes } from "@/hooks/use-routes";
+import { useRoutes } from "@/hooks/core/use-routes";
 import { t } from "@/lib/strings";
 
 import { Button, IconButton } from "./ui/button";

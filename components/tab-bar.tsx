@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { isTab, TABS, type TabName } from "@/constants/routes";
-import { useTabPress } from "@/hooks/use-routes";
+import { useTabPress } from "@/hooks/core/use-routes";
 import { t } from "@/lib/strings";
 
 import { ToastBar } from "./feedback-views";

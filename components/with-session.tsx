@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { useSessionDetails, type SessionDetails } from "@/hooks/use-session";
+import { useSessionDetails, type SessionDetails } from "@/hooks/parking/use-session";
 import { t } from "@/lib/strings";
 
+import { Pending } from "./load-states";
 import { GoneScreen, Screen } from "./screen";
-import { Pending } from "./ui/states";
 
 interface Props {
   id: string;

@@ -11,12 +11,12 @@ import { Sheet } from "@/components/ui/sheet";
 import { WhenInput } from "@/components/ui/when-input";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSessionCommands, type SessionDetails } from "@/hooks/use-session";
-import { useDetailsForm, useStayForm } from "@/hooks/use-session-form";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useSessionCommands, type SessionDetails } from "@/hooks/parking/use-session";
+import { useDetailsForm, useStayForm } from "@/hooks/parking/use-session-form";
+import { placeText, zoneText } from "@/lib/format";
 import type { WallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import { placeText, zoneText } from "@/lib/strings/format";
 
 interface MomentProps {
   label: string;

@@ -4,20 +4,20 @@ import { MergeSheet } from "@/components/history/merge-sheet";
 import { lastVisitText } from "@/components/history/place-card";
 import { ReuseBar } from "@/components/history/reuse-bar";
 import { VisitList } from "@/components/history/visit-list";
+import { Pending } from "@/components/load-states";
 import { placePin } from "@/components/map/pins";
 import { SpotMap } from "@/components/map/spot-map";
 import { GoneScreen, Screen } from "@/components/screen";
 import { IconButton } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Fact, Row, RowGroup } from "@/components/ui/row";
-import { Pending } from "@/components/ui/states";
 import type { Routes } from "@/constants/routes";
-import { useTotals, useVisits } from "@/hooks/use-history";
-import { usePark } from "@/hooks/use-park";
-import { usePlace, usePlaceCommands, usePlaceForm } from "@/hooks/use-places";
+import { useTotals, useVisits } from "@/hooks/history/use-history";
+import { usePlace, usePlaceCommands, usePlaceForm } from "@/hooks/history/use-places";
+import { usePark } from "@/hooks/parking/use-park";
+import { countText, placePriceText, placeText, spanText } from "@/lib/format";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { countText, placePriceText, placeText, spanText } from "@/lib/strings/format";
 
 function PlaceDetails({ place }: { place: KnownPlace }): ReactElement {
   const { values, set, errors, save } = usePlaceForm(place);

@@ -11,24 +11,15 @@ import { Button } from "@/components/ui/button";
 import { Fact, Row, RowGroup } from "@/components/ui/row";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
-import { useApp } from "@/hooks/use-app";
-import { useUnits } from "@/hooks/use-overview";
-import { usePark } from "@/hooks/use-park";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/use-session";
+import { useApp } from "@/hooks/core/use-app";
+import { useUnits } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { usePark } from "@/hooks/parking/use-park";
+import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
+import { coordinatesText, dotted, momentText, placeText, priceText, spanText, whereText, zoneText } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { zoneOffset } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import {
-  coordinatesText,
-  dotted,
-  momentText,
-  placeText,
-  priceText,
-  spanText,
-  whereText,
-  zoneText,
-} from "@/lib/strings/format";
 
 function Visit({ session, photos, place, canResume }: SessionDetails): ReactElement {
   const { id, startedAt, endedAt, timeZone, note } = session;

@@ -14,13 +14,13 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
-import { useOtherApps } from "@/hooks/use-other-apps";
-import { useParking } from "@/hooks/use-overview";
-import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/use-session";
-import { useStayAwake } from "@/hooks/use-stay-awake";
+import { useOtherApps } from "@/hooks/core/use-other-apps";
+import { useParking } from "@/hooks/core/use-overview";
+import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
+import { useStayAwake } from "@/hooks/parking/use-stay-awake";
+import { whereText } from "@/lib/format";
 import { ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
-import { whereText } from "@/lib/strings/format";
 
 const SHORT_NOTE = 20;
 

@@ -7,15 +7,15 @@ import { Screen, UnderMap } from "@/components/screen";
 import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { Routes } from "@/constants/routes";
-import type { MapCamera } from "@/hooks/use-map-camera";
-import { useParking } from "@/hooks/use-overview";
-import { usePark } from "@/hooks/use-park";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSessionCommands } from "@/hooks/use-session";
+import { useParking } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import type { MapCamera } from "@/hooks/map/use-map-camera";
+import { usePark } from "@/hooks/parking/use-park";
+import { useSessionCommands } from "@/hooks/parking/use-session";
+import { coordinatesText } from "@/lib/format";
 import type { Point } from "@/lib/rules/geometry";
 import { pointAt, ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
-import { coordinatesText } from "@/lib/strings/format";
 
 const STEP_PT = 12;
 const NUDGES = [

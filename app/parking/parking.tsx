@@ -16,14 +16,14 @@ import { Chip } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import type { Routes } from "@/constants/routes";
-import { useOtherApps } from "@/hooks/use-other-apps";
-import { useParking, useUnits } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSessionCommands, useSessionDetails } from "@/hooks/use-session";
-import { useDetailsForm } from "@/hooks/use-session-form";
+import { useOtherApps } from "@/hooks/core/use-other-apps";
+import { useParking, useUnits } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useSessionCommands, useSessionDetails } from "@/hooks/parking/use-session";
+import { useDetailsForm } from "@/hooks/parking/use-session-form";
 import type { Parking } from "@/lib/db/sessions";
+import { coordinatesText } from "@/lib/format";
 import { t } from "@/lib/strings";
-import { coordinatesText } from "@/lib/strings/format";
 
 function ActiveParking({ parking, isReused }: { parking: Parking; isReused?: boolean }): ReactElement {
   const { session, vehicle, timer } = parking;

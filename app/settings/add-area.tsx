@@ -7,17 +7,17 @@ import { Button } from "@/components/ui/button";
 import { Field, Labelled } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useAreaCommands, useAreaEstimate } from "@/hooks/use-areas";
-import { useDraft } from "@/hooks/use-draft";
-import { useOverview, useSettings } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useDraft } from "@/hooks/core/use-draft";
+import { useOverview, useSettings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useAreaCommands, useAreaEstimate } from "@/hooks/settings/use-areas";
+import { sizeText } from "@/lib/format";
 import { readAreaName } from "@/lib/rules/forms";
 import type { Bounds } from "@/lib/rules/geometry";
 import { boundsOf, ZOOM, type MapView, type Size } from "@/lib/rules/map-view";
 import { check } from "@/lib/rules/refusal";
 import type { TileSource } from "@/lib/rules/tile-source";
 import { t } from "@/lib/strings";
-import { sizeText } from "@/lib/strings/format";
 
 const FRAME_INSET_PT = 28;
 

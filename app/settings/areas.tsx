@@ -6,11 +6,11 @@ import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { Toggle } from "@/components/ui/toggle";
-import { useChangeSettings } from "@/hooks/use-change-settings";
-import { useOverview, useSettings } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useOverview, useSettings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useChangeSettings } from "@/hooks/settings/use-change-settings";
+import { storageText } from "@/lib/format";
 import { t } from "@/lib/strings";
-import { storageText } from "@/lib/strings/format";
 
 export function AreasScreen(): ReactElement {
   const regions = useOverview((all) => all.regions);

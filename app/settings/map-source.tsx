@@ -7,9 +7,9 @@ import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Spinner } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
-import { useSettings } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSourceForm } from "@/hooks/use-source-form";
+import { useSettings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useSourceForm } from "@/hooks/settings/use-source-form";
 import { t } from "@/lib/strings";
 
 export function MapSourceScreen(): ReactElement {

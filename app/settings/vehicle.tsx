@@ -5,9 +5,9 @@ import { VehicleFields } from "@/components/settings/vehicle-fields";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import type { Routes } from "@/constants/routes";
-import { useVehicles } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
-import { useNewVehicle, useVehicleEditor } from "@/hooks/use-vehicle-form";
+import { useVehicles } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useNewVehicle, useVehicleEditor } from "@/hooks/settings/use-vehicle-form";
 import type { Vehicle } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 

@@ -7,10 +7,10 @@ import { vehiclePin } from "@/components/map/pins";
 import { ParkPanel } from "@/components/parking/park-panel";
 import { VehiclePicker } from "@/components/parking/vehicle-picker";
 import { Welcome } from "@/components/parking/welcome";
-import { useChangeSettings } from "@/hooks/use-change-settings";
-import { useChosenVehicle, useParkings } from "@/hooks/use-overview";
-import { usePark } from "@/hooks/use-park";
-import { useRoutes } from "@/hooks/use-routes";
+import { useChosenVehicle, useParkings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { usePark } from "@/hooks/parking/use-park";
+import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import type { Point } from "@/lib/rules/geometry";
 
 const PICKER_HEIGHT = 44;

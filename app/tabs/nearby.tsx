@@ -8,8 +8,8 @@ import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { VehicleTile } from "@/components/vehicle-tile";
-import { useNearbyParkings } from "@/hooks/use-nearby";
-import { useRoutes } from "@/hooks/use-routes";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useNearbyParkings } from "@/hooks/parking/use-nearby";
 import { t } from "@/lib/strings";
 
 export function NearbyScreen(): ReactElement {

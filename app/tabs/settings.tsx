@@ -4,15 +4,15 @@ import { View } from "react-native";
 import { Screen } from "@/components/screen";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
-import { useApp } from "@/hooks/use-app";
-import { useChangeSettings } from "@/hooks/use-change-settings";
-import { useDataCommands } from "@/hooks/use-data-commands";
-import { useOverview, useSettings } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useApp } from "@/hooks/core/use-app";
+import { useOverview, useSettings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useChangeSettings } from "@/hooks/settings/use-change-settings";
+import { useDataCommands } from "@/hooks/settings/use-data-commands";
+import { momentText, storageText } from "@/lib/format";
 import { UNITS } from "@/lib/rules/records";
 import { LEADS_MIN } from "@/lib/rules/timers";
 import { t } from "@/lib/strings";
-import { momentText, storageText } from "@/lib/strings/format";
 
 export function SettingsScreen(): ReactElement {
   const { units, defaultLeadMin, lastBackupAt, tileSource } = useSettings();

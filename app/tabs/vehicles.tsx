@@ -5,10 +5,10 @@ import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { VehicleTile } from "@/components/vehicle-tile";
-import { useParkings, useVehicles } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useParkings, useVehicles } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { dotted } from "@/lib/format";
 import { t } from "@/lib/strings";
-import { dotted } from "@/lib/strings/format";
 
 export function VehiclesScreen(): ReactElement {
   const [vehicles, parkings] = [useVehicles(), useParkings()];

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "
 import { Animated, Easing, Platform, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 
-import type { HeadingFeed } from "@/hooks/use-guidance";
-import { usePalette } from "@/hooks/use-palette";
+import { usePalette } from "@/components/ui/palette";
+import type { HeadingFeed } from "@/hooks/parking/use-compass";
 import { shortTurn } from "@/lib/rules/geometry";
 import { arrowDeg } from "@/lib/rules/guidance";
 import { t } from "@/lib/strings";

@@ -2,11 +2,12 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import type { Guidance, HeadingFeed } from "@/hooks/use-guidance";
-import { useUnits } from "@/hooks/use-overview";
+import { useUnits } from "@/hooks/core/use-overview";
+import type { HeadingFeed } from "@/hooks/parking/use-compass";
+import type { Guidance } from "@/hooks/parking/use-guidance";
+import { distanceText } from "@/lib/format";
 import { arrowDeg, clockHourOf, windOf } from "@/lib/rules/guidance";
 import { t } from "@/lib/strings";
-import { distanceText } from "@/lib/strings/format";
 
 const FIRST_WORDS_MS = 1000;
 const EVERY_MS = 8000;

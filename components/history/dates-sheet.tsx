@@ -6,11 +6,11 @@ import { Chip, ChipGroup } from "@/components/ui/chip";
 import { FieldError, Labelled } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { WhenInput } from "@/components/ui/when-input";
-import { useApp } from "@/hooks/use-app";
-import { useTotals } from "@/hooks/use-history";
+import { useApp } from "@/hooks/core/use-app";
+import { useTotals } from "@/hooks/history/use-history";
+import { rangeText, shortMonthText } from "@/lib/format";
 import { addDays, monthOf, monthRange, wallTime, type DateRange } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import { rangeText, shortMonthText } from "@/lib/strings/format";
 
 export interface NamedRange extends DateRange {
   label: string;

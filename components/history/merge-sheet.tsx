@@ -3,10 +3,10 @@ import { useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { usePlaceCommands } from "@/hooks/use-places";
+import { usePlaceCommands } from "@/hooks/history/use-places";
+import { placeText } from "@/lib/format";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { placeText } from "@/lib/strings/format";
 
 import { PlaceChooser } from "./place-chooser";
 

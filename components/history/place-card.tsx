@@ -5,12 +5,12 @@ import { Badge, Card, CardHead } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import { useUnits } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useUnits } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { dateText, distanceText, dotted, placePriceText, placeText } from "@/lib/format";
 import { distanceM, type Point } from "@/lib/rules/geometry";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { dateText, distanceText, dotted, placePriceText, placeText } from "@/lib/strings/format";
 
 export const lastVisitText = ({ lastVisitAt, lastVisitZone }: KnownPlace): string | null =>
   lastVisitAt === null ? null : dateText(lastVisitAt, lastVisitZone ?? "UTC");

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from "react";
 import { SearchField } from "@/components/ui/field";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { useUnits } from "@/hooks/use-overview";
-import { usePlaces } from "@/hooks/use-places";
+import { useUnits } from "@/hooks/core/use-overview";
+import { usePlaces } from "@/hooks/history/use-places";
+import { distanceText, dotted, placeText } from "@/lib/format";
 import { distanceM, pointOf, type Point } from "@/lib/rules/geometry";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { distanceText, dotted, placeText } from "@/lib/strings/format";
 
 const SHOWN = 12;
 

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
+import { Pending } from "@/components/load-states";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
-import { EmptyState, Pending } from "@/components/ui/states";
-import { usePlaces } from "@/hooks/use-places";
-import { useRoughPosition } from "@/hooks/use-position";
+import { EmptyState } from "@/components/ui/states";
+import { usePlaces } from "@/hooks/history/use-places";
+import { useRoughPosition } from "@/hooks/map/use-position";
 import type { Bounds } from "@/lib/rules/geometry";
 import { PLACE_ORDERS, type PlaceOrder } from "@/lib/rules/places";
 import { t } from "@/lib/strings";

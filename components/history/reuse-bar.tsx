@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Chip, ChipStrip } from "@/components/ui/chip";
-import { useChosenVehicle, useVehicles } from "@/hooks/use-overview";
+import { useChosenVehicle, useVehicles } from "@/hooks/core/use-overview";
 import { t } from "@/lib/strings";
 
 interface Props {

@@ -7,9 +7,9 @@ import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Visit } from "@/lib/db/history";
+import { clockText, dayText, dotted, priceText, spanText, whereText } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
-import { clockText, dayText, dotted, priceText, spanText, whereText } from "@/lib/strings/format";
 
 interface Props {
   visit: Visit;

@@ -1,17 +1,17 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
-import { Pending } from "@/components/ui/states";
+import { Pending } from "@/components/load-states";
 import { Text } from "@/components/ui/text";
-import type { Visits } from "@/hooks/use-history";
-import { useOverview } from "@/hooks/use-overview";
-import { usePark } from "@/hooks/use-park";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSteadyCallback } from "@/hooks/use-steady-callback";
+import { useOverview } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useSteadyCallback } from "@/hooks/core/use-steady-callback";
+import type { Visits } from "@/hooks/history/use-history";
+import { usePark } from "@/hooks/parking/use-park";
 import type { Totals, Visit } from "@/lib/db/history";
+import { dotted, monthText, spendText } from "@/lib/format";
 import type { Total } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
-import { dotted, monthText, spendText } from "@/lib/strings/format";
 
 import { VisitCard } from "./visit-card";
 

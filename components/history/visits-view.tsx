@@ -7,13 +7,13 @@ import { Chip, ChipStrip } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { EmptyState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
-import { useExport, useTotals, useVisits } from "@/hooks/use-history";
-import { useOverview } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useOverview } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useExport, useTotals, useVisits } from "@/hooks/history/use-history";
+import { countText, dotted, spendText } from "@/lib/format";
 import type { Total } from "@/lib/rules/money";
 import { PARKING_TYPES, type ParkingType } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { countText, dotted, spendText } from "@/lib/strings/format";
 
 import { DatesSheet, type NamedRange } from "./dates-sheet";
 import { VisitList } from "./visit-list";

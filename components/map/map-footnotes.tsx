@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { useUnits } from "@/hooks/use-overview";
+import { useUnits } from "@/hooks/core/use-overview";
+import { distanceText, METRES_PER_UNIT } from "@/lib/format";
 import { metresPerPt, type MapView } from "@/lib/rules/map-view";
-import { distanceText, METRES_PER_UNIT } from "@/lib/strings/format";
 
 import { drawing } from "./map-surface";
 import type { MapLayers } from "./map-surface.types";

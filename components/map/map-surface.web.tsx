@@ -4,8 +4,8 @@ import "./leaflet.css";
 import L from "leaflet";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from "react";
 
-import { useApp } from "@/hooks/use-app";
-import { usePalette } from "@/hooks/use-palette";
+import { usePalette } from "@/components/ui/palette";
+import { useApp } from "@/hooks/core/use-app";
 import { pointOf, shortTurn, type Point } from "@/lib/rules/geometry";
 import { ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";

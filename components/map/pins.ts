@@ -1,5 +1,5 @@
+import { dotted, placePriceText, placeText } from "@/lib/format";
 import type { KnownPlace, Session, Vehicle } from "@/lib/rules/records";
-import { dotted, placePriceText, placeText } from "@/lib/strings/format";
 import { palettes } from "@/theme.config";
 
 import type { MapPin } from "./map-surface.types";

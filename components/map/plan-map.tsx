@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 
-import { usePalette } from "@/hooks/use-palette";
+import { usePalette } from "@/components/ui/palette";
 import type { Point } from "@/lib/rules/geometry";
 import { GRID_PT } from "@/lib/rules/grid-png";
 import { metresPerPt, offsetOf, pointAt, zoomedBy, type MapView, type Pixel, type Size } from "@/lib/rules/map-view";

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 
-import { useFileUri } from "@/hooks/use-file-uri";
+import { useFileUri } from "@/hooks/core/use-file-uri";
 import { project, TILE_PT, type MapView, type Size } from "@/lib/rules/map-view";
 import type { Region } from "@/lib/rules/records";
 import { areaHasTile, tilePath, wrapColumn } from "@/lib/rules/tiles";

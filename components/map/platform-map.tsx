@@ -11,9 +11,9 @@ import NativeMap, {
   type Region,
 } from "react-native-maps";
 
-import { useIsShowing } from "@/hooks/use-app";
-import { usePalette } from "@/hooks/use-palette";
-import { regionTilesPath, useGridTile } from "@/hooks/use-tile-files";
+import { usePalette } from "@/components/ui/palette";
+import { useIsShowing } from "@/hooks/core/use-app";
+import { regionTilesPath, useGridTile } from "@/hooks/map/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
 import { boundsOf, degreesAcross, TILE_PT, ZOOM, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
 
@@ -48,7 +48,7 @@ function MountedMap(props: MapSurfaceProps): ReactElement {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const map = useRef<NativeMap>(null);
   const [isReady, setIsReady] = useState(false);
-  const gridPath = useGridTile(layers.isOfflineOnly);
+  const gridPath = useGridTile(layers.isOfflineOnly, palette);
   const moveTo = useEffectEvent((target: MapView) => map.current?.animateToRegion(toRegion(target, size), MOVE_MS));
   useEffect(() => {
     if (isReady) moveTo(view);

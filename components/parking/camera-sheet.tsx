@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
-import { usePhotoCommands } from "@/hooks/use-photos";
+import { usePhotoCommands } from "@/hooks/parking/use-photos";
 import { explain } from "@/lib/rules/refusal";
 import { t } from "@/lib/strings";
 

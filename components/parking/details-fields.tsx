@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Field, FieldError } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
-import { useSessionCommands } from "@/hooks/use-session";
-import type { DetailsForm } from "@/hooks/use-session-form";
+import { useSessionCommands } from "@/hooks/parking/use-session";
+import type { DetailsForm } from "@/hooks/parking/use-session-form";
+import { dateText } from "@/lib/format";
 import { PARKING_TYPES, type Session } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { dateText } from "@/lib/strings/format";
 
 export const noteFromText = ({ noteFrom, timeZone }: Session): string | null =>
   noteFrom === null ? null : t("parking.noteFrom", { date: dateText(noteFrom, timeZone) });

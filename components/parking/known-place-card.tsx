@@ -4,11 +4,11 @@ import { Card, CardHead } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useApp } from "@/hooks/use-app";
-import type { DetailsForm } from "@/hooks/use-session-form";
+import { useApp } from "@/hooks/core/use-app";
+import type { DetailsForm } from "@/hooks/parking/use-session-form";
+import { amountText, placePriceText, placeText } from "@/lib/format";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { amountText, placePriceText, placeText } from "@/lib/strings/format";
 
 interface Props {
   place: KnownPlace;

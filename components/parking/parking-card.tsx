@@ -7,11 +7,11 @@ import { Card, CardFoot, CardHead } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { VehicleTile } from "@/components/vehicle-tile";
-import { useRoutes } from "@/hooks/use-routes";
-import { useSessionCommands } from "@/hooks/use-session";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useSessionCommands } from "@/hooks/parking/use-session";
 import type { Parking } from "@/lib/db/sessions";
+import { whereText } from "@/lib/format";
 import { t } from "@/lib/strings";
-import { whereText } from "@/lib/strings/format";
 
 export function ParkingCard({ session, vehicle, timer }: Parking): ReactElement {
   const { id } = session;

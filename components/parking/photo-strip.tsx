@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import { useFileUri } from "@/hooks/use-file-uri";
-import { usePhotoCommands } from "@/hooks/use-photos";
+import { useFileUri } from "@/hooks/core/use-file-uri";
+import { usePhotoCommands } from "@/hooks/parking/use-photos";
 import type { Photo } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Notice, NoticeAction } from "@/components/ui/notice";
-import { useOtherApps } from "@/hooks/use-other-apps";
-import { useReminderAccess } from "@/hooks/use-timer";
+import { useOtherApps } from "@/hooks/core/use-other-apps";
+import { useReminderAccess } from "@/hooks/parking/use-timer";
 import { t } from "@/lib/strings";
 
 /** With a timer running, "never asked" warns too: a restored timer has had no prompt, and would stay silent. */

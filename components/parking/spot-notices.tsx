@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
 import { Notice, NoticeAction } from "@/components/ui/notice";
-import { useUnits } from "@/hooks/use-overview";
-import { freshFix, usePosition } from "@/hooks/use-position";
-import { useSessionCommands } from "@/hooks/use-session";
+import { useUnits } from "@/hooks/core/use-overview";
+import { freshFix, usePosition } from "@/hooks/map/use-position";
+import { useSessionCommands } from "@/hooks/parking/use-session";
+import { distanceText } from "@/lib/format";
 import { isRoughSpot } from "@/lib/rules/fix-choice";
 import { distanceM } from "@/lib/rules/geometry";
 import { isFarFromReused } from "@/lib/rules/places";
 import type { Session, Units } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { distanceText } from "@/lib/strings/format";
 
 export function accuracyText({ source, accuracyM }: Session, units: Units): string {
   if (source === "manual") return t("parking.byHand");

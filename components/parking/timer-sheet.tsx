@@ -9,12 +9,13 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { WhenInput } from "@/components/ui/when-input";
-import { useApp } from "@/hooks/use-app";
-import { useNow } from "@/hooks/use-now";
-import { useOtherApps } from "@/hooks/use-other-apps";
-import { useSettings } from "@/hooks/use-overview";
-import { useTimerCommands } from "@/hooks/use-timer";
+import { useApp } from "@/hooks/core/use-app";
+import { useNow } from "@/hooks/core/use-now";
+import { useOtherApps } from "@/hooks/core/use-other-apps";
+import { useSettings } from "@/hooks/core/use-overview";
+import { useTimerCommands } from "@/hooks/parking/use-timer";
 import type { Parking } from "@/lib/db/sessions";
+import { clockText, spanText } from "@/lib/format";
 import { check } from "@/lib/rules/refusal";
 import {
   checkDuration,
@@ -27,7 +28,6 @@ import {
 } from "@/lib/rules/timers";
 import { MINUTE_MS, wallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
-import { clockText, spanText } from "@/lib/strings/format";
 
 import { RemindersDeniedNotice } from "./reminders-denied-notice";
 

@@ -9,9 +9,9 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { VehicleTile } from "@/components/vehicle-tile";
-import { useChangeSettings } from "@/hooks/use-change-settings";
-import { useVehicles } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useVehicles } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import type { Vehicle } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useNewVehicle } from "@/hooks/use-vehicle-form";
+import { useNewVehicle } from "@/hooks/settings/use-vehicle-form";
 import { t } from "@/lib/strings";
 
 import { HomePanel } from "./home-panel";

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { ProgressBar } from "@/components/ui/states";
-import { useApp } from "@/hooks/use-app";
-import { useAreaCommands, useDownloadShare } from "@/hooks/use-areas";
-import { useSettings } from "@/hooks/use-overview";
-import { useRoutes } from "@/hooks/use-routes";
+import { useApp } from "@/hooks/core/use-app";
+import { useSettings } from "@/hooks/core/use-overview";
+import { useRoutes } from "@/hooks/core/use-routes";
+import { useAreaCommands, useDownloadShare } from "@/hooks/settings/use-areas";
+import { dateText, dotted, sizeText } from "@/lib/format";
 import type { Region } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
-import { dateText, dotted, sizeText } from "@/lib/strings/format";
 
 export function AreaRow({ region }: { region: Region }): ReactElement {
   const { name, state, failure } = region;

@@ -4,7 +4,7 @@ import { ChipGroup } from "@/components/ui/chip";
 import { Field } from "@/components/ui/field";
 import { Touch } from "@/components/ui/touch";
 import { VehicleTile } from "@/components/vehicle-tile";
-import type { VehicleForm } from "@/hooks/use-vehicle-form";
+import type { VehicleForm } from "@/hooks/settings/use-vehicle-form";
 import { t } from "@/lib/strings";
 import { vehiclePaints } from "@/theme.config";
 

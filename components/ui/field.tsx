@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
 import { t } from "@/lib/strings";
 
 import { AlertText } from "./alert";
 import { IconButton } from "./button";
 import { classes } from "./classes";
 import { Icon } from "./icon";
+import { usePalette } from "./palette";
 import { Text } from "./text";
 
 export const INPUT_BOX = "min-h-12 rounded-chip border border-line bg-card px-3 font-regular text-field text-ink";

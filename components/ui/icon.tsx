@@ -2,9 +2,8 @@ import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
-
 import { classes, TINTS, type Tone } from "./classes";
+import { usePalette } from "./palette";
 
 export type IconName = ComponentProps<typeof MaterialIcons>["name"];
 

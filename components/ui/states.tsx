@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
-import { explain } from "@/lib/rules/refusal";
 import { t } from "@/lib/strings";
 
-import { Button } from "./button";
 import type { Tone } from "./classes";
 import { IconTile, type IconName } from "./icon";
+import { usePalette } from "./palette";
 import { Text } from "./text";
 
 interface EmptyProps {
@@ -35,35 +33,8 @@ export function EmptyState({ icon, tone, title, body, children }: EmptyProps): R
   );
 }
 
-export function ErrorState({
-  error,
-  onRetry,
-  children,
-}: {
-  error: unknown;
-  onRetry(): void;
-  children?: ReactNode;
-}): ReactElement {
-  return (
-    <EmptyState icon="error-outline" tone="danger" title={t("error.title")} body={explain(error)}>
-      <Button label={t("action.retry")} onPress={onRetry} />
-      {children}
-    </EmptyState>
-  );
-}
-
 export function Spinner(): ReactElement {
   return <ActivityIndicator aria-label={t("state.loading")} color={usePalette().brand} />;
-}
-
-/** Stands in for data that is not there: why it failed, or that it is on its way. */
-export function Pending({ error, refetch }: { error: unknown; refetch(): void }): ReactElement {
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return (
-    <View className="grow justify-center py-10">
-      <Spinner />
-    </View>
-  );
 }
 
 export function ProgressBar({ label, share }: { label: string; share: number }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Switch } from "react-native";
 
-import { usePalette } from "@/hooks/use-palette";
+import { usePalette } from "./palette";
 
 export function Toggle({
   label,

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
+import { calendarText, clockText } from "@/lib/format";
 import { t } from "@/lib/strings";
-import { calendarText, clockText } from "@/lib/strings/format";
 
 import { Button } from "./button";
 import type { WhenInputProps } from "./when-input.types";

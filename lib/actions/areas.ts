@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { allRegions } from "@/lib/db/regions";
 import { regions } from "@/lib/db/schema";
+import { sizeText } from "@/lib/format";
 import type { Bounds, Point } from "@/lib/rules/geometry";
 import { TILE_PT } from "@/lib/rules/map-view";
 import { regionRecord, type Region } from "@/lib/rules/records";
@@ -19,7 +20,6 @@ import {
   tilesOf,
 } from "@/lib/rules/tiles";
 import { t } from "@/lib/strings";
-import { sizeText } from "@/lib/strings/format";
 
 import type { Context } from "./context";
 import { createTileClient, DOWNLOAD_PATIENCE, inParallel, ONE_TRY, type Patience } from "./tile-client";

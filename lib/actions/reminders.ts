@@ -2,10 +2,10 @@ import { and, eq } from "drizzle-orm";
 
 import { timers } from "@/lib/db/schema";
 import { activeParkings, type Parking } from "@/lib/db/sessions";
+import { clockText } from "@/lib/format";
 import { createQueue } from "@/lib/rules/queue";
 import { timerStateAt, warningAt } from "@/lib/rules/timers";
 import { t } from "@/lib/strings";
-import { clockText } from "@/lib/strings/format";
 
 import type { Resources } from "./context";
 

@@ -1,6 +1,6 @@
-import { buildTileSource } from "@/constants/build";
 import { readSettings, writeSettings } from "@/lib/db/settings";
 import type { Db } from "@/lib/db/store";
+import { buildTileSource } from "@/lib/device/build";
 import type { RegionalDefaults } from "@/lib/device/types";
 import { storedSettings, type StoredSettings } from "@/lib/rules/records";
 

@@ -1,5 +1,6 @@
 export const common = {
   "app.name": "Car Parking Location Finder",
+
   "tab.Home": "Home",
   "tab.Nearby": "Nearby",
   "tab.History": "History",
@@ -17,6 +18,7 @@ export const common = {
   "action.retry": "Try again",
   "action.save": "Save",
   "action.undo": "Undo",
+
   "state.loading": "Loading",
 
   "field.nameNeeded": "Enter a name.",
@@ -41,24 +43,6 @@ export const common = {
   "error.cannotResume": "Only a vehicle's latest parking can be resumed, while it is not parked elsewhere.",
   "error.noMapApp": "No map app would open. The car is at {coordinates}.",
   "error.noSettings": "Change this in the site settings, beside your browser's address bar.",
-
-  "short.m": "{count} m",
-  "short.km": "{count} km",
-  "short.ft": "{count} ft",
-  "short.mi": "{count} mi",
-  "spoken.m": "{count} metre|{count} metres",
-  "spoken.km": "{count} kilometre|{count} kilometres",
-  "spoken.ft": "{count} foot|{count} feet",
-  "spoken.mi": "{count} mile|{count} miles",
-  "span.minutes": "{minutes} min",
-  "span.hours": "{hours} h",
-  "span.hoursMinutes": "{hours} h {minutes} min",
-  "span.days": "{days} d",
-  "span.daysHours": "{days} d {hours} h",
-  "size.kb": "{amount} kB",
-  "size.mb": "{amount} MB",
-  "size.gb": "{amount} GB",
-  "time.zone": "{city} time",
 
   "type.street": "Street",
   "type.garage": "Garage",

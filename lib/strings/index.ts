@@ -1,9 +1,38 @@
+import { backup } from "./backup";
 import { common } from "./common";
-import { data } from "./data";
+import { compass } from "./compass";
+import { csv } from "./csv";
+import { guide } from "./guide";
 import { history } from "./history";
+import { maps } from "./maps";
+import { mark } from "./mark";
+import { measures } from "./measures";
+import { money } from "./money";
 import { parking } from "./parking";
+import { photos } from "./photos";
+import { places } from "./places";
+import { settings } from "./settings";
+import { timer } from "./timer";
+import { vehicles } from "./vehicles";
 
-const english = { ...common, ...parking, ...history, ...data };
+const english = {
+  ...backup,
+  ...common,
+  ...compass,
+  ...csv,
+  ...guide,
+  ...history,
+  ...maps,
+  ...mark,
+  ...measures,
+  ...money,
+  ...parking,
+  ...photos,
+  ...places,
+  ...settings,
+  ...timer,
+  ...vehicles,
+};
 
 export type StringKey = keyof typeof english;
 export type StringValues = Record<string, string | number>;

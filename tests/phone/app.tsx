@@ -5,8 +5,8 @@ import NativeMap from "react-native-maps";
 import initSqlJs from "sql.js";
 
 import { Root } from "@/app/root";
-import { dismissToast } from "@/hooks/feedback";
-import { forgetDrafts } from "@/hooks/use-draft";
+import { dismissToast } from "@/hooks/core/feedback";
+import { forgetDrafts } from "@/hooks/core/use-draft";
 import { HELSINKI } from "@/scripts/sample/points";
 
 import { phone } from "./native";

@@ -2,13 +2,13 @@ import * as fc from "fast-check";
 import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { watchHeading } from "@/lib/actions/heading";
+import { distanceText } from "@/lib/format";
 import { contrast, inkOn } from "@/lib/rules/colour";
 import { bearingDeg, distanceM, shortTurn } from "@/lib/rules/geometry";
 import { arrowDeg, clockHourOf, hasArrived, roughEnd, windOf } from "@/lib/rules/guidance";
 import { steadyHeading } from "@/lib/rules/heading-filter";
 import { frame, offsetOf, pointAt } from "@/lib/rules/map-view";
 import { areaHasTile, tilesOf } from "@/lib/rules/tiles";
-import { distanceText } from "@/lib/strings/format";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 import { palettes, vehiclePaints } from "@/theme.config";
 

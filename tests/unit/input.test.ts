@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { amountText } from "@/lib/format";
 import { composeAddress } from "@/lib/rules/address";
 import { readCost, readInstant, readNote, readPlate, readVehicleName } from "@/lib/rules/forms";
 import { MAX_CENTS, readCents } from "@/lib/rules/money";
@@ -8,7 +9,6 @@ import { explain } from "@/lib/rules/refusal";
 import { checkAllowsDownloads, readTileSource } from "@/lib/rules/tile-source";
 import { checkDuration, fittingLead, nextClockTime, readDuration } from "@/lib/rules/timers";
 import { instantsAt, monthRange, wallTime } from "@/lib/rules/zoned-time";
-import { amountText } from "@/lib/strings/format";
 
 describe("a cost", () => {
   test.each([

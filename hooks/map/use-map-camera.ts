@@ -1,0 +1,36 @@
+import { useState } from "react";
+
+import { useIsShowing } from "@/hooks/core/use-app";
+import type { Point } from "@/lib/rules/geometry";
+import { frame, type Framing, type MapView } from "@/lib/rules/map-view";
+
+export interface MapCamera {
+  /** Where the map is told to go. */
+  target: MapView;
+  /** Where it is, which a gesture can change. */
+  shown: MapView;
+  isFollowing: boolean;
+  follow(): void;
+  stopFollowing(): void;
+  moveTo(change: (shown: MapView) => MapView): void;
+  settleAt(view: MapView): void;
+}
+
+const aimedAt = (view: MapView, isFollowing: boolean) => ({ target: view, shown: view, isFollowing });
+
+/** Keeps the points in frame until the user moves the map. */
+export function useMapCamera(points: Point[], framing: Framing): MapCamera {
+  const [state, setState] = useState(() => aimedAt(frame(points, framing, null), true));
+  const framed = state.isFollowing ? frame(points, framing, state.target) : state.target;
+  if (framed !== state.target) setState(aimedAt(framed, true));
+  // A hidden map may be taken down, and is to come back where it was left.
+  if (!useIsShowing() && state.shown !== state.target) setState(aimedAt(state.shown, false));
+  return {
+    ...state,
+    follow: () => setState(aimedAt(frame(points, framing, null), true)),
+    stopFollowing: () => setState((last) => (last.isFollowing ? { ...last, isFollowing: false } : last)),
+    moveTo: (change) => setState((last) => aimedAt(change(last.shown), false)),
+    // While following, the map only echoes the target, rounded to its pixels.
+    settleAt: (shown) => setState((last) => (last.isFollowing ? last : { ...last, shown })),
+  };
+}

@@ -1,0 +1,23 @@
+import { useEffect, useState } from "react";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { useApp } from "@/hooks/core/use-app";
+import { useIsForeground } from "@/hooks/core/use-now";
+import { usePosition } from "@/hooks/map/use-position";
+import { watchHeading, type CompassStatus } from "@/lib/actions/heading";
+
+export type HeadingFeed = Pick<StoreApi<number | null>, "getState" | "subscribe">;
+
+/** Headings go to the feed and not into state, so that a reading renders nothing. */
+export function useCompass(): { status: CompassStatus; headings: HeadingFeed } {
+  const context = useApp();
+  const isForeground = useIsForeground();
+  // The compass needs the location permission, which can come while the screen is open.
+  const isAllowed = usePosition(({ access }) => access === "granted" || access === "approximate");
+  const [status, setStatus] = useState<CompassStatus>("waiting");
+  const [headings] = useState(() => createStore<number | null>(() => null));
+  useEffect(() => {
+    if (isForeground && isAllowed) return watchHeading(context, (degrees) => headings.setState(degrees), setStatus);
+  }, [context, headings, isForeground, isAllowed]);
+  return { status, headings };
+}

@@ -1,0 +1,24 @@
+import { Camera } from "expo-camera";
+
+import { showToast } from "@/hooks/core/feedback";
+import { useCommand } from "@/hooks/core/use-command";
+import { addPhoto, deletePhoto } from "@/lib/actions/photos";
+import type { Picture } from "@/lib/device/images.types";
+import type { Photo } from "@/lib/rules/records";
+import { t } from "@/lib/strings";
+
+interface PhotoCommands {
+  askForCamera(onAnswer: (isGranted: boolean) => void): void;
+  add(sessionId: string, capture: () => Promise<Picture>, onDone: () => void): Promise<void>;
+  remove(photo: Photo): void;
+}
+
+export function usePhotoCommands(onError?: (error: unknown) => void): PhotoCommands {
+  const run = useCommand(onError);
+  return {
+    askForCamera: (onAnswer) => run(async () => onAnswer((await Camera.requestCameraPermissionsAsync()).granted)),
+    add: (sessionId, capture, onDone) => run(async (context) => addPhoto(context, sessionId, await capture()), onDone),
+    remove: (photo) =>
+      run(async (context) => showToast({ message: t("photo.removed"), undoable: await deletePhoto(context, photo) })),
+  };
+}

@@ -1,0 +1,77 @@
+import { useState } from "react";
+
+import { ask, showError } from "@/hooks/core/feedback";
+import { useApp } from "@/hooks/core/use-app";
+import { useCommand } from "@/hooks/core/use-command";
+import { useAutosave, useDraft, type Form } from "@/hooks/core/use-draft";
+import { useParkings, useVehicles } from "@/hooks/core/use-overview";
+import { addVehicle, deleteVehicle, editVehicle, type VehicleDetails } from "@/lib/actions/vehicles";
+import { readPlate, readVehicleName } from "@/lib/rules/forms";
+import type { Vehicle } from "@/lib/rules/records";
+import { check, refuse } from "@/lib/rules/refusal";
+import { t } from "@/lib/strings";
+import { vehiclePaints } from "@/theme.config";
+
+export type VehicleForm = Pick<
+  Form<{ name: string; plate: string; color: string }, "name" | "plate">,
+  "values" | "set" | "errors"
+>;
+
+/** The first vehicle also brings the location prompt, which the welcome text has just explained. */
+export function useNewVehicle(name: string, onAdded?: () => void): VehicleForm & { add(): void } {
+  const vehicles = useVehicles();
+  const run = useCommand();
+  const [hasTried, setHasTried] = useState(false);
+  const color = Object.values(vehiclePaints).find((paint) => !vehicles.some((vehicle) => vehicle.color === paint));
+  const draft = useDraft(`new vehicle ${name}`, { name, plate: "", color: color ?? vehiclePaints.orange });
+  const typedName = check(() => readVehicleName(draft.values.name));
+  const plate = check(() => readPlate(draft.values.plate));
+
+  function add(): void {
+    setHasTried(true);
+    if (typedName.error !== undefined || plate.error !== undefined) return;
+    void run(async (context) => {
+      await addVehicle(context, { name: typedName.value, plate: plate.value, color: draft.values.color });
+      draft.discard();
+      if (context.locator.state.getState().access === "unasked") context.locator.request().catch(showError);
+    }, onAdded);
+  }
+  return {
+    ...draft,
+    add,
+    errors: { name: hasTried || draft.values.name ? typedName.error : undefined, plate: plate.error },
+  };
+}
+
+export function useVehicleEditor(
+  vehicle: Vehicle,
+  onDone: () => void,
+): VehicleForm & { finish(): void; remove(): void } {
+  const context = useApp();
+  const isParked = useParkings().some(({ session }) => session.vehicleId === vehicle.id);
+  const run = useCommand();
+  const write = (details: Partial<VehicleDetails>) => () => editVehicle(context, vehicle, details);
+  const form = useAutosave(
+    useDraft(`vehicle ${vehicle.id}`, { name: vehicle.name, plate: vehicle.plate ?? "", color: vehicle.color }),
+    {
+      name: { fields: ["name"], prepare: ({ name }) => write({ name: readVehicleName(name) }) },
+      plate: { fields: ["plate"], prepare: ({ plate }) => write({ plate: readPlate(plate) }) },
+      color: { fields: ["color"], prepare: ({ color }) => write({ color }) },
+    },
+  );
+
+  async function confirmAndDelete(): Promise<boolean> {
+    if (isParked) refuse("vehicle.endFirst");
+    const answer = await ask({
+      title: t("vehicle.deleteTitle", { name: vehicle.name }),
+      body: t("vehicle.deleteBody"),
+      confirm: t("vehicle.deleteKeep"),
+      alternative: t("vehicle.deleteAll"),
+    });
+    if (!answer) return false;
+    form.discard();
+    await deleteVehicle(context, vehicle.id, answer === "confirm" ? "keep" : "delete");
+    return true;
+  }
+  return { ...form, finish: () => run(form.submit, onDone), remove: () => run(confirmAndDelete, onDone) };
+}

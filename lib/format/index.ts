@@ -1,0 +1,4 @@
+export * from "./measures";
+export * from "./money";
+export * from "./time";
+export * from "./titles";

@@ -1,0 +1,16 @@
+export const csv = {
+  "csv.start": "Start",
+  "csv.end": "End",
+  "csv.zone": "Time zone",
+  "csv.minutes": "Minutes",
+  "csv.vehicle": "Vehicle",
+  "csv.plate": "Plate",
+  "csv.place": "Place",
+  "csv.address": "Address",
+  "csv.type": "Type",
+  "csv.cost": "Cost",
+  "csv.currency": "Currency",
+  "csv.note": "Note",
+  "csv.latitude": "Latitude",
+  "csv.longitude": "Longitude",
+} as const;

@@ -1,0 +1,23 @@
+export const guide = {
+  "guide.title": "Guide",
+  "guide.arrived": "You're at your car",
+  "guide.arrivedAtSpot": "You're at the spot",
+  "guide.direction": "{distance} {wind}",
+  "guide.walk": "about {span} on foot",
+  "guide.locating": "Finding your position…",
+  "guide.noPosition": "No position",
+  "guide.stale": "No signal. This is from where you were {span} ago.",
+  "guide.justNow": "under a minute",
+  "guide.rough.fix": "Your position is only good to ±{accuracy}.",
+  "guide.rough.pin": "The pin is only good to ±{accuracy}.",
+  "guide.spoken": "{distance}, {hour} o'clock",
+
+  "wind.n": "north",
+  "wind.ne": "north-east",
+  "wind.e": "east",
+  "wind.se": "south-east",
+  "wind.s": "south",
+  "wind.sw": "south-west",
+  "wind.w": "west",
+  "wind.nw": "north-west",
+} as const;

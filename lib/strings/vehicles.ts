@@ -1,0 +1,28 @@
+export const vehicles = {
+  "vehicle.add": "Add vehicle",
+  "vehicle.new": "New vehicle",
+  "vehicle.title": "Vehicle",
+  "vehicle.name": "Name",
+  "vehicle.plate": "Plate (optional)",
+  "vehicle.colour": "Colour",
+  "vehicle.emptyTitle": "No vehicles yet",
+  "vehicle.emptyBody": "Add one to start saving where it is parked.",
+  "vehicle.delete": "Delete vehicle",
+  "vehicle.deleteTitle": "Delete {name}?",
+  "vehicle.deleteBody":
+    "Its past parkings can stay in History under its name, or be deleted for good with their photos.",
+  "vehicle.deleteKeep": "Delete, keep its history",
+  "vehicle.deleteAll": "Delete with its history",
+  "vehicle.endFirst": "End this vehicle's parking before deleting it.",
+  "vehicle.recovered": "Recovered vehicle",
+
+  "paint.orange": "Orange",
+  "paint.red": "Red",
+  "paint.yellow": "Yellow",
+  "paint.green": "Green",
+  "paint.blue": "Blue",
+  "paint.purple": "Purple",
+  "paint.white": "White",
+  "paint.silver": "Silver",
+  "paint.black": "Black",
+} as const;
