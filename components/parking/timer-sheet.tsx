@@ -16,16 +16,9 @@ import { useSettings } from "@/hooks/core/use-overview";
 import { useTimerCommands } from "@/hooks/parking/use-timer";
 import type { Parking } from "@/lib/db/sessions";
 import { clockText, spanText } from "@/lib/format";
+import { readDuration } from "@/lib/rules/duration";
 import { check } from "@/lib/rules/refusal";
-import {
-  checkDuration,
-  fittingLead,
-  leadFits,
-  LEADS_MIN,
-  nextClockTime,
-  readDuration,
-  TIMER_PRESETS_MIN,
-} from "@/lib/rules/timers";
+import { checkDuration, fittingLead, leadFits, LEADS_MIN, nextClockTime, TIMER_PRESETS_MIN } from "@/lib/rules/timers";
 import { MINUTE_MS, wallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 

@@ -1,6 +1,5 @@
 import type { Timer } from "./records";
 import { refuse } from "./refusal";
-import { plainDigits } from "./text";
 import { addDays, DAY_MS, instantsAt, MINUTE_MS, wallTime } from "./zoned-time";
 
 export const TIMER_PRESETS_MIN = [15, 30, 60, 120];
@@ -16,14 +15,6 @@ export function checkDuration(durationMs: number): number {
   if (durationMs <= MINUTE_MS) refuse("timer.tooShort");
   if (durationMs > DAY_MS) refuse("timer.tooLong");
   return durationMs;
-}
-
-/** Takes "90", "90 min", "1:30", "1h 30" and "1,5 h". */
-export function readDuration(typed: string): number {
-  const text = plainDigits(typed).toLowerCase().replace(",", ".");
-  const [, hours, minutes] = /^(?:(\d+(?:\.\d+)?)\s*(?:h[a-z]*|:))?\s*(?:(\d+)\s*(?:m[a-z]*)?)?$/.exec(text) ?? [];
-  if (!hours && !minutes) refuse("timer.notMinutes");
-  return Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0)) * MINUTE_MS;
 }
 
 /** The next time that the clock shows `time`: today, or else tomorrow. */

@@ -3,11 +3,12 @@ import { describe, expect, test } from "vitest";
 
 import { amountText } from "@/lib/format";
 import { composeAddress } from "@/lib/rules/address";
+import { readDuration } from "@/lib/rules/duration";
 import { readCost, readInstant, readNote, readPlate, readVehicleName } from "@/lib/rules/forms";
 import { MAX_CENTS, readCents } from "@/lib/rules/money";
 import { explain } from "@/lib/rules/refusal";
 import { checkAllowsDownloads, readTileSource } from "@/lib/rules/tile-source";
-import { checkDuration, fittingLead, nextClockTime, readDuration } from "@/lib/rules/timers";
+import { checkDuration, fittingLead, nextClockTime } from "@/lib/rules/timers";
 import { instantsAt, monthRange, wallTime } from "@/lib/rules/zoned-time";
 
 describe("a cost", () => {
