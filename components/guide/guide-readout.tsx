@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/core/use-now";
 import { useUnits } from "@/hooks/core/use-overview";
 import { usePosition } from "@/hooks/map/use-position";
-import { useCompass } from "@/hooks/parking/use-compass";
+import { hasHeading, useCompass } from "@/hooks/parking/use-compass";
 import { useGuidance } from "@/hooks/parking/use-guidance";
 import { distanceText, spanText } from "@/lib/format";
 import { walkingMs, windOf } from "@/lib/rules/guidance";
@@ -16,7 +16,7 @@ import type { Session } from "@/lib/rules/records";
 import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
-import { CompassDial } from "./compass-dial";
+import { CompassDial, CompassHint } from "./compass-dial";
 import { SpokenGuidance } from "./spoken-guidance";
 
 function StaleNotice({ since }: { since: number }): ReactElement {
@@ -46,12 +46,11 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
   const { metres, bearing, isArrived, staleSince, rough } = guidance;
   const distance = distanceText(metres, units);
   const arrivedText = t(session.status === "active" ? "guide.arrived" : "guide.arrivedAtSpot");
-  const hasHeading = status === "good" || status === "poor";
   return (
     <View testID="guide-readout" className="gap-3">
       <View className="flex-row items-center gap-4">
-        {hasHeading ? (
-          <CompassDial bearing={bearing} headings={headings} />
+        {hasHeading(status) ? (
+          <CompassDial bearing={bearing} headings={headings} status={status} />
         ) : (
           isArrived && <IconTile name="check" tone="good" size="large" />
         )}
@@ -85,8 +84,7 @@ export function GuideReadout({ session }: { session: Session }): ReactElement {
         </View>
       </View>
       {staleSince !== null && <StaleNotice since={staleSince} />}
-      {status === "missing" && <Notice icon="explore-off" text={t("guide.noCompass")} />}
-      {status === "poor" && <Notice icon="explore" text={t("guide.calibrate")} />}
+      <CompassHint status={status} />
       <SpokenGuidance guidance={guidance} headings={headings} />
     </View>
   );

@@ -6,7 +6,12 @@ import { useIsForeground } from "@/hooks/core/use-now";
 import { usePosition } from "@/hooks/map/use-position";
 import { watchHeading, type CompassStatus } from "@/lib/actions/heading";
 
+export type { CompassStatus };
+
+/** Degrees clockwise from true north, or null while there are none. */
 export type HeadingFeed = Pick<StoreApi<number | null>, "getState" | "subscribe">;
+
+export const hasHeading = (status: CompassStatus): boolean => status !== "waiting" && status !== "missing";
 
 /** Headings go to the feed and not into state, so that a reading renders nothing. */
 export function useCompass(): { status: CompassStatus; headings: HeadingFeed } {

@@ -1,7 +1,8 @@
 import type { Devices } from "@/lib/device/types";
 import { HEADING_SILENCE_MS, steadyHeading, type SteadyHeading } from "@/lib/rules/heading-filter";
 
-export type CompassStatus = "waiting" | "good" | "poor" | "missing";
+/** `course` is the direction of the walk, standing in for a compass. */
+export type CompassStatus = "waiting" | "good" | "unsure" | "course" | "missing";
 
 // Android stays silent on a phone with no compass.
 const FIRST_READING_MS = 3000;
@@ -25,7 +26,7 @@ export function watchHeading(
       if (isStopped) return;
       steady = steadyHeading(steady, clock.now(), degrees);
       onHeading(steady.degrees);
-      report(isPoor ? "poor" : "good");
+      report(isPoor ? "unsure" : "good");
       // Readings stop when the phone is still, which would leave the filter short of the last one.
       clearTimeout(silence);
       silence = setTimeout(() => onHeading(degrees), HEADING_SILENCE_MS);

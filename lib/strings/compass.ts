@@ -1,5 +1,7 @@
 export const compass = {
-  "guide.noCompass": "No compass reading, so there is no arrow. Follow the map.",
-  "guide.calibrate": "The compass is unsure. Hold the phone flat, away from metal, and move it in a figure of eight.",
-  "guide.arrow": "Arrow to the car",
+  "compass.missing": "No compass reading. Follow the map, or walk on to get an arrow.",
+  "compass.course": "No compass reading. The arrow goes by the way you walk.",
+  "compass.unsure": "The compass is unsure. Step away from metal and turn around once.",
+  "compass.arrow": "Arrow to the car",
+  "compass.unsureArrow": "Arrow to the car, unsure",
 } as const;
