@@ -8,7 +8,7 @@ import { countdownText, distanceText, spanText } from "@/lib/format";
 import { distanceM, type Point } from "@/lib/rules/geometry";
 import type { Timer } from "@/lib/rules/records";
 import { timerStateAt } from "@/lib/rules/timers";
-import { MINUTE_MS } from "@/lib/rules/zoned-time";
+import { MINUTE_MS, stayMs } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
 import { Text } from "./ui/text";
@@ -24,8 +24,10 @@ export function LiveDistance({ to, testID }: { to: Point; testID?: string }): Re
 }
 
 export function TimeParked({ since }: { since: number }): string {
-  const ms = useNow(10_000) - since;
-  return ms < MINUTE_MS ? t("parking.justParked") : t("parking.parkedFor", { span: spanText(ms) });
+  const now = useNow(10_000);
+  return now - since < MINUTE_MS
+    ? t("parking.justParked")
+    : t("parking.parkedFor", { span: spanText(stayMs(since, now)) });
 }
 
 export function Countdown({ timer }: { timer: Timer }): ReactElement {

@@ -16,7 +16,7 @@ import { useUnits } from "@/hooks/core/use-overview";
 import { useRoutes } from "@/hooks/core/use-routes";
 import { usePark } from "@/hooks/parking/use-park";
 import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
-import { coordinatesText, dotted, momentText, placeText, priceText, spanText, whereText, zoneText } from "@/lib/format";
+import { coordinatesText, dotted, momentText, placeText, priceText, stayText, whereText, zoneText } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { zoneOffset } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
@@ -49,7 +49,7 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
       <RowGroup>
         <Fact label={t("visit.started")} value={when(startedAt)} />
         <Fact label={t("visit.ended")} value={when(endedAt)} />
-        <Fact label={t("visit.stay")} value={spanText(endedAt - startedAt)} />
+        <Fact label={t("visit.stay")} value={stayText(startedAt, endedAt)} />
         <Fact label={t("parking.type")} value={t(`type.${session.type}`)} />
         <Fact label={t("cost.label")} value={price ? priceText(price) : t("visit.noCost")} />
         {note && <Fact label={t("parking.note")} value={dotted(note, noteFromText(session))} />}

@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Visit } from "@/lib/db/history";
-import { clockText, dayText, dotted, priceText, spanText, whereText } from "@/lib/format";
+import { clockText, dayText, dotted, priceText, stayText, whereText } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
@@ -33,7 +33,7 @@ export const VisitCard = memo(function VisitCard({ visit, vehicleName, onOpen, o
         />
         <Text variant="secondary" tone="quiet" numberOfLines={3}>
           {placeName && `${whereText(visit)}\n`}
-          {dotted(clockText(startedAt, timeZone), spanText(visit.endedAt! - startedAt), vehicleName)}
+          {dotted(clockText(startedAt, timeZone), stayText(startedAt, visit.endedAt!), vehicleName)}
         </Text>
         {visit.note && (
           <Text variant="secondary" numberOfLines={1}>

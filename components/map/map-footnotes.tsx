@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { useUnits } from "@/hooks/core/use-overview";
-import { distanceText, METRES_PER_UNIT } from "@/lib/format";
+import { distanceText, roundDistanceM } from "@/lib/format";
 import { metresPerPt, type MapView } from "@/lib/rules/map-view";
 
 import { drawing } from "./map-surface";
@@ -13,11 +13,7 @@ const LONGEST_BAR_PT = 90;
 
 function ScaleBar({ view }: { view: MapView }): ReactElement {
   const units = useUnits();
-  const longestM = metresPerPt(view) * LONGEST_BAR_PT;
-  const { small, large } = METRES_PER_UNIT[units];
-  const unitM = longestM >= large ? large : small;
-  const magnitude = 10 ** Math.floor(Math.log10(Math.min(longestM / unitM, unitM === small ? 999 : Infinity)));
-  const metres = ([5, 2].find((step) => step * magnitude * unitM <= longestM) ?? 1) * magnitude * unitM;
+  const metres = roundDistanceM(metresPerPt(view) * LONGEST_BAR_PT, units);
   return (
     <View aria-hidden className="rounded bg-card px-1 pb-1">
       <Text variant="caption" isCapped>

@@ -27,7 +27,7 @@ export function KnownPlaceCard({ place, lastNote, form: { values, set } }: Props
     price &&
       !values.cost && {
         label: t("parking.fillPrice", { price }),
-        cost: amountText(lastCents, decimalMark),
+        cost: amountText(lastCents, decimalMark, currency),
         currency: currency!,
       },
     lastNote && !values.note && { label: t("parking.fillNote", { note: lastNote }), note: lastNote },

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
-import { calendarText, clockText } from "@/lib/format";
+import { calendarText, clockText, gregorianLocale } from "@/lib/format";
 import { t } from "@/lib/strings";
 
 import { Button } from "./button";
@@ -26,8 +26,11 @@ export function WhenInput({ mode, label, value, onChange }: WhenInputProps): Rea
     onValueChange: (_: unknown, date: Date) => onChange(toValue(mode, date)),
   };
   // The iOS control cannot be blank, so until there is a value a button stands in for it.
-  if (Platform.OS === "ios" && value)
-    return <DateTimePicker {...picker} display="compact" accessibilityLabel={label} />;
+  if (Platform.OS === "ios" && value) {
+    // A time is given no locale, which would override the phone's 24-hour switch.
+    const locale = mode === "date" ? gregorianLocale() : undefined;
+    return <DateTimePicker {...picker} locale={locale} display="compact" accessibilityLabel={label} />;
+  }
 
   const shown =
     mode === "date" ? value && calendarText(value) : value && clockText(Date.parse(`2001-01-15T${value}:00Z`), "UTC");

@@ -6,7 +6,7 @@ import { openStore } from "@/lib/db/store";
 import { realDevices } from "@/lib/device";
 import { connectDatabase } from "@/lib/device/sqlite";
 import { loadTypefaces } from "@/lib/device/typefaces";
-import { followClockSwitch } from "@/lib/format";
+import { followHabits } from "@/lib/format";
 
 import { overviewQuery } from "./use-overview";
 
@@ -25,7 +25,7 @@ const QUERY_DEFAULTS = {
 
 async function openData(): Promise<Started> {
   const [connection, devices] = await Promise.all([connectDatabase(), Promise.resolve().then(realDevices)]);
-  followClockSwitch(devices.regional.uses24HourClock);
+  followHabits(devices.regional);
   const context = createContext(await openStore(connection), devices);
   const queries = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
   context.store.onChange(() => void queries.invalidateQueries());

@@ -17,7 +17,7 @@ export function useDetailsForm(session: Session): DetailsForm {
   const { currency, decimalMark } = context.regional;
   const draft = useDraft(`details ${session.id}`, {
     type: session.type,
-    cost: amountText(session.costCents, decimalMark),
+    cost: amountText(session.costCents, decimalMark, session.costCurrency),
     currency: session.costCurrency ?? currency,
     note: session.note ?? "",
   });

@@ -18,6 +18,7 @@ export function regionalDefaults(): RegionalDefaults {
     units: isImperial ? "imperial" : "metric",
     currency: currencyCode ?? (currencyByCountry as Record<string, string>)[regionCode ?? ""] ?? "USD",
     uses24HourClock: getCalendars()[0].uses24hourClock ?? undefined,
+    usesYards: measurementSystem === "uk" || (regionCode === "GB" && measurementSystem !== "us"),
     decimalMark: decimalSeparator === "," ? "," : ".",
   };
 }

@@ -1,3 +1,4 @@
+import type { Habits } from "@/lib/format/habits";
 import type { Units } from "@/lib/rules/records";
 
 import type { CompassDevice } from "./compass.types";
@@ -15,12 +16,10 @@ export interface Clock {
   timeZone(): string;
 }
 
-export interface RegionalDefaults {
+export interface RegionalDefaults extends Habits {
   units: Units;
   currency: string;
   decimalMark: "." | ",";
-  /** The phone's own switch, which Intl does not see on Android. */
-  uses24HourClock?: boolean;
 }
 
 export interface Devices {

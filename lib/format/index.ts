@@ -1,3 +1,4 @@
+export { followHabits } from "./habits";
 export * from "./measures";
 export * from "./money";
 export * from "./time";

@@ -2,19 +2,32 @@ import type { Region, Units } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 import { cached } from "./cached";
+import { habits } from "./habits";
 
-export const METRES_PER_UNIT = { metric: { small: 1, large: 1000 }, imperial: { small: 0.3048, large: 1609.344 } };
+const METRES_IN = { m: 1, km: 1000, ft: 0.3048, yd: 0.9144, mi: 1609.344 };
+type Unit = keyof typeof METRES_IN;
+
+const unitsOf = (units: Units): [small: Unit, large: Unit] =>
+  units === "metric" ? ["m", "km"] : [habits.usesYards ? "yd" : "ft", "mi"];
 
 const decimals = cached((digits: number) => new Intl.NumberFormat(undefined, { maximumFractionDigits: digits }));
 
 // The unit is added by hand, because Intl's unit style converts between units on iOS.
 export function distanceText(metres: number, units: Units, form: "short" | "spoken" = "short"): string {
-  const isMetric = units === "metric";
-  const small = Math.round(metres / METRES_PER_UNIT[units].small);
-  if (small < 1000) return t(`${form}.${isMetric ? "m" : "ft"}`, { count: small });
-  const large = metres / METRES_PER_UNIT[units].large;
+  const [smallUnit, largeUnit] = unitsOf(units);
+  const small = Math.round(metres / METRES_IN[smallUnit]);
+  if (small < 1000) return t(`${form}.${smallUnit}`, { count: small });
+  const large = metres / METRES_IN[largeUnit];
   const amount = decimals(large < 100 ? 1 : 0).format(large);
-  return t(`${form}.${isMetric ? "km" : "mi"}`, { count: amount === "1" ? 1 : amount });
+  return t(`${form}.${largeUnit}`, { count: amount === "1" ? 1 : amount });
+}
+
+/** The longest round distance for a map's scale bar: 1, 2 or 5 times a power of ten, in the unit that names it. */
+export function roundDistanceM(longestM: number, units: Units): number {
+  const [small, large] = unitsOf(units).map((unit) => METRES_IN[unit]) as [number, number];
+  const [unitM, most] = longestM >= large ? [large, longestM / large] : [small, Math.min(longestM / small, 999)];
+  const magnitude = 10 ** Math.floor(Math.log10(most));
+  return ([5, 2].find((step) => step * magnitude <= most) ?? 1) * magnitude * unitM;
 }
 
 export function sizeText(bytes: number): string {

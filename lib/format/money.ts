@@ -1,15 +1,22 @@
+import { decimalsOf } from "@/lib/rules/currencies";
 import type { Price, Total } from "@/lib/rules/money";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 import { cached } from "./cached";
 
-const twoDecimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
-const prices = cached(
-  (currency: string) => new Intl.NumberFormat(undefined, { style: "currency", currency, ...twoDecimals }),
+/** The currency's own decimals, unless they would hide a part of the amount. */
+const shownDecimals = (cents: number, currency: string): number => decimalsOf(currency) || (cents % 100 ? 2 : 0);
+
+const prices = cached((digits: number) =>
+  cached((currency: string) => {
+    const decimals = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+    return new Intl.NumberFormat(undefined, { style: "currency", currency, ...decimals });
+  }),
 );
 
-const moneyText = ({ cents, currency }: Price): string => prices(currency).format(cents / 100);
+const moneyText = ({ cents, currency }: Price): string =>
+  prices(shownDecimals(cents, currency))(currency).format(cents / 100);
 export const priceText = (price: Price): string => (price.cents === 0 ? t("cost.free") : moneyText(price));
 
 export function placePriceText({ currency }: KnownPlace, cents: number | null): string | null {
@@ -23,5 +30,5 @@ export const spendText = ({ spend }: Total): string =>
     .join(" + ");
 
 /** An amount as it stands in the cost field. */
-export const amountText = (cents: number | null, decimalMark: string): string =>
-  cents === null ? "" : (cents / 100).toFixed(2).replace(".", decimalMark);
+export const amountText = (cents: number | null, decimalMark: string, currency?: string | null): string =>
+  cents === null ? "" : (cents / 100).toFixed(currency ? shownDecimals(cents, currency) : 2).replace(".", decimalMark);

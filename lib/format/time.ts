@@ -1,7 +1,8 @@
-import { MINUTE_MS, zoneOffset, type DateRange } from "@/lib/rules/zoned-time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, stayMs, zoneOffset, type DateRange } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
 import { cached } from "./cached";
+import { habits } from "./habits";
 
 const DATE_STYLES = {
   clock: { hour: "numeric", minute: "2-digit" },
@@ -12,15 +13,16 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
-let hourCycle: "h23" | "h12" | undefined;
-/** Call it before any time is shown. */
-export function followClockSwitch(uses24HourClock: boolean | undefined): void {
-  hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? "h23" : "h12";
-}
+// Totals, filters and the system's pickers go by Gregorian months, so every date does, whatever the locale prefers.
+const dates = cached((style: DateStyle) => {
+  const { uses24HourClock } = habits;
+  const hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? "h23" : "h12";
+  return new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], calendar: "gregory", hourCycle, timeZone: "UTC" });
+});
 
-const dates = cached(
-  (style: DateStyle) => new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], hourCycle, timeZone: "UTC" }),
-);
+/** The device's locale with the Gregorian calendar, as iOS spells it. */
+export const gregorianLocale = (): string =>
+  `${dates("date").resolvedOptions().locale.split(/-u-|@/)[0]}@calendar=gregorian`;
 
 const inZone =
   (style: DateStyle) =>
@@ -40,13 +42,18 @@ export function rangeText({ from, to }: DateRange): string {
   return from ? t("dates.since", { date: calendarText(from) }) : t("dates.until", { date: calendarText(to) });
 }
 
-export function spanText(ms: number): string {
+function partsText(ms: number): string {
   const all = Math.max(0, Math.floor(ms / MINUTE_MS));
-  const [days, hours, minutes] = [Math.floor(all / 1440), Math.floor(all / 60) % 24, all % 60];
-  if (days > 0) return t(hours ? "span.daysHours" : "span.days", { days, hours });
-  if (hours > 0) return t(minutes ? "span.hoursMinutes" : "span.hours", { hours, minutes });
-  return t("span.minutes", { minutes });
+  const parts = { days: Math.floor(all / 1440), hours: Math.floor(all / 60) % 24, minutes: all % 60 };
+  const shown = (["days", "hours", "minutes"] as const).filter((part) => parts[part] > 0);
+  return shown.map((part) => t(`span.${part}`, parts)).join(" ") || t("span.minutes", parts);
 }
+
+/** A length of time at a glance: past a day, the minutes are left out. */
+export const spanText = (ms: number): string => partsText(ms < DAY_MS ? ms : ms - (ms % HOUR_MS));
+
+/** A visit's length, to the minute. */
+export const stayText = (startedAt: number, endedAt: number): string => partsText(stayMs(startedAt, endedAt));
 
 export function countdownText(ms: number): string {
   const seconds = Math.ceil(ms / 1000);

@@ -2,10 +2,12 @@ import { refuse } from "./refusal";
 import { plainDigits } from "./text";
 import { MINUTE_MS } from "./zoned-time";
 
-/** Takes "90", "90 min", "1:30", "1h 30" and "1,5 h". */
+const DURATION = /^(?:(\d{1,6}(?:\.\d{1,6})?|\.\d{1,6}) ?(?:h[a-z]*\.?|:))? ?(?:(\d{1,9}) ?(?:m[a-z]*\.?|['’])?)?$/;
+
+/** Takes "90", "90 min", "1:30", "1h 30" and "1,5 h", in any script's digits. */
 export function readDuration(typed: string): number {
-  const text = plainDigits(typed).toLowerCase().replace(",", ".");
-  const [, hours, minutes] = /^(?:(\d+(?:\.\d+)?)\s*(?:h[a-z]*|:))?\s*(?:(\d+)\s*(?:m[a-z]*)?)?$/.exec(text) ?? [];
+  const text = plainDigits(typed).toLowerCase().replace(",", ".").replace(/\s+/g, " ");
+  const [, hours, minutes] = DURATION.exec(text.replace(/(:\d\d) ?h$/, "$1")) ?? [];
   if (!hours && !minutes) refuse("timer.notMinutes");
   return Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0)) * MINUTE_MS;
 }

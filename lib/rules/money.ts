@@ -1,3 +1,4 @@
+import { decimalsOf, isCurrencyMark, markFits } from "./currencies";
 import { refuse } from "./refusal";
 import { plainDigits } from "./text";
 
@@ -8,26 +9,51 @@ export interface Price {
 
 export const MAX_CENTS = 9_999_999_999;
 
-// Thousands marks count only where they cannot be a decimal mark: "1,234.50", "1.234,50", "1,234,567", "1 234".
-const GROUPED = /^\d{1,3}(?:([ '’])\d{3}(?:\1\d{3})*|([.,])\d{3}(?:(?:\2\d{3})+|(?=(?!\2)[.,])))(?!\d)/;
+const MAX_TYPED_LENGTH = 40;
 
-/** A typed amount in whole hundredths. Blank is unknown, and 0 is free. */
-export function readCents(typed: string): number | null {
-  const text = plainDigits(typed).replace(GROUPED, (grouped) => grouped.replace(/\D/g, ""));
-  if (!text) return null;
-  if (/^[-−]/.test(text)) refuse("cost.negative");
-  const [, whole = "", fraction = ""] = /^(\d*)(?:[.,](\d*))?$/.exec(text) ?? [];
-  if (!whole && !fraction) refuse("cost.notNumber");
-  if (fraction.length === 3 && /^[1-9]\d{0,2}$/.test(whole))
-    refuse("cost.ambiguous", { text, plain: whole + fraction });
-  if (fraction.length > 2) refuse("cost.decimals");
-  const cents = Number(whole) * 100 + Number(fraction.padEnd(2, "0"));
-  return cents <= MAX_CENTS ? cents : refuse("cost.tooLarge");
+// A currency's mark can stand before the number, after it, or for the decimal mark: "Rs. 50", "3,50 €", "3€50".
+const MARKED = /^(\D*(?:\p{L}\.|\/\.|[^\d .,]))? ?([.,]?\d(?:[\d .,'’]*\d)?[.,]?) ?(\D*)$/u;
+const MARK_FOR_DECIMALS = /^(\d+) ?(\p{Sc}) ?(\d\d)$/u;
+// "3.–", "3,-" and "50/-" say that there are no cents.
+const NO_CENTS = /(\d)[.,/:] ?[-–—]+/;
+// In thousands, or in India's lakhs and crores.
+const GROUPED = /^[1-9]\d{0,2}([\s.,'’])(?:(?:\d{3}\1)*|(?:\d\d\1)+)\d{3}$/;
+
+/** The whole units and the decimals. A lone mark before three digits is read by the currency's own decimals. */
+function splitNumber(number: string, currency: string): [whole: string, fraction: string] {
+  const digitsOf = (text: string): string => text.replace(/\D/g, "");
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(number)) {
+    if (decimalsOf(currency) === 2) refuse("cost.ambiguous", { text: number, plain: digitsOf(number) });
+    if (decimalsOf(currency) === 3) return [number.slice(0, -4), number.slice(-3)];
+  }
+  if (GROUPED.test(number)) return [digitsOf(number), ""];
+  const [, whole = number, mark, fraction = ""] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
+  const isWellFormed = /^\d*$/.test(whole) || (GROUPED.test(whole) && !whole.includes(mark!));
+  return isWellFormed ? [digitsOf(whole), fraction] : refuse("cost.notNumber");
 }
 
-export function readCurrency(typed: string): string {
-  const code = typed.trim().toUpperCase();
-  return /^[A-Z]{3}$/.test(code) ? code : refuse("cost.currency");
+function checkMark(mark: string, currency: string): void {
+  if (/[-−–]/.test(mark)) refuse("cost.negative");
+  if (!mark || markFits(mark, currency)) return;
+  refuse(isCurrencyMark(mark) ? "cost.otherCurrency" : "cost.notNumber", { mark, currency });
+}
+
+/** A typed amount of the currency, in whole hundredths. 0 is free. */
+export function readCents(typed: string, currency: string): number {
+  const text = plainDigits(typed).replace(/\s+/g, " ");
+  if (text.length > MAX_TYPED_LENGTH) refuse(/^[\d .,]+$/.test(text) ? "cost.tooLarge" : "cost.notNumber");
+  const [, before = "", number, after = ""] =
+    MARKED.exec(text.replace(NO_CENTS, "$1").replace(MARK_FOR_DECIMALS, "$1.$3$2")) ?? [];
+  if (!number) refuse("cost.notNumber");
+  checkMark(before, currency);
+  checkMark(after, currency);
+
+  const [whole, fraction] = splitNumber(number, currency);
+  const hasThousandths = decimalsOf(currency) === 3 && fraction.length === 3;
+  if (hasThousandths && !fraction.endsWith("0")) refuse("cost.thousandths", { text: number, currency });
+  if (!hasThousandths && fraction.length > 2) refuse("cost.decimals");
+  const cents = Number(whole) * 100 + Number(fraction.slice(0, 2).padEnd(2, "0"));
+  return cents <= MAX_CENTS ? cents : refuse("cost.tooLarge");
 }
 
 export function priceOf(visit: { costCents: number | null; costCurrency: string | null }): Price | null {

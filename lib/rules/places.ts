@@ -1,7 +1,7 @@
 import type { Fix } from "./fix-choice";
 import { distanceM, type Point } from "./geometry";
 import type { KnownPlace, PlaceFigures, Session } from "./records";
-import { DAY_MS } from "./zoned-time";
+import { DAY_MS, stayMs } from "./zoned-time";
 
 export const PLACE_ORDERS = ["used", "recent", "nearest", "cheapest"] as const;
 export type PlaceOrder = (typeof PLACE_ORDERS)[number];
@@ -42,7 +42,7 @@ export function placeFiguresOf(newestFirst: Session[], visitCount: number): Plac
     lastVisitZone: recent[0]?.timeZone ?? null,
     // "Other" is also what a hurried save leaves, so it says nothing about the place.
     usualType: commonest(recent.map((visit) => visit.type).filter((type) => type !== "other")),
-    usualStayMs: median(recent.map((visit) => visit.endedAt! - visit.startedAt)),
+    usualStayMs: median(recent.map((visit) => stayMs(visit.startedAt, visit.endedAt!))),
     lastCents: lastPaid?.costCents ?? null,
     usualCents: median(comparable.map((visit) => visit.costCents!)),
     currency: lastPaid?.costCurrency ?? null,

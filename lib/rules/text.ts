@@ -1,6 +1,6 @@
 import { refuse } from "./refusal";
 
-// Letters whose stroke or ligature Unicode does not treat as an accent.
+// Letters whose stroke or ligature Unicode does not treat as an accent, and those that differ between keyboards.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: "ss",
   æ: "ae",
@@ -13,16 +13,54 @@ const PLAIN_LETTERS: Record<string, string> = {
   þ: "th",
   ı: "i",
   ς: "σ",
+  ي: "ی",
+  ى: "ی",
+  ك: "ک",
+  ة: "ه",
+  ە: "ه",
+  ہ: "ه",
+  ـ: "",
   "’": "'",
+  "‘": "'",
+  "“": '"',
+  "”": '"',
+  "‐": "-",
+  "–": "-",
+  "—": "-",
+  "−": "-",
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
 const MAX_SEARCH_WORDS = 20;
 
-/** Text as search compares it: without case or accents. */
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+// A surrogate pair is matched too, so that only a half on its own is dropped.
+const UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufeff]/g;
+const INVISIBLE = /\p{Cf}/gu;
+const DIGIT = /\p{Nd}/u;
+const FOREIGN_DIGIT = /(?![0-9])\p{Nd}/gu;
+const KEYPAD_MARKS: Record<string, string> = { "٫": ".", "。": ".", "،": ",", "、": ",", "٬": "'" };
+
+/** Text that can be stored whole: SQLite cuts at a NUL, and UTF-8 has no form for half a surrogate pair. */
+export const storableText = (text: string): string => text.replace(LINE_BREAK, "\n").replace(UNSTORABLE, "$1");
+
+export const isBlank = (text: string): boolean => !storableText(text).replace(INVISIBLE, "").trim();
+
+/** Unicode keeps each script's digits in a run from 0 to 9, and some runs adjoin. */
+function digitValue(digit: string): string {
+  let before = 0;
+  while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0)! - before - 1))) before++;
+  return String(before % 10);
+}
+
+const visibleText = (text: string): string =>
+  storableText(text).replace(INVISIBLE, "").replace(FOREIGN_DIGIT, digitValue);
+
+/** Text as search compares it: without case or accents, and with one form of each digit and letter. */
 export function fold(...texts: (string | null)[]): string {
-  return texts
-    .filter(Boolean)
-    .join("\n")
+  const text = texts.filter(Boolean).join("\n");
+  // Most text is plain, and a restore folds every row.
+  if (!/[^\n -~]/.test(text)) return text.toLowerCase();
+  return visibleText(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(/\p{Mn}/gu, "")
@@ -30,19 +68,18 @@ export function fold(...texts: (string | null)[]): string {
 }
 
 export const searchWords = (query: string): string[] =>
-  [...new Set(fold(query).split(/[\s,]+/))].filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+  [...new Set(fold(query).split(/[\s,،、]+/))].filter(Boolean).slice(0, MAX_SEARCH_WORDS);
 
-/** Typed text as it is stored: trimmed, and null when blank. */
+/** Typed text as it is stored: trimmed, without control characters, and null when blank. */
 export function readText(typed: string, max: number): string | null {
-  const text = typed.trim();
+  const text = storableText(typed).trim();
   if (text.length > max) refuse("field.tooLong", { max, over: text.length - max });
-  return text || null;
+  return isBlank(text) ? null : text;
 }
 
-/** Turns the digits and separators of Arabic, Persian and East Asian keypads into plain ones. */
+/** Turns any script's digits and separators into plain ones, and drops the direction marks around them. */
 export const plainDigits = (typed: string): string =>
-  typed
+  visibleText(typed)
     .normalize("NFKC")
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, ".")
+    .replace(/[٫。،、٬]/g, (mark) => KEYPAD_MARKS[mark]!)
     .trim();

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { t } from "@/lib/strings";
 
 import type { Session, Vehicle } from "./records";
-import { MINUTE_MS, wallTime } from "./zoned-time";
+import { MINUTE_MS, stayMs, wallTime } from "./zoned-time";
 
 const COLUMNS = [
   "start",
@@ -40,7 +40,7 @@ export function visitsCsv(
       start: stamp(visit.startedAt),
       end: stamp(visit.endedAt!),
       zone: visit.timeZone,
-      minutes: Math.round((visit.endedAt! - visit.startedAt) / MINUTE_MS),
+      minutes: stayMs(visit.startedAt, visit.endedAt!) / MINUTE_MS,
       vehicle: vehicle?.name,
       plate: vehicle?.plate,
       place: visit.placeName,

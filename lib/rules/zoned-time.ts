@@ -58,6 +58,10 @@ export function instantsAt({ date, time }: WallTime, zone: string): number[] {
   return exact.length > 0 ? exact : guesses.slice(0, 1);
 }
 
+/** How long a stay lasted, by its two times as they are shown: without their seconds. */
+export const stayMs = (startedAt: number, endedAt: number): number =>
+  (Math.floor(endedAt / MINUTE_MS) - Math.floor(startedAt / MINUTE_MS)) * MINUTE_MS;
+
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 

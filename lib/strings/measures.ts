@@ -2,18 +2,18 @@ export const measures = {
   "short.m": "{count} m",
   "short.km": "{count} km",
   "short.ft": "{count} ft",
+  "short.yd": "{count} yd",
   "short.mi": "{count} mi",
 
   "spoken.m": "{count} metre|{count} metres",
   "spoken.km": "{count} kilometre|{count} kilometres",
   "spoken.ft": "{count} foot|{count} feet",
+  "spoken.yd": "{count} yard|{count} yards",
   "spoken.mi": "{count} mile|{count} miles",
 
   "span.minutes": "{minutes} min",
   "span.hours": "{hours} h",
-  "span.hoursMinutes": "{hours} h {minutes} min",
   "span.days": "{days} d",
-  "span.daysHours": "{days} d {hours} h",
 
   "size.kb": "{amount} kB",
   "size.mb": "{amount} MB",

@@ -7,6 +7,9 @@ export const money = {
   "cost.notNumber": "Enter the amount in digits, such as 3.50.",
   "cost.ambiguous": "“{text}” could be read two ways. Enter {plain}, or use at most two decimals.",
   "cost.decimals": "Use at most two decimals.",
+  "cost.thousandths": "Costs are kept in hundredths, so {text} {currency} cannot be stored. Round the last digit to 0.",
   "cost.tooLarge": "That amount is too large. The limit is eight digits before the decimals.",
   "cost.currency": "Enter the currency as three letters, such as EUR.",
+  "cost.unknownCurrency": "{code} is not a currency code. Enter one such as EUR or USD.",
+  "cost.otherCurrency": "The amount says “{mark}”, but the currency is {currency}. Change one of them.",
 } as const;

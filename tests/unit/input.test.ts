@@ -20,7 +20,7 @@ describe("a cost", () => {
     ["3.", 300],
     ["0", 0],
     ["  ", null],
-  ])("%j is %j hundredths", (typed, cents) => expect(readCents(typed)).toBe(cents));
+  ])("%j is %j hundredths", (typed, cents) => expect(readCost(typed, "EUR").costCents).toBe(cents));
 
   test.each([
     ["-1", /negative/],
@@ -33,13 +33,14 @@ describe("a cost", () => {
     ["1e3", /digits/],
     [".", /digits/],
     ["123456789", /too large/],
-  ])("%j is refused with its cause", (typed, cause) => expect(() => readCents(typed)).toThrow(cause));
+  ])("%j is refused with its cause", (typed, cause) => expect(() => readCost(typed, "EUR")).toThrow(cause));
 
   test("reads back whatever the field shows", () => {
     const readsBack = fc.property(
       fc.nat(MAX_CENTS),
       fc.constantFrom(".", ","),
-      (cents, mark) => readCents(amountText(cents, mark)) === cents,
+      fc.constantFrom("EUR", "JPY", "KWD"),
+      (cents, mark, currency) => readCents(amountText(cents, mark, currency), currency) === cents,
     );
     expect(() => fc.assert(readsBack, { seed: 1 })).not.toThrow();
   });
@@ -47,7 +48,7 @@ describe("a cost", () => {
   test("needs a currency only when there is an amount", () => {
     expect(readCost("2", " eur ")).toEqual({ costCents: 200, costCurrency: "EUR" });
     expect(readCost("", "?")).toEqual({ costCents: null, costCurrency: null });
-    expect(() => readCost("2", "€")).toThrow(/three letters/);
+    expect(() => readCost("2", "$")).toThrow(/three letters/);
   });
 });
 

@@ -1,0 +1,80 @@
+import { afterEach, describe, expect, test, vi } from "vitest";
+
+import { distanceText, followHabits, roundDistanceM, spanText, stayText } from "@/lib/format";
+import { checkStay, readInstant } from "@/lib/rules/forms";
+import { placeFiguresOf } from "@/lib/rules/places";
+
+const at = (time) => Date.parse(`2027-${time}Z`);
+
+afterEach(() => {
+  followHabits({});
+  vi.restoreAllMocks();
+});
+
+describe("a stay", () => {
+  test.each([
+    ["03-10T08:00:50", "03-10T17:00:05", "9 h"],
+    ["03-10T08:00:05", "03-10T08:59:59", "59 min"],
+    ["03-10T08:00:59", "03-10T08:01:00", "1 min"],
+    ["03-10T08:00:01", "03-10T08:00:59", "0 min"],
+    ["03-10T08:00:50", "03-11T08:30:05", "1 d 30 min"],
+  ])("from %s to %s is %s", (start, end, text) => expect(stayText(at(start), at(end))).toBe(text));
+
+  test("counts the same in a place's figures", () => {
+    const visit = { startedAt: at("03-10T08:00:50"), endedAt: at("03-10T17:00:05"), costCents: null };
+    expect(spanText(placeFiguresOf([visit], 1).usualStayMs)).toBe("9 h");
+  });
+
+  test("can end in the minute that it began", () => {
+    const [start, now] = [at("03-10T08:00:50"), at("03-11T00:00")];
+    expect(checkStay(start, at("03-10T08:00"), now)).toEqual({ startedAt: start, endedAt: start });
+    expect(() => checkStay(start, at("03-10T07:59"), now)).toThrow(/before/);
+  });
+});
+
+test.each([
+  ["the second pass", "10-31T01:30", "03:35", "10-31T01:35"],
+  ["the first pass", "10-31T00:30", "03:35", "10-31T00:35"],
+  ["after the change", "10-31T02:10", "03:55", "10-31T01:55"],
+  ["before the change", "10-30T23:50", "03:05", "10-31T00:05"],
+])("an edit into the repeated hour from %s takes the nearest instant", (_, stored, time, edited) =>
+  expect(readInstant({ date: "2027-10-31", time }, at(stored), "Europe/Helsinki")).toBe(at(edited)),
+);
+
+test.each([
+  ["fa-IR", "مارس", "۲۰۲۷"],
+  ["ar-SA-u-ca-islamic-umalqura", "مارس", "٢٠٢٧"],
+  ["en-TH-u-ca-buddhist", "Mar", "2027"],
+])("in %s a visit and its heading name the same month", async (locale, month, year) => {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Intl, "DateTimeFormat").mockImplementation((asked, options) => new DateTimeFormat(asked ?? locale, options));
+  vi.resetModules();
+  const { dateText, gregorianLocale, monthText } = await import("@/lib/format");
+  for (const text of [dateText(at("03-25T09:00"), "Asia/Tehran"), monthText("2027-03")]) {
+    expect(text).toContain(month);
+    expect(text).toContain(year);
+  }
+  expect(gregorianLocale()).toMatch(new RegExp(`^${locale.slice(0, 2)}(-[A-Z]{2})?@calendar=gregorian$`));
+});
+
+describe("imperial distances", () => {
+  test("are in yards where the device is British", () => {
+    followHabits({ usesYards: true });
+    expect(distanceText(100, "imperial")).toBe("109 yd");
+    expect(distanceText(1, "imperial", "spoken")).toBe("1 yard");
+    expect(distanceText(100, "imperial", "spoken")).toBe("109 yards");
+    expect(distanceText(1000, "imperial")).toBe("0.6 mi");
+    expect(distanceText(100, "metric")).toBe("100 m");
+  });
+
+  test.each([
+    [100, true, "100 yd"],
+    [1500, true, "500 yd"],
+    [100, false, "200 ft"],
+    [1500, false, "500 ft"],
+    [4000, true, "2 mi"],
+  ])("a scale bar of up to %i m (yards: %s) shows %s", (longestM, usesYards, text) => {
+    followHabits({ usesYards });
+    expect(distanceText(roundDistanceM(longestM, "imperial"), "imperial")).toBe(text);
+  });
+});
