@@ -12,6 +12,7 @@ import { parking } from "./parking";
 import { photos } from "./photos";
 import { places } from "./places";
 import { settings } from "./settings";
+import { spotText } from "./spot-text";
 import { timer } from "./timer";
 import { vehicles } from "./vehicles";
 
@@ -30,6 +31,7 @@ const english = {
   ...photos,
   ...places,
   ...settings,
+  ...spotText,
   ...timer,
   ...vehicles,
 };
