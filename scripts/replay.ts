@@ -4,11 +4,11 @@ import fs from "node:fs";
 import Papa from "papaparse";
 
 import { geodesy } from "./replays/geodesy";
-import { compass } from "./replays/heading";
+import { compass, motion } from "./replays/heading";
 import type { Row } from "./replays/row";
 import { save } from "./replays/save";
 
-const replays: Record<string, (rows: Row[]) => unknown> = { geodesy, save, compass };
+const replays: Record<string, (rows: Row[]) => unknown> = { geodesy, save, compass, motion };
 
 async function main([kind = "", ...files]: string[]): Promise<void> {
   const replay = replays[kind];

@@ -4,7 +4,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { useApp } from "@/hooks/core/use-app";
 import { useIsForeground } from "@/hooks/core/use-now";
 import { usePosition } from "@/hooks/map/use-position";
-import { watchHeading, type CompassStatus } from "@/lib/actions/heading";
+import { watchHeading } from "@/lib/actions/heading";
+import type { CompassStatus } from "@/lib/rules/heading/choice";
 
 export type { CompassStatus };
 
@@ -24,5 +25,5 @@ export function useCompass(): { status: CompassStatus; headings: HeadingFeed } {
   useEffect(() => {
     if (isForeground && isAllowed) return watchHeading(context, (degrees) => headings.setState(degrees), setStatus);
   }, [context, headings, isForeground, isAllowed]);
-  return { status, headings };
+  return { status: isAllowed ? status : "waiting", headings };
 }

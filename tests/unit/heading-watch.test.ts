@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { watchHeading } from "@/lib/actions/heading";
 import { shortTurn } from "@/lib/rules/geometry";
-import { steadyHeading } from "@/lib/rules/heading-filter";
+import { steadyHeading } from "@/lib/rules/heading/plain";
 
 afterEach(() => vi.useRealTimers());
 

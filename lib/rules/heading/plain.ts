@@ -1,4 +1,12 @@
-import { onCircle, shortTurn } from "./geometry";
+import { onCircle, shortTurn } from "@/lib/rules/geometry";
+
+export interface CompassReading {
+  /** Clockwise from true north, or from magnetic north where the device knows no better. */
+  degrees: number;
+  /** The true heading less the magnetic one, where the device gives both. */
+  declinationDeg?: number;
+  isPoor: boolean;
+}
 
 export interface SteadyHeading {
   at: number;

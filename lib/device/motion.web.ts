@@ -1,0 +1,4 @@
+import type { MotionDevice } from "./motion.types";
+
+/** Browsers keep the magnetometer to themselves. */
+export const motion: MotionDevice = { watch: async () => () => undefined };

@@ -1,0 +1,60 @@
+import { RADIANS } from "@/lib/rules/geometry";
+
+import { after, applied, matrixOf, rotationBy, scaled, towards, uprighting } from "./space";
+import type { Rotation, Vector } from "./space";
+
+/** In the phone's axes: x to the right, y to the top edge, z out of the screen. */
+export interface MotionSample {
+  /** In ms, on any steady clock. */
+  at: number;
+  /** In m/s², with gravity. A phone lying on its back reads z = +9.8. */
+  force: Vector;
+  /** In rad/s, counter-clockwise. */
+  spin: Vector;
+  /** In µT. */
+  field: Vector;
+}
+
+/** How the phone lies in a level frame, whose north is wherever the gyroscope has left it. */
+export interface Attitude {
+  since: number;
+  last: MotionSample;
+  rotation: Rotation;
+  /** The force in the level frame, averaged once and then again, which leaves gravity. */
+  calmed: Vector;
+  gravity: Vector;
+}
+
+// A stride takes about a second, and its pushes cancel.
+const STRIDE_MS = 1000;
+// A gyroscope's own low-pass filter makes it about this late.
+const SENSOR_LAG_MS = 20;
+
+export function firstAttitude(sample: MotionSample): Attitude {
+  const rotation = uprighting(sample.force);
+  const gravity = applied(matrixOf(rotation), sample.force);
+  return { since: sample.at, last: sample, rotation, calmed: gravity, gravity };
+}
+
+/** The gyroscope carries every turn, and gravity only keeps the frame level. */
+export function nextAttitude(before: Attitude, sample: MotionSample): Attitude {
+  const { since, last } = before;
+  const [elapsed, age] = [sample.at - last.at, sample.at - since];
+  const spin = towards(last.spin, sample.spin, 0.5 + SENSOR_LAG_MS / elapsed);
+  const turned = after(before.rotation, rotationBy(scaled(spin, elapsed / 1000)));
+  // A young average is shorter, so that the first sample does not linger.
+  const share = (overMs: number): number => elapsed / (elapsed + Math.min(STRIDE_MS, overMs));
+  const calmed = towards(before.calmed, applied(matrixOf(turned), sample.force), share(age));
+  const gravity = towards(before.gravity, calmed, share(age / 4));
+  const levelling = uprighting(gravity);
+  const level = matrixOf(levelling);
+  const rotation = after(levelling, turned);
+  return { since, last: sample, rotation, calmed: applied(level, calmed), gravity: applied(level, gravity) };
+}
+
+/** Where the top edge would point if the phone were laid flat by the shortest turn, clockwise. */
+export const facingDeg = ({ rotation }: Attitude): number => (-2 * Math.atan2(rotation.z, rotation.w)) / RADIANS;
+
+/** 0 when flat, either way up, and 90 when on any edge. */
+export const slantDeg = ({ rotation }: Attitude): number =>
+  Math.acos(Math.min(1, Math.abs(matrixOf(rotation).z.z))) / RADIANS;

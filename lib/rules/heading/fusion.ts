@@ -1,0 +1,104 @@
+import { onCircle, RADIANS, shortTurn } from "@/lib/rules/geometry";
+
+import { facingDeg, firstAttitude, nextAttitude, type Attitude, type MotionSample } from "./attitude";
+import { earthAt, fitField, type FieldFit } from "./earth-field";
+import { emptyGathering, gather, readingOf, type Gathering, type Reading } from "./readings";
+import { lengthOf, plus, ZERO, type Vector } from "./space";
+
+export interface Fusion {
+  /** Clockwise from magnetic north. */
+  degrees: number;
+  attitude: Attitude;
+  samples: number;
+  gathering: Gathering;
+  readings: Reading[];
+  fit: FieldFit;
+  fits: number;
+  /** Where north is taken to lie in the level frame, and how far it has yet to move to where the fit has it. */
+  northDeg: number;
+  pendingDeg: number;
+  /** The offset that was learned before the last gap. */
+  knownOffset: Vector;
+}
+
+/** A walker can turn unseen in this time, so the fusion starts again. */
+export const MOTION_GAP_MS = 500;
+const READING_MS = 1000;
+const MEMORY_MS = 60_000;
+const EASING_MS = 700;
+
+// The Earth's field is 22 to 67 µT. Its level part gives no direction close to a magnetic pole.
+const EARTH_STRENGTH = { min: 20, max: 70 };
+const WEAKEST_LEVEL_FIELD = 5;
+// A field that the model explains this well leaves nothing to doubt, however little of it has been seen.
+const FULL_SUPPORT = 0.75;
+// Two standard errors of this size are about the 20° that the arrow may be out by.
+const DOUBTFUL_DEG = 9;
+const SETTLED_DEG = 15;
+// A field is clear when most readings have about the strength of the newest.
+const CLEAR_SPREAD = 0.1;
+const CLEAR_SHARE = 0.8;
+const LARGE_OFFSET = 8;
+
+const northOf = (fit: FieldFit, now: number): number => {
+  const { x, y } = earthAt(fit, now);
+  return Math.atan2(x, y) / RADIANS;
+};
+
+function started(sample: MotionSample, knownOffset: Vector): Fusion {
+  const attitude = firstAttitude(sample);
+  const gathering = emptyGathering(sample.at);
+  const readings = [readingOf(gather(gathering, attitude, knownOffset), attitude)];
+  const fit = fitField(readings, null, 0);
+  const northDeg = northOf(fit, sample.at);
+  const degrees = onCircle(facingDeg(attitude) - northDeg);
+  return { degrees, attitude, samples: 1, gathering, readings, fit, fits: 1, northDeg, pendingDeg: 0, knownOffset };
+}
+
+/** The gyroscope turns the heading at once. The magnetic field moves north, as far as it has behaved like the Earth's. */
+export function fuse(before: Fusion | null, sample: MotionSample): Fusion {
+  if (!before) return started(sample, ZERO);
+  const { knownOffset } = before;
+  const elapsed = sample.at - before.attitude.last.at;
+  if (Math.abs(elapsed) > MOTION_GAP_MS)
+    return started(sample, isUnsure(before) ? knownOffset : plus(knownOffset, before.fit.offset));
+  if (elapsed <= 0) return before;
+
+  const attitude = nextAttitude(before.attitude, sample);
+  // At first readings come sooner and north moves faster, since each adds much to the little that is known.
+  const youngMs = (sample.at - attitude.since) / 4;
+  let { readings, fit, fits } = before;
+  let gathering = gather(before.gathering, attitude, knownOffset);
+  if (sample.at - gathering.from >= Math.min(READING_MS, youngMs)) {
+    const reading = readingOf(gathering, attitude, readings.at(-1));
+    readings = [...readings.filter(({ at }) => sample.at - at < MEMORY_MS), reading];
+    fit = fitField(readings, fit, fits++);
+    gathering = emptyGathering(sample.at);
+  }
+
+  const driftedDeg = before.northDeg - (fit.drift * elapsed) / 1000 / RADIANS;
+  const pendingDeg = shortTurn(northOf(fit, sample.at) - driftedDeg);
+  const northDeg = driftedDeg + (pendingDeg * elapsed) / (elapsed + Math.min(EASING_MS, youngMs));
+  const degrees = onCircle(facingDeg(attitude) - northDeg);
+  const samples = before.samples + 1;
+  return { degrees, attitude, samples, gathering, readings, fit, fits, northDeg, pendingDeg, knownOffset };
+}
+
+const isEarthly = (strength: number): boolean => strength >= EARTH_STRENGTH.min && strength <= EARTH_STRENGTH.max;
+
+export function isUnsure({ fit: { earth, support, spread }, pendingDeg }: Fusion): boolean {
+  const level = Math.hypot(earth.x, earth.y);
+  if (!isEarthly(lengthOf(earth)) || level < WEAKEST_LEVEL_FIELD) return true;
+  // The more that was left out as steel, the likelier it is that the rest is steel too.
+  const errorDeg = spread / level / Math.sqrt(support) / RADIANS;
+  return (support < FULL_SUPPORT && errorDeg > DOUBTFUL_DEG) || Math.abs(pendingDeg) > SETTLED_DEG;
+}
+
+/** Whether a plain compass should be right here. It goes by the field's strength, which no wrong axis or sign changes. */
+export function isFieldClear(fusion: Fusion): boolean {
+  const { readings, fit, knownOffset } = fusion;
+  const strength = lengthOf(readings.at(-1)!.field);
+  const alike = readings.filter(({ field }) => Math.abs(lengthOf(field) - strength) <= CLEAR_SPREAD * strength);
+  const hasOffset = !isUnsure(fusion) && lengthOf(plus(fit.offset, knownOffset)) > LARGE_OFFSET;
+  return isEarthly(strength) && alike.length >= CLEAR_SHARE * readings.length && !hasOffset;
+}
