@@ -6,6 +6,7 @@ import { files } from "./files";
 import { geocoder } from "./geocoder";
 import { images } from "./images";
 import { location } from "./location";
+import { motion } from "./motion";
 import { network } from "./network";
 import { otherApps } from "./other-apps";
 import { clock, regionalDefaults } from "./regional";
@@ -18,6 +19,7 @@ export const realDevices = (): Devices => ({
   regional: regionalDefaults(),
   location,
   compass,
+  motion,
   geocoder,
   network,
   reminders,

@@ -7,6 +7,7 @@ import type { FileStore } from "./files.types";
 import type { Geocoder } from "./geocoder.types";
 import type { Images } from "./images.types";
 import type { LocationDevice } from "./location.types";
+import type { MotionDevice } from "./motion.types";
 import type { Network } from "./network.types";
 import type { OtherApps } from "./other-apps.types";
 import type { ReminderScheduler } from "./reminders.types";
@@ -28,6 +29,7 @@ export interface Devices {
   regional: RegionalDefaults;
   location: LocationDevice;
   compass: CompassDevice;
+  motion: MotionDevice;
   geocoder: Geocoder;
   network: Network;
   reminders: ReminderScheduler;

@@ -27,6 +27,7 @@ export async function nodeContext(
     network: { isOnline: async () => true, onChange: never, get: (url, signal) => fetch(url, { signal }) },
     location: { access: denied, request: denied, watch: absent, lastKnown: async () => null },
     compass: { watch: absent },
+    motion: { watch: absent },
     geocoder: { isReady: async () => false, lookup: absent },
     reminders: {
       ...{ needs: "nothing", access: denied, request: denied, schedule: absent },

@@ -75,7 +75,8 @@ export function sampleWalk(walk: Walk = {}): WalkSample[] {
     isWalking(second) ? Math.sin(2 * Math.PI * STEPS_PER_S * perStep * second) : 0;
   const swayedDeg = (second: number): number => headingDeg(second) + 2 * gait(second, 0.5);
   const facing = (second: number): Rotation => rotationBy({ ...ZERO, z: -swayedDeg(second) * RADIANS });
-  const pitch = (second: number): Rotation => rotationBy({ ...ZERO, x: (pitchDeg(second) + gait(second, 1)) * RADIANS });
+  const pitch = (second: number): Rotation =>
+    rotationBy({ ...ZERO, x: (pitchDeg(second) + gait(second, 1)) * RADIANS });
   const pose = (second: number): Rotation => after(facing(second), pitch(second));
 
   const samples: WalkSample[] = [];

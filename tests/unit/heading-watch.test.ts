@@ -18,7 +18,12 @@ describe("the heading", () => {
     const seen = { headings: [], statuses: [], stop: vi.fn() };
     const compass = { watch: async (listener) => ((seen.send = listener), seen.stop) };
     seen.end = watchHeading(
-      { compass, clock: Date },
+      {
+        compass,
+        motion: { watch: async () => () => {} },
+        locator: { state: { subscribe: () => () => {} } },
+        clock: Date,
+      },
       (heading) => seen.headings.push(heading),
       (status) => seen.statuses.push(status),
     );

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { locationModule } from "./location";
 import { notificationModules } from "./notifications";
+import { sensorModules } from "./sensors";
 import { sqliteModule } from "./sqlite";
 
 const nativeModule = (members = {}) =>
@@ -19,6 +20,7 @@ function writeCacheFile(folder, bytes) {
 
 export const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
 const notifications = notificationModules();
+const sensors = sensorModules(nativeModule);
 const storage = { database: null };
 
 function imageManipulator() {
@@ -33,6 +35,7 @@ function imageManipulator() {
 
 export const modules = {
   ExpoLocation: locationModule(nativeModule()),
+  ...sensors.modules,
   ...Object.fromEntries(
     Object.entries({
       ...notifications.modules,
@@ -57,6 +60,7 @@ export const modules = {
 export const phone = {
   storage,
   notifications,
+  sensors,
   location: modules.ExpoLocation,
   takePicture: async () => ({ uri: writeCacheFile("Camera", JPEG), width: 3024, height: 4032 }),
   /** The picker hands over a copy in the app's cache. */
