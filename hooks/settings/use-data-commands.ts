@@ -37,7 +37,7 @@ async function restore(context: Context): Promise<boolean> {
   const file = await context.documents.pick();
   if (!file) return false;
   try {
-    const checked = await withProgress("restore.checking", (report) => inspectBackup(file, report));
+    const checked = await withProgress("restore.checking", async (report) => inspectBackup(await file.open(), report));
     const body = describe(checked, context.clock.timeZone());
     if (!(await ask({ title: t("restore.confirmTitle"), body, confirm: t("restore.confirm"), isDestructive: true })))
       return false;

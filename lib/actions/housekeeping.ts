@@ -52,4 +52,5 @@ export async function eraseEverything(context: Context): Promise<void> {
   for (const folder of [PHOTOS_FOLDER, REGIONS_FOLDER, STAGING_FOLDER]) await files.remove(folder);
   await store.scrub();
   await reminders.cancelAll();
+  await files.clearHttpCache?.();
 }

@@ -1,12 +1,13 @@
 import { replaceContents } from "@/lib/db/contents";
 import { allRegions } from "@/lib/db/regions";
+import { reportingWrites } from "@/lib/db/write-progress";
 import type { FileReader } from "@/lib/device/files.types";
 import { BACKUP_JSON, BACKUP_LIMITS, photoPathsOf, readBackupJson, type Backup } from "@/lib/rules/backup-format";
+import { isWholeJpeg } from "@/lib/rules/jpeg";
 import type { Region } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
-import { REGIONS_FOLDER } from "@/lib/rules/tiles";
+import { readStrictJson } from "@/lib/rules/strict-json";
 
-import { stopDownloads } from "./areas";
 import type { Context } from "./context";
 import { STAGING_FOLDER, sweepLeftovers } from "./housekeeping";
 import { photoPath } from "./photos";
@@ -17,15 +18,20 @@ export interface CheckedBackup {
   backup: Backup;
   /** By the path that the records give. An entry's own name never becomes a path. */
   photoFiles: Map<string, ZipItem>;
+  /** Not in the file, or not JPEGs. This device's own copy of such a photo is kept. */
   missingPhotos: number;
 }
+
+// Records hold random ids and times, and pack about tenfold. Only filler packs this much, and is not worth unpacking.
+const MAX_PACKING = 300;
+/** Storing a photo takes about as long as storing this many parkings. */
+const PARKINGS_PER_PHOTO = 20;
 
 const isFinderCopy = ({ name }: ZipItem): boolean => /(^|\/)(__MACOSX\/|\._)/.test(name);
 
 /** Reads and checks the whole file, and changes nothing. */
 export async function inspectBackup(file: FileReader, onProgress: (share: number) => void): Promise<CheckedBackup> {
-  const items = (await listZip(file)).filter((item) => !isFinderCopy(item));
-  if (items.length > BACKUP_LIMITS.entries) refuse("restore.tooManyFiles");
+  const items = (await listZip(file, BACKUP_LIMITS.entries)).filter((item) => !isFinderCopy(item));
   if (items.reduce((sum, item) => sum + item.size, 0) > BACKUP_LIMITS.totalBytes) refuse("restore.tooLarge");
 
   // Zipping an unpacked backup again wraps it in a folder.
@@ -33,7 +39,8 @@ export async function inspectBackup(file: FileReader, onProgress: (share: number
   if (!json) refuse("restore.notBackup");
   if (others.length > 0) refuse("restore.severalBackups");
   if (json.size > BACKUP_LIMITS.jsonBytes) refuse("restore.tooLarge");
-  const backup = readBackupJson(new TextDecoder().decode(await json.read()));
+  if (json.size > MAX_PACKING * json.packedSize) refuse("restore.notRecords");
+  const backup = readBackupJson(JSON.stringify(readStrictJson(await json.read())));
 
   const folder = json.name.slice(0, -BACKUP_JSON.length);
   const itemsByName = new Map(items.map((item) => [item.name.toLowerCase(), item]));
@@ -43,8 +50,7 @@ export async function inspectBackup(file: FileReader, onProgress: (share: number
     const item = itemsByName.get((folder + path).toLowerCase());
     if (!item) continue;
     if (item.size > BACKUP_LIMITS.photoBytes) refuse("restore.tooLarge");
-    await item.read();
-    photoFiles.set(path, item);
+    if (isWholeJpeg(await item.read())) photoFiles.set(path, item);
     onProgress((index + 1) / paths.length);
   }
   return { backup, photoFiles, missingPhotos: paths.length - photoFiles.size };
@@ -70,13 +76,10 @@ async function stagePhotos(
   return renamed;
 }
 
-/** Tiles are not in a backup, so an area is ready only if this device still has them. */
-async function regionsAsRestored({ store, files }: Context, backedUp: Region[]): Promise<Region[]> {
-  const folders = await files.list(REGIONS_FOLDER);
-  const ready = (await store.read(allRegions)).filter(({ id, state }) => state === "ready" && folders.includes(id));
-  return backedUp.map(
-    (region) => ready.find(({ id }) => id === region.id) ?? { ...region, state: "failed", failure: null, sizeBytes: 0 },
-  );
+/** A backup has no tiles, so this device's areas stay, and any other area comes back as one to download again. */
+function withOwnAreas(own: Region[], backedUp: Region[]): Region[] {
+  const others = backedUp.filter((region) => !own.some(({ id }) => id === region.id));
+  return [...own, ...others.map((region) => ({ ...region, state: "failed" as const, failure: null, sizeBytes: 0 }))];
 }
 
 /** One transaction is the whole swap. Stopped before it, the app has its old data and some files to sweep. */
@@ -85,12 +88,16 @@ export async function restoreBackup(
   { backup, photoFiles }: CheckedBackup,
   onProgress: (share: number) => void,
 ): Promise<void> {
+  const photoWork = photoFiles.size * PARKINGS_PER_PHOTO;
+  const photoShare = photoWork / (photoWork + backup.sessions.length + 1);
   try {
-    const renamed = await stagePhotos(context, photoFiles, onProgress);
+    const renamed = await stagePhotos(context, photoFiles, (share) => onProgress(share * photoShare));
     const photos = backup.photos.map((photo) => ({ ...photo, fileUri: renamed.get(photo.fileUri) ?? photo.fileUri }));
-    await stopDownloads(context);
-    const regions = await regionsAsRestored(context, backup.regions);
-    await context.store.write((db) => replaceContents(db, { ...backup, photos, regions }));
+    await context.store.write(async (db) => {
+      const contents = { ...backup, photos, regions: withOwnAreas(await allRegions(db), backup.regions) };
+      const report = (share: number): void => onProgress(photoShare + share * (1 - photoShare));
+      await replaceContents(reportingWrites(db, contents, report), contents);
+    });
   } finally {
     // The next launch sweeps again, so a failure here must not hide how the restore itself went.
     await sweepLeftovers(context).catch(() => undefined);

@@ -3,7 +3,7 @@ import { inflateSync, Zip, type ZipInputFile } from "fflate";
 import { unzipRaw, type ZipEntry } from "unzipit";
 
 import type { FileReader, FileWriter } from "@/lib/device/files.types";
-import { refuse } from "@/lib/rules/refusal";
+import { Refusal, refuse } from "@/lib/rules/refusal";
 
 export const checksumOf = (bytes: Uint8Array): number => CRC32.buf(bytes) >>> 0;
 
@@ -38,6 +38,7 @@ export function zipWriter(file: FileWriter): {
 export interface ZipItem {
   name: string;
   size: number;
+  packedSize: number;
   checksum: number;
   /** Refuses an entry that does not match its checksum. */
   read(): Promise<Uint8Array>;
@@ -47,7 +48,12 @@ export interface ZipItem {
 type DirectoryEntry = { _rawEntry: { crc32: number; relativeOffsetOfLocalHeader: number } };
 const LOCAL_HEADER = { bytes: 30, nameLengthAt: 26, extraLengthAt: 28 };
 const [STORED, DEFLATED] = [0, 8];
+const DIRECTORY_HEADER = { signature: 0x02014b50, bytes: 46, lengthsAt: [28, 30, 32] };
+const END_RECORD = { signature: 0x06054b50, bytes: 22, commentLengthAt: 20 };
 const MAX_DIRECTORY_BYTES = 32_000_000;
+const MAX_TAIL_BYTES = 256_000;
+
+const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 function itemOf(file: FileReader, entry: ZipEntry): ZipItem {
   const { name, size, compressedSize, compressionMethod } = entry;
@@ -69,22 +75,44 @@ function itemOf(file: FileReader, entry: ZipEntry): ZipItem {
     return bytes && checksumOf(bytes) === checksum ? bytes : refuse("restore.damaged", { name });
   }
   // Older Windows tools write backslashes.
-  return { name: name.replace(/\\/g, "/"), size, checksum, read };
+  return { name: name.replace(/\\/g, "/"), size, packedSize: compressedSize, checksum, read };
+}
+
+/** Where the zip itself ends. Written to a pipe, bsdtar pads it to a whole block, which unzipit takes for damage. */
+async function lengthWithoutPadding(file: FileReader): Promise<number> {
+  const start = Math.max(0, file.size - MAX_TAIL_BYTES);
+  const tail = viewOf(await file.read(start, file.size - start));
+  for (let at = tail.byteLength - END_RECORD.bytes; at >= 0; at--) {
+    if (tail.getUint32(at, true) !== END_RECORD.signature) continue;
+    return Math.min(file.size, start + at + END_RECORD.bytes + tail.getUint16(at + END_RECORD.commentLengthAt, true));
+  }
+  return file.size;
+}
+
+/** The entries in a central directory. The count that a zip states wraps at 65,536 with some writers. */
+function countEntries(bytes: Uint8Array): number {
+  const [directory, header] = [viewOf(bytes), DIRECTORY_HEADER];
+  let count = 0;
+  for (let at = 0; at + header.bytes <= bytes.length && directory.getUint32(at, true) === header.signature; count++) {
+    at += header.lengthsAt.reduce((sum, field) => sum + directory.getUint16(at + field, true), header.bytes);
+  }
+  return count;
 }
 
 /** Lists a zip by its central directory. Reading it as a stream would stop at zip signatures inside photos. */
-export async function listZip(file: FileReader): Promise<ZipItem[]> {
-  let isOversized = false;
+export async function listZip(file: FileReader, maxEntries: number): Promise<ZipItem[]> {
+  const startsAsZip = file.size >= 2 && String.fromCharCode(...(await file.read(0, 2))) === "PK";
   const reader = {
-    getLength: async () => file.size,
-    read(offset: number, length: number) {
-      isOversized = length > MAX_DIRECTORY_BYTES;
-      return isOversized ? Promise.reject(new RangeError()) : file.read(offset, length);
+    getLength: () => lengthWithoutPadding(file),
+    // unzipit spends 2 kB on each entry, so too many are refused before it sees them.
+    async read(offset: number, length: number) {
+      const bytes = length <= MAX_DIRECTORY_BYTES && (await file.read(offset, length));
+      return bytes && countEntries(bytes) <= maxEntries ? bytes : refuse("restore.tooManyFiles");
     },
   };
-  const { entries } = await unzipRaw(reader).catch(async () => {
-    const startsAsZip = file.size >= 2 && String.fromCharCode(...(await file.read(0, 2))) === "PK";
-    return refuse(isOversized ? "restore.tooManyFiles" : startsAsZip ? "restore.truncated" : "restore.notZip");
+  const { entries } = await unzipRaw(reader).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
+    return refuse(startsAsZip ? "restore.truncated" : "restore.notZip");
   });
   return entries.filter((entry) => !entry.isDirectory).map((entry) => itemOf(file, entry));
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import type { Documents } from "./documents.types";
 import { files } from "./files";
+import type { FileReader } from "./files.types";
 
 export const documents: Documents = {
   async share(path) {
@@ -12,10 +13,10 @@ export const documents: Documents = {
   async pick() {
     const file = (await getDocumentAsync({ type: "*/*", base64: false })).assets?.[0]?.file;
     if (!file) return null;
-    return {
+    const reader: FileReader = {
       size: file.size,
       read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-      close: () => undefined,
     };
+    return { open: async () => reader, close: () => undefined };
   },
 };

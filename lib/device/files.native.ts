@@ -1,24 +1,24 @@
+import Constants from "expo-constants";
 import { Directory, FileMode, Paths, type File } from "expo-file-system";
+import { Platform } from "react-native";
 
 import { CACHE, type FileStore } from "./files.types";
-import { fileAt, folderAt } from "./phone-files";
+import { fileAt, fileWithFolder, folderAt, yieldWhenDue } from "./phone-files";
 
-const CACHE_FOLDERS = [CACHE, "Camera", "ImageManipulator", "DocumentPicker"];
+const CACHE_FOLDERS = [CACHE, "Camera", "ImageManipulator", "ImagePicker", "DocumentPicker"];
+const ANDROID_HTTP_CACHE = "http-cache";
+// In a folder that is named by the bundle identifier.
+const IOS_HTTP_CACHE = /^(Cache\.db.*|fsCachedData)$/;
 
-// These calls block the JavaScript thread, so a long run of them lets the screen answer in between.
-const BLOCKING_BUDGET_MS = 12;
-let yieldedAt = 0;
-async function yieldWhenDue(): Promise<void> {
-  if (performance.now() - yieldedAt < BLOCKING_BUDGET_MS) return;
-  await new Promise((resolve) => setTimeout(resolve));
-  yieldedAt = performance.now();
+const entriesOf = (folder: Directory): (File | Directory)[] => (folder.exists ? folder.list() : []);
+
+function removeAll(entries: (File | Directory)[]): void {
+  for (const entry of entries) if (entry.exists) entry.delete();
 }
 
-function withFolder(path: string): File {
-  const file = fileAt(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
-}
+/** Where iOS puts its copy of a picked file. */
+const iosInboxes = (): (File | Directory)[] =>
+  entriesOf(new Directory(Paths.document.parentDirectory, "tmp")).filter(({ name }) => name.endsWith("-Inbox"));
 
 export const files: FileStore = {
   async read(path) {
@@ -26,11 +26,11 @@ export const files: FileStore = {
     return file.exists ? file.bytes() : null;
   },
   async write(path, bytes) {
-    withFolder(path).write(bytes);
+    fileWithFolder(path).write(bytes);
     await yieldWhenDue();
   },
   async openWriter(path) {
-    const file = withFolder(path);
+    const file = fileWithFolder(path);
     file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
     return {
@@ -41,23 +41,24 @@ export const files: FileStore = {
       close: async () => handle.close(),
     };
   },
-  move: (from, to) => fileAt(from).move(withFolder(to), { overwrite: true }),
+  move: (from, to) => fileAt(from).move(fileWithFolder(to), { overwrite: true }),
   async remove(path) {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
     await yieldWhenDue();
   },
-  async list(path) {
-    const folder = folderAt(path);
-    return folder.exists ? folder.list().map((entry) => entry.name) : [];
-  },
+  list: async (path) => entriesOf(folderAt(path)).map((entry) => entry.name),
   async link(path) {
     const file = fileAt(path);
     return file.exists ? { uri: file.uri, release: () => undefined } : null;
   },
   freeBytes: async () => Paths.availableDiskSpace,
   async clearCaches() {
-    for (const folder of CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name))) {
-      if (folder.exists) folder.delete();
-    }
+    removeAll(CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)));
+    if (Platform.OS === "ios") removeAll(iosInboxes());
+  },
+  async clearHttpCache() {
+    if (Platform.OS === "android") return removeAll([new Directory(Paths.cache, ANDROID_HTTP_CACHE)]);
+    const folder = new Directory(Paths.cache, Constants.expoConfig?.ios?.bundleIdentifier ?? "");
+    removeAll(entriesOf(folder).filter(({ name }) => IOS_HTTP_CACHE.test(name)));
   },
 };

@@ -8,7 +8,6 @@ export interface FileWriter {
 export interface FileReader {
   size: number;
   read(offset: number, length: number): Promise<Bytes>;
-  close(): void;
 }
 
 /** Paths under this folder are in the system's cache, and are cleared at each launch. */
@@ -28,6 +27,8 @@ export interface FileStore {
   /** An address that an image can show until `release` is called, or null for a missing file. */
   link(path: string): Promise<{ uri: string; release(): void } | null>;
   freeBytes(): Promise<number>;
-  /** Clears the cache folder, and what the camera and the file picker left behind. */
+  /** Clears the cache folder, and what the camera and the pickers left behind. */
   clearCaches(): Promise<void>;
+  /** Clears the system's cache of HTTP responses, whose addresses hold the map source's key. A page cannot. */
+  clearHttpCache?(): Promise<void>;
 }

@@ -8,7 +8,11 @@ import type { Network } from "./network.types";
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const isOnline = (state: NetInfoState): boolean => state.isConnected !== false;
-const headers = { "User-Agent": `CarParkingLocationFinder/${Constants.expoConfig?.version}` };
+// The system would otherwise keep each response under its address, which holds the map source's key.
+const headers = {
+  "User-Agent": `CarParkingLocationFinder/${Constants.expoConfig?.version}`,
+  "Cache-Control": "no-store",
+};
 
 export const network: Network = {
   isOnline: async () => isOnline(await NetInfo.fetch()),

@@ -9,5 +9,6 @@ export const network: Network = {
     EVENTS.forEach((name) => window.addEventListener(name, report));
     return () => EVENTS.forEach((name) => window.removeEventListener(name, report));
   },
-  get: (url, signal) => fetch(url, { signal, credentials: "omit" }),
+  // A page cannot clear the browser's cache, which would keep each address with the map source's key in it.
+  get: (url, signal) => fetch(url, { signal, credentials: "omit", cache: "no-store" }),
 };

@@ -30,7 +30,7 @@ export function folderStore(root: string): FileStore {
   };
 }
 
-export function openReader(file: string): FileReader {
+export function openReader(file: string): FileReader & { close(): void } {
   const handle = fs.openSync(file, "r");
   return {
     size: fs.fstatSync(handle).size,

@@ -132,7 +132,7 @@ test("check 10: the map's overlay points at the files that the downloader wrote"
   expect(screen.getByTestId("area-row")).toHaveTextContent(/Area 1\d+ kB/);
   const [url, { headers }] = fetch.mock.lastCall;
   expect(url).toMatch(/^https:\/\/tiles\.example\.com\/17\/\d+\/\d+\.png$/);
-  expect(headers).toEqual({ "User-Agent": "CarParkingLocationFinder/1.0.0" });
+  expect(headers).toEqual({ "User-Agent": "CarParkingLocationFinder/1.0.0", "Cache-Control": "no-store" });
 
   await setConnected(false);
   fireEvent(screen.getByLabelText("Show only downloaded areas"), "valueChange", true);

@@ -63,11 +63,17 @@ export const phone = {
   sensors,
   location: modules.ExpoLocation,
   takePicture: async () => ({ uri: writeCacheFile("Camera", JPEG), width: 3024, height: 4032 }),
-  /** The picker hands over a copy in the app's cache. */
+  /** iOS hands over a copy in the app's temporary folder, and Android the user's own file. Returns its address. */
   offerDocument(bytes) {
-    modules.ExpoDocumentPicker.getDocumentAsync.mockImplementation(async () => ({
+    const { File } = fileSystem();
+    const isAndroid = require("react-native").Platform.OS === "android";
+    const file = new File(isAndroid ? "content://drive/document/1" : "file:///mock/tmp/app-Inbox/backup.zip");
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    modules.ExpoDocumentPicker.getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
       canceled: false,
-      assets: [{ uri: writeCacheFile("DocumentPicker", bytes), name: "backup" }],
+      assets: [{ uri: copyToCacheDirectory ? writeCacheFile("DocumentPicker", bytes) : file.uri, name: "backup" }],
     }));
+    return file.uri;
   },
 };

@@ -47,7 +47,13 @@ jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
 jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   __esModule: true,
-  default: { expoConfig: { version: "1.0.0", extra: { hasAndroidMapsKey: globalThis.hasAndroidMapsKey } } },
+  default: {
+    expoConfig: {
+      version: "1.0.0",
+      ios: { bundleIdentifier: "app" },
+      extra: { hasAndroidMapsKey: globalThis.hasAndroidMapsKey },
+    },
+  },
 }));
 
 NativeModules.RNCNetInfo.getCurrentState = async () => globalThis.connection;

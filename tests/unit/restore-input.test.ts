@@ -1,0 +1,107 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { describe, expect, test, vi } from "vitest";
+
+import { addArea } from "@/lib/actions/areas";
+import { boundsAround } from "@/lib/rules/geometry";
+import { sampleHistory } from "@/scripts/sample/history";
+import { HELSINKI } from "@/scripts/sample/points";
+
+import { backedUpWorld, edited, everything, jpegOf, restore } from "../support/backups";
+import { makeWorld } from "../support/world";
+
+/** The zip with its backup.json saved again, as text or as bytes. */
+function savedAgain(zip, save, level = 6) {
+  const entries = unzipSync(zip);
+  const saved = save(strFromU8(entries["backup.json"]));
+  return zipSync({ ...entries, "backup.json": typeof saved === "string" ? strToU8(saved) : saved }, { level });
+}
+
+describe("backup.json saved again", () => {
+  const escaped = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
+  test.each([
+    ["with escapes for all but ASCII", (text) => text.replace(/[^ -~]/g, escaped).replaceAll("/", "\\/")],
+    ["with CRLF inside its notes", (text) => text.replaceAll("\\n", "\\r\\n")],
+    ["with a NUL and half an emoji in a note", (text) => text.replace("Hylly", "Hyl\\u0000l\\ud83dy")],
+  ])("%s restores the same", async (_, save) => {
+    const [source, target] = [await backedUpWorld(), await makeWorld()];
+    await restore(target, savedAgain(source.zip, save));
+    expect(await everything(target)).toEqual(await everything(source));
+  });
+
+  test.each([
+    ["as Windows-1252", (text) => Buffer.from(text.replace("🚗", "?"), "latin1"), /not UTF-8/],
+    ["as UTF-16", (text) => Buffer.from(`\uFEFF${text}`, "utf16le"), /not UTF-8/],
+    ["as UTF-16 without a mark", (text) => Buffer.from(text.replace(/[^ -~]/g, escaped), "utf16le"), /not UTF-8/],
+    ["with a key twice", (text) => text.replace('"costCents":', '"costCents":1,"costCents":'), /“costCents” twice/],
+    ["with a list twice", (text) => text.replace(/}$/, ',"s\\u0065ssions":[]}'), /“sessions” twice/],
+    ["twice over", (text) => text + text, /not valid JSON/],
+  ])("%s is refused with its cause", async (_, save, cause) => {
+    const world = await backedUpWorld();
+    await expect(restore(world, savedAgain(world.zip, save))).rejects.toThrow(cause);
+  });
+});
+
+describe("filler is refused before it is parsed:", () => {
+  const inSessions = (filler) => `{"schemaVersion":1,"sessions":[${filler}`;
+  describe.each([0, 9])("zipped at level %i,", (level) => {
+    test.each([
+      ["empty sessions", () => inSessions(`${"{},".repeat(200_000)}{}]}`)],
+      ["nested lists", () => "[".repeat(1e6)],
+      ["numbers", () => inSessions(`${"0,".repeat(500_000)}0]}`)],
+    ])("%s", async (_, filler) => {
+      const world = await makeWorld();
+      const parse = vi.spyOn(JSON, "parse");
+      await expect(restore(world, zipSync({ "backup.json": strToU8(filler()) }, { level }))).rejects.toThrow(
+        "does not hold this app's records",
+      );
+      expect(parse.mock.calls.filter(([text]) => text.length > 100_000)).toEqual([]);
+      parse.mockRestore();
+    });
+  });
+
+  test("more entries than the zip's own count can say", async () => {
+    const empty = [new Uint8Array(), { level: 0 }];
+    const zip = zipSync(Object.fromEntries(Array.from({ length: 65_540 }, (_, n) => [`x${n}`, empty])));
+    await expect(restore(await makeWorld(), zip)).rejects.toThrow("60,000 files");
+  });
+});
+
+test.each([1, 10_240, 131_072])("a zip that is padded with %i zeros restores", async (padding) => {
+  const [source, target] = [await backedUpWorld(), await makeWorld()];
+  await restore(target, Buffer.concat([source.zip, Buffer.alloc(padding)]));
+  expect(await everything(target)).toEqual(await everything(source));
+});
+
+test.each([
+  ["empty", new Uint8Array()],
+  ["a web page", strToU8("<html>Sign in</html>")],
+  ["cut short", jpegOf([1, 2, 3]).subarray(0, 4)],
+])("a photo that is %s counts as missing, and this phone's own stays", async (_, bytes) => {
+  const world = await backedUpWorld();
+  const before = await everything(world);
+  const zip = edited(world.zip, (json, entries) => (entries[json.photos[0].fileUri] = bytes));
+  expect((await restore(world, zip)).missingPhotos).toBe(1);
+  expect(await everything(world)).toEqual(before);
+});
+
+test("an area that the backup does not name stays ready, with its tiles", async () => {
+  const { context, database, contents, zip } = await backedUpWorld();
+  const { id } = await addArea(context, "Centre", boundsAround(HELSINKI, 99), 1);
+  await context.files.write(`regions/${id}/12/1/1`, Uint8Array.of(1));
+  await database.exec("update regions set state = 'ready', size_bytes = 1");
+  await restore({ context }, zip);
+  expect((await contents()).regions).toMatchObject([{ name: "Centre", state: "ready", sizeBytes: 1 }]);
+  expect(await context.files.read(`regions/${id}/12/1/1`)).toHaveLength(1);
+});
+
+test("a long history is stored in few statements, with progress all the way", async () => {
+  const [source, target] = [await backedUpWorld(), await makeWorld()];
+  const zip = edited(source.zip, (json) => Object.assign(json, sampleHistory({ seed: 4, visits: 3000 })));
+  const [query, shares] = [vi.spyOn(target.database, "query"), [0]];
+  await restore(target, zip, (share) => shares.push(share));
+  const steps = shares.slice(1).map((share, index) => share - shares[index]);
+  expect(query.mock.calls.length).toBeLessThan(100);
+  expect(Math.min(...steps)).toBeGreaterThanOrEqual(0);
+  expect(Math.max(...steps)).toBeLessThan(0.1);
+  expect(shares.at(-1)).toBe(1);
+});
