@@ -1,5 +1,5 @@
 // The whole database at once, for backup, restore and erasing.
-import { notInArray, sql } from "drizzle-orm";
+import { notInArray } from "drizzle-orm";
 
 import { photoPathsOf, type Contents } from "@/lib/rules/backup-format";
 import { placeFiguresOf } from "@/lib/rules/places";
@@ -12,6 +12,7 @@ import * as tables from "./schema";
 import { sessionsWhere } from "./sessions";
 import { readSettings, writeSettings } from "./settings";
 import type { Db } from "./store";
+import { takeBackSetAside } from "./take-back";
 import { validated } from "./validation";
 import { allVehicles } from "./vehicles";
 
@@ -49,14 +50,16 @@ export async function replaceContents(db: Db, contents: Contents): Promise<void>
     .sort((a, b) => descending(a.month, b.month) || descending(a.startedAt, b.startedAt) || descending(a.id, b.id));
   const visitsByPlace = new Map<string | null, typeof sessions>(contents.places.map((place) => [place.id, []]));
   for (const session of sessions) if (session.status === "ended") visitsByPlace.get(session.placeId)?.push(session);
-  const places = contents.places.map((place) => {
+  // A merged place must come after the place that it points at.
+  const inOrder = [...contents.places].sort(
+    (a, b) => Number(a.mergedIntoId !== null) - Number(b.mergedIntoId !== null),
+  );
+  const places = inOrder.map((place) => {
     const visits = visitsByPlace.get(place.id)!;
     return placeRow({ ...place, ...placeFiguresOf(visits, visits.length) });
   });
 
   await clearContents(db, DEVICE_SETTINGS);
-  // A merged place can come before the place that it points at.
-  await db.run(sql`pragma defer_foreign_keys = on`);
   await writeSettings(db, contents.settings);
   await insertRows(db, tables.vehicles, contents.vehicles);
   await insertRows(db, tables.places, places);
@@ -65,6 +68,7 @@ export async function replaceContents(db: Db, contents: Contents): Promise<void>
   await insertRows(db, tables.timers, contents.timers);
   await insertRows(db, tables.regions, contents.regions);
   await insertRows(db, tables.setAside, contents.setAside);
+  await takeBackSetAside(db);
 }
 
 export async function storedPhotoPaths(db: Db): Promise<string[]> {

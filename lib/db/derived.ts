@@ -7,7 +7,7 @@ import type { places, sessions } from "./schema";
 
 export function sessionRow(session: Session): typeof sessions.$inferSelect {
   const day = wallTime(session.startedAt, session.timeZone).date;
-  return { ...session, day, month: monthOf(day), search: fold(session.address, session.note) };
+  return { ...session, day, month: monthOf(day), search: fold(session.address, session.level, session.note) };
 }
 
 export function placeRow(place: KnownPlace): typeof places.$inferSelect {

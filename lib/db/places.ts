@@ -1,10 +1,17 @@
 import { and, asc, between, count, desc, eq, gt, gte, isNotNull, isNull, lte, or, sql, type SQL } from "drizzle-orm";
 
-import { isRoughSpot } from "@/lib/rules/fix-choice";
 import { boundsAround, distanceM, nearestFirst, RADIANS, type Bounds, type Point } from "@/lib/rules/geometry";
-import { isKept, PLACE_RADIUS_M, placeFiguresOf, RECENT_VISITS, type PlaceOrder } from "@/lib/rules/places";
+import {
+  BLANK_PLACE,
+  isKept,
+  PLACE_RADIUS_M,
+  placeFiguresOf,
+  RECENT_VISITS,
+  type PlaceOrder,
+} from "@/lib/rules/places";
 import type { KnownPlace, Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
+import { anchorOf } from "@/lib/rules/spots";
 import { searchWords } from "@/lib/rules/text";
 
 import { placeRow } from "./derived";
@@ -25,7 +32,10 @@ export interface PlaceQuery {
 }
 
 const SUGGESTIONS = 3;
-const isListed = and(isNull(places.mergedIntoId), or(gt(places.visitCount, 0), places.pinned, isNotNull(places.name)));
+const isListed = and(
+  isNull(places.mergedIntoId),
+  or(gt(places.visitCount, 0), places.pinned, isNotNull(places.name), isNotNull(places.note)),
+);
 
 function isWithin({ n, s, e, w }: Bounds): SQL | undefined {
   return and(between(places.lat, s, n), (w <= e ? and : or)(gte(places.lng, w), lte(places.lng, e)));
@@ -81,18 +91,19 @@ export const requirePlace = async (db: Db, id: string): Promise<KnownPlace> =>
 /** The place that a parking belongs to: its own, or the one with the nearest anchor in reach. */
 export async function placeOfSession(db: Db, session: Session): Promise<KnownPlace | null> {
   if (session.placeId) return findPlace(db, session.placeId);
-  if (isRoughSpot(session)) return null;
+  const point = anchorOf(session);
+  if (!point) return null;
   const nearby = await db
     .select()
     .from(places)
-    .where(isWithin(boundsAround(session, PLACE_RADIUS_M)));
-  const [anchor] = nearestFirst(await validated(db, "places", nearby), session);
-  if (!anchor || distanceM(anchor, session) > PLACE_RADIUS_M) return null;
+    .where(isWithin(boundsAround(point, PLACE_RADIUS_M)));
+  const [anchor] = nearestFirst(await validated(db, "places", nearby), point);
+  if (!anchor || distanceM(anchor, point) > PLACE_RADIUS_M) return null;
   return anchor.mergedIntoId ? findPlace(db, anchor.mergedIntoId) : anchor;
 }
 
 export async function insertPlace(db: Db, id: string, { lat, lng }: Point, createdAt: number): Promise<string> {
-  const blank = { id, lat, lng, name: null, note: null, pinned: false, mergedIntoId: null, createdAt };
+  const blank = { ...BLANK_PLACE, id, lat, lng, createdAt };
   await db.insert(places).values(placeRow({ ...blank, ...placeFiguresOf([], 0) }));
   return id;
 }

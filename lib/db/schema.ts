@@ -11,7 +11,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 
 import type { Bounds } from "@/lib/rules/geometry";
-import type { ParkingType, Region, Session, Timer } from "@/lib/rules/records";
+import type { Entrance, ParkingType, Region, Session, Timer } from "@/lib/rules/records";
 
 // Drizzle's own JSON mode throws on damaged text, before validation could set the row aside.
 const json = customType<{ data: unknown; driverData: string }>({
@@ -47,6 +47,11 @@ export const places = sqliteTable(
     pinned: flag("pinned"),
     mergedIntoId: text("merged_into_id").references((): AnySQLiteColumn => places.id, { onDelete: "cascade" }),
     createdAt: integer("created_at").notNull(),
+    isPlacedByHand: flag("is_placed_by_hand").default(false),
+    isWork: flag("is_work").default(false),
+    hourlyCents: integer("hourly_cents"),
+    dailyMaxCents: integer("daily_max_cents"),
+    rateCurrency: text("rate_currency"),
     // The columns from here on are derived: see derived.ts.
     address: text("address"),
     visitCount: integer("visit_count").notNull(),
@@ -78,13 +83,17 @@ export const sessions = sqliteTable(
       .notNull()
       .references(() => vehicles.id),
     placeId: text("place_id").references(() => places.id, { onDelete: "set null" }),
-    lat: real("lat").notNull(),
-    lng: real("lng").notNull(),
+    lat: real("lat"),
+    lng: real("lng"),
     accuracyM: real("accuracy_m"),
-    source: text("source").$type<Session["source"]>().notNull(),
+    source: text("source").$type<Session["source"]>(),
+    entrance: json("entrance").$type<Entrance>(),
+    level: text("level"),
     address: text("address"),
     addressPending: flag("address_pending"),
     type: text("type").$type<ParkingType>().notNull(),
+    typeChosen: flag("type_chosen").default(false),
+    isWork: flag("is_work").default(false),
     costCents: integer("cost_cents"),
     costCurrency: text("cost_currency"),
     note: text("note"),
@@ -147,6 +156,8 @@ export const timers = sqliteTable("timers", {
   sessionId: sessionReference().unique(),
   expiresAt: integer("expires_at").notNull(),
   leadMin: integer("lead_min").notNull(),
+  durationMin: integer("duration_min"),
+  walkMin: integer("walk_min"),
   notificationIds: json("notification_ids").$type<string[]>().notNull(),
   state: text("state").$type<Timer["state"]>().notNull(),
 });
@@ -161,7 +172,7 @@ export const regions = sqliteTable("regions", {
   credit: text("credit").notNull(),
   sizeBytes: integer("size_bytes").notNull(),
   state: text("state").$type<Region["state"]>().notNull(),
-  failure: text("failure"),
+  failure: json("failure").$type<Region["failure"]>(),
   createdAt: integer("created_at").notNull(),
 });
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, lte, sql, type SQL } from "drizzle-orm";
 
 import type { Photo, Session, Timer, Vehicle } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
@@ -80,23 +80,30 @@ export async function photosOf(db: Db, sessionId: string): Promise<Photo[]> {
   );
 }
 
-/** Only a vehicle's latest parking can go on, and only while the vehicle is in use and not parked. */
-export async function canResume(db: Db, session: Session): Promise<boolean> {
+/** A visit can be a parking again while its vehicle is in use and not parked. */
+export async function canReopen(db: Db, session: Session): Promise<boolean> {
   const vehicle = (await allVehicles(db)).find(({ id }) => id === session.vehicleId);
-  if (session.status !== "ended" || vehicle?.archivedAt !== null) return false;
+  return session.status === "ended" && vehicle?.archivedAt === null && !(await activeSessionOf(db, vehicle.id));
+}
+
+/** Only a vehicle's latest parking can go on. One dated in the future, by a wrong clock, did not come after it. */
+export async function canResume(db: Db, session: Session, now: number): Promise<boolean> {
+  if (!(await canReopen(db, session))) return false;
+  const isLater = and(gt(sessions.startedAt, session.startedAt), lte(sessions.startedAt, now));
   const later = await db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(eq(sessions.vehicleId, vehicle.id), gt(sessions.startedAt, session.startedAt)))
+    .where(and(eq(sessions.vehicleId, session.vehicleId), isLater))
     .limit(1);
-  return later.length === 0 && !(await activeSessionOf(db, vehicle.id));
+  return later.length === 0;
 }
 
+/** Of those that have a position. */
 export async function latestVisit(db: Db): Promise<Session | null> {
   const rows = await db
     .select()
     .from(sessions)
-    .where(isEnded)
+    .where(and(isEnded, isNotNull(sessions.lat)))
     .orderBy(...newestFirst)
     .limit(1);
   return (await validated(db, "sessions", rows))[0] ?? null;

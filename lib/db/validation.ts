@@ -6,13 +6,13 @@ import { t } from "@/lib/strings";
 import { vehiclePaints } from "@/theme.config";
 
 import * as tables from "./schema";
-import { atomically, type Db } from "./store";
+import type { Db } from "./store";
 
 const settingRecord = z
   .object({ id: z.string(), value: z.unknown() })
   .check(z.refine(({ id, value }) => records.storedSettings.safeParse({ [id]: value }).success));
 
-const RECORDS = {
+export const RECORDS = {
   vehicles: records.vehicleRecord,
   places: records.knownPlaceRecord,
   sessions: records.sessionRecord,
@@ -21,7 +21,7 @@ const RECORDS = {
   regions: records.regionRecord,
   settings: settingRecord,
 };
-type Kind = keyof typeof RECORDS;
+export type Kind = keyof typeof RECORDS;
 
 /** The rows that are sound. The others move whole to the side table, so that they neither vanish nor get in the way. */
 export async function validated<K extends Kind>(
@@ -33,23 +33,23 @@ export async function validated<K extends Kind>(
   for (const row of rows) {
     const { data } = RECORDS[kind].safeParse(row);
     if (data) sound.push(data);
-    else await atomically(db, () => setAsideRow(db, kind, row.id));
+    else await db.change(() => setAsideRow(db, kind, row.id));
   }
   return sound as z.infer<(typeof RECORDS)[K]>[];
 }
 
-async function copyAside(db: Db, kind: Kind, column: string, id: string): Promise<void> {
+async function copyAside(db: Db, kind: Kind, column: string, id: string, extra?: object): Promise<void> {
   const names = Object.values(getTableColumns(tables[kind])).map(({ name }) => name);
   const rows = await db.query(`select ${names.join()} from ${getTableName(tables[kind])} where ${column} = ?`, [id]);
   for (const values of rows) {
-    const content = JSON.stringify(Object.fromEntries(names.map((name, at) => [name, values[at]])));
+    const content = JSON.stringify({ ...Object.fromEntries(names.map((name, at) => [name, values[at]])), ...extra });
     await db.insert(tables.setAside).values({ kind, content });
   }
 }
 
 async function setAsideRow(db: Db, kind: Kind, id: string): Promise<void> {
-  await copyAside(db, kind, "id", id);
   if (kind === "vehicles") return standInForVehicle(db, id);
+  await copyAside(db, kind, "id", id);
   if (kind === "places") await copyAside(db, "places", "merged_into_id", id);
   if (kind === "sessions") {
     await copyAside(db, "photos", "session_id", id);
@@ -68,6 +68,7 @@ async function standInForVehicle(db: Db, id: string): Promise<void> {
   const hex = (await db.query("select lower(hex(randomblob(16)))", []))[0]![0] as string;
   const newId = hex.replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
   const standIn = { id: newId, name: t("vehicle.recovered"), color: vehiclePaints.silver, createdAt: 0 };
+  await copyAside(db, "vehicles", "id", id, { stand_in_id: newId });
   await db.insert(tables.vehicles).values(standIn);
   await db.query("update sessions set vehicle_id = ? where vehicle_id = ?", [newId, id]);
   await db.query("delete from vehicles where id = ?", [id]);

@@ -4,6 +4,8 @@ export type AddressParts = Record<
 > & { formattedAddress?: string | null };
 
 export const MAX_ADDRESS_LENGTH = 300;
+/** Within this of where it was looked up, a pin keeps its address. */
+export const SAME_ADDRESS_M = 10;
 
 /** A short address from the parts that a phone's geocoder gives, any of which can be missing. */
 export function composeAddress(parts: AddressParts): string | null {

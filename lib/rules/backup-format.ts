@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { ROWS_V1, UPGRADES_FROM_V1 } from "./backup-v1";
 import {
   MAX_PHOTOS,
   photoRecord,
@@ -13,27 +14,51 @@ import {
 } from "./records";
 import { refuse } from "./refusal";
 
-export const SCHEMA_VERSION = 1;
 export const BACKUP_JSON = "backup.json";
 
 /** Within what a zip holds without the Zip64 extension, which the writer lacks. */
 export const BACKUP_LIMITS = { entries: 60_000, totalBytes: 4e9, jsonBytes: 200e6, photoBytes: 30e6 };
 
-const backupRecord = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
-  createdAt: vehicleRecord.shape.createdAt,
-  settings: portableSettings,
-  vehicles: z.array(vehicleRecord),
-  places: z.array(placeRecord),
-  sessions: z.array(sessionRecord),
-  photos: z.array(photoRecord),
-  timers: z.array(timerRecord),
-  regions: z.array(regionRecord),
-  setAside: z.array(setAsideRecord),
-});
+const ROWS = {
+  vehicles: vehicleRecord.check(z.refine(({ name }) => name.trim() !== "", { path: ["name"] })),
+  places: placeRecord,
+  sessions: sessionRecord,
+  photos: photoRecord,
+  timers: timerRecord,
+  regions: regionRecord,
+  setAside: setAsideRecord,
+};
+type Kind = keyof typeof ROWS;
+const KINDS = Object.keys(ROWS) as Kind[];
 
-export type Backup = z.infer<typeof backupRecord>;
-export type Contents = Omit<Backup, "schemaVersion" | "createdAt">;
+/** Each released version, oldest first, with the step to the next. A change to a record needs one more. */
+const EARLIER: { rows: Record<Kind, z.ZodMiniType>; upgrades: Partial<Record<Kind, (row: never) => object>> }[] = [
+  { rows: ROWS_V1, upgrades: UPGRADES_FROM_V1 },
+];
+export const SCHEMA_VERSION = EARLIER.length + 1;
+
+const backupHead = z.object({ createdAt: vehicleRecord.shape.createdAt, settings: portableSettings });
+
+export type Contents = { [K in Kind]: z.infer<(typeof ROWS)[K]>[] } & Pick<z.infer<typeof backupHead>, "settings">;
+export type Backup = Contents & { schemaVersion: number; createdAt: number };
+
+function checked<T>(schema: z.ZodMiniType<T>, value: unknown, ...path: (string | number)[]): T {
+  const { data, error } = schema.safeParse(value);
+  return error ? refuse("restore.invalid", { where: z.core.toDotPath([...path, ...error.issues[0]!.path]) }) : data;
+}
+
+/** Row by row, so that the first fault ends it: zod would list every fault of a whole array. */
+function readRows(kind: Kind, list: unknown, version: number): unknown[] {
+  if (!Array.isArray(list)) refuse("restore.invalid", { where: kind });
+  const steps = EARLIER.slice(version - 1);
+  return list.map((stored, index) => {
+    const upgraded = steps.reduce((row, { rows, upgrades }) => {
+      const sound = checked(rows[kind], row, kind, index);
+      return upgrades[kind]?.(sound as never) ?? sound;
+    }, stored);
+    return checked<unknown>(ROWS[kind], upgraded, kind, index);
+  });
+}
 
 function parseJson(text: string): unknown {
   try {
@@ -47,11 +72,14 @@ export function readBackupJson(text: string): Backup {
   const json = parseJson(text);
   const version = z.object({ schemaVersion: z.union([z.number(), z.string()]) }).safeParse(json).data?.schemaVersion;
   if (version === undefined) refuse("restore.notBackup");
-  if (version !== SCHEMA_VERSION) refuse("restore.version", { found: JSON.stringify(version), known: SCHEMA_VERSION });
-  const { data, error } = backupRecord.safeParse(json);
-  if (error) refuse("restore.invalid", { where: z.core.toDotPath(error.issues[0]!.path) });
-  checkReferences(data);
-  return data;
+  if (!Number.isInteger(version) || Number(version) < 1 || Number(version) > SCHEMA_VERSION) {
+    refuse("restore.version", { found: JSON.stringify(version), known: SCHEMA_VERSION });
+  }
+  const head = checked(backupHead, json);
+  const lists = KINDS.map((kind) => [kind, readRows(kind, (json as Record<Kind, unknown>)[kind], Number(version))]);
+  const backup: Backup = { schemaVersion: SCHEMA_VERSION, ...head, ...Object.fromEntries(lists) };
+  checkReferences(backup);
+  return backup;
 }
 
 function distinct<T>(kind: string, values: T[]): Set<T> {
@@ -62,7 +90,7 @@ function distinct<T>(kind: string, values: T[]): Set<T> {
 function checkReferences(backup: Backup): void {
   const { vehicles, places, sessions, photos, timers } = backup;
   const idsOf = (rows: { id: string | number }[]) => rows.map((row) => row.id);
-  for (const kind of ["vehicles", "places", "sessions", "photos", "timers", "regions", "setAside"] as const) {
+  for (const kind of KINDS) {
     distinct(kind, idsOf(backup[kind]));
   }
   distinct(

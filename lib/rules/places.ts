@@ -1,10 +1,15 @@
 import type { Fix } from "./fix-choice";
 import { distanceM, type Point } from "./geometry";
-import type { KnownPlace, PlaceFigures, Session } from "./records";
+import type { Place, PlaceFigures, Session } from "./records";
 import { DAY_MS, stayMs } from "./zoned-time";
 
 export const PLACE_ORDERS = ["used", "recent", "nearest", "cheapest"] as const;
 export type PlaceOrder = (typeof PLACE_ORDERS)[number];
+
+export const BLANK_PLACE: Omit<Place, "id" | "lat" | "lng" | "createdAt"> = {
+  ...{ name: null, note: null, pinned: false, mergedIntoId: null, isPlacedByHand: false, isWork: false },
+  ...{ hourlyCents: null, dailyMaxCents: null, rateCurrency: null },
+};
 
 export const PLACE_RADIUS_M = 50;
 /** "Usual" looks this many visits back, so that it follows a price rise. */
@@ -53,5 +58,5 @@ export function placeFiguresOf(newestFirst: Session[], visitCount: number): Plac
 export const isFarFromReused = (fix: Fix, spot: Point): boolean =>
   distanceM(fix, spot) > Math.max(FAR_FROM_REUSED_M, fix.accuracyM ?? Infinity);
 
-/** A place outlives its visits only if the user named or pinned it. */
-export const isKept = (place: Pick<KnownPlace, "name" | "pinned">): boolean => place.pinned || place.name !== null;
+/** A place outlives its visits only if the user has put something of their own into it. */
+export const isKept = (place: Place): boolean => place.pinned || place.name !== null || place.note !== null;

@@ -6,7 +6,7 @@ import { LEADS_MIN } from "./timers";
 
 export const PARKING_TYPES = ["street", "garage", "lot", "other"] as const;
 export const UNITS = ["metric", "imperial"] as const;
-export const MAX_LENGTH = { vehicleName: 30, plate: 15, note: 500, name: 60, credit: 200, url: 2000 };
+export const MAX_LENGTH = { vehicleName: 30, plate: 15, note: 500, level: 12, name: 60, credit: 200, url: 2000 };
 export const MAX_PHOTOS = 5;
 
 const between = (min: number, max: number) => z.number().check(z.gte(min), z.lte(max));
@@ -22,6 +22,7 @@ const latitude = between(-90, 90);
 const longitude = between(-180, 180);
 const currency = z.string().check(z.regex(/^[A-Z]{3}$/));
 const cents = wholeBetween(0, MAX_CENTS);
+const accuracy = nullable(z.number().check(z.gt(0)));
 const parkingType = z.enum(PARKING_TYPES);
 const address = nullable(text(MAX_ADDRESS_LENGTH));
 const zoomLevel = wholeBetween(0, 22);
@@ -35,18 +36,32 @@ export const vehicleRecord = z.object({
   archivedAt: nullable(instant),
 });
 
+/** The first good fix after a parking that has none. It leads nowhere until the user has taken it. */
+const entranceRecord = z.object({
+  lat: latitude,
+  lng: longitude,
+  accuracyM: accuracy,
+  state: z.enum(["offered", "taken", "declined"]),
+});
+
 export const sessionRecord = z
   .object({
     id,
     vehicleId: id,
     placeId: nullable(id),
-    lat: latitude,
-    lng: longitude,
-    accuracyM: nullable(z.number().check(z.gt(0))),
-    source: z.enum(["gps", "manual"]),
+    /** These three are null together, on a parking with no position. */
+    lat: nullable(latitude),
+    lng: nullable(longitude),
+    source: nullable(z.enum(["gps", "manual"])),
+    accuracyM: accuracy,
+    entrance: nullable(entranceRecord),
+    level: nullable(text(MAX_LENGTH.level)),
     address,
     addressPending: z.boolean(),
     type: parkingType,
+    /** Tells an "other" that the user chose from the one that a parking starts with. */
+    typeChosen: z.boolean(),
+    isWork: z.boolean(),
     costCents: nullable(cents),
     costCurrency: nullable(currency),
     note: nullable(text(MAX_LENGTH.note)),
@@ -58,6 +73,9 @@ export const sessionRecord = z
     timeZone: text(64),
   })
   .check(
+    z.refine((row) => (row.lat === null) === (row.lng === null) && (row.lat === null) === (row.source === null), {
+      path: ["lat"],
+    }),
     z.refine((row) => (row.costCents === null) === (row.costCurrency === null), { path: ["costCurrency"] }),
     z.refine((row) => (row.status === "active" ? row.endedAt === null : (row.endedAt ?? -1) >= row.startedAt), {
       path: ["endedAt"],
@@ -74,6 +92,12 @@ export const placeRecord = z.object({
   /** A merged place stays as a second anchor, so that new visits there join the place that it became. */
   mergedIntoId: nullable(id),
   createdAt: instant,
+  /** The user put the anchor there, so it does not follow the visits. */
+  isPlacedByHand: z.boolean(),
+  isWork: z.boolean(),
+  hourlyCents: nullable(cents),
+  dailyMaxCents: nullable(cents),
+  rateCurrency: nullable(currency),
 });
 
 /** Worked out from a place's visits, and stored so that lists need not read them. */
@@ -105,6 +129,10 @@ export const timerRecord = z.object({
   sessionId: id,
   expiresAt: instant,
   leadMin: wholeBetween(0, 1440),
+  /** Its length as first set, which the place offers next time. */
+  durationMin: nullable(wholeBetween(1, 1440)),
+  /** The last known walk back, while that is longer than the warning. */
+  walkMin: nullable(wholeBetween(1, 1440)),
   notificationIds: z.array(z.string()),
   state: z.enum(["scheduled", "warned", "expired", "cancelled"]),
 });
@@ -120,7 +148,7 @@ export const regionRecord = z.object({
   sizeBytes: z.int().check(z.gte(0)),
   state: z.enum(["downloading", "ready", "failed"]),
   /** Why a failed area failed. Null on one that came from a backup without its tiles. */
-  failure: nullable(z.string()),
+  failure: nullable(z.object({ key: z.string(), values: z.record(z.string(), z.union([z.string(), z.number()])) })),
   createdAt: instant,
 });
 
@@ -146,6 +174,7 @@ export type ParkingType = (typeof PARKING_TYPES)[number];
 export type Units = (typeof UNITS)[number];
 export type Vehicle = z.infer<typeof vehicleRecord>;
 export type Session = z.infer<typeof sessionRecord>;
+export type Entrance = z.infer<typeof entranceRecord>;
 export type Place = z.infer<typeof placeRecord>;
 export type PlaceFigures = z.infer<typeof placeFigures>;
 export type KnownPlace = z.infer<typeof knownPlaceRecord>;

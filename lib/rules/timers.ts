@@ -1,3 +1,6 @@
+import type { Fix } from "./fix-choice";
+import { distanceM, type Point } from "./geometry";
+import { walkingMs } from "./guidance";
 import type { Timer } from "./records";
 import { refuse } from "./refusal";
 import { addDays, DAY_MS, instantsAt, MINUTE_MS, wallTime } from "./zoned-time";
@@ -24,10 +27,49 @@ export function nextClockTime(time: string, now: number, zone: string): number {
   return instants.find((at) => at > now) ?? refuse("timer.noEndTime");
 }
 
-export const warningAt = (timer: Timer): number => timer.expiresAt - timer.leadMin * MINUTE_MS;
+const warningAt = (timer: Pick<Timer, "expiresAt" | "leadMin">): number => timer.expiresAt - timer.leadMin * MINUTE_MS;
+
+interface Alarm {
+  id: string;
+  kind: "leave" | "warn" | "end";
+  at: number;
+  minutes: number;
+}
+
+/** The warning and the expiry notice, and before them one to set off when the walk is longer than the warning. */
+export function alarmsOf({
+  id,
+  expiresAt,
+  leadMin,
+  walkMin,
+}: Pick<Timer, "id" | "expiresAt" | "leadMin" | "walkMin">): Alarm[] {
+  const before = (kind: Alarm["kind"], minutes: number, name: string = kind): Alarm => ({
+    id: `${id}:${name}`,
+    kind,
+    minutes,
+    at: expiresAt - minutes * MINUTE_MS,
+  });
+  return [
+    // Its id changes with the walk, so that the one for the old distance goes.
+    ...(walkMin !== null && walkMin > leadMin ? [before("leave", walkMin, `leave-${walkMin}`)] : []),
+    ...(leadMin > 0 ? [before("warn", leadMin)] : []),
+    before("end", 0),
+  ];
+}
 
 export function timerStateAt(timer: Timer, now: number): Timer["state"] {
   if (timer.state === "cancelled") return "cancelled";
   if (now >= timer.expiresAt) return "expired";
   return now >= warningAt(timer) ? "warned" : "scheduled";
+}
+
+// Nearer than this there is no walk to plan, and beyond the other nobody walks.
+const SHORTEST_WALK_M = 120;
+const LONGEST_WALK_MIN = 120;
+
+/** The walk back in minutes, or null when the position does not show that there is one. */
+export function walkBackMin(from: Fix, to: Point): number | null {
+  const metres = distanceM(from, to);
+  const minutes = walkingMs(metres) / MINUTE_MS;
+  return metres > Math.max(SHORTEST_WALK_M, from.accuracyM ?? 0) && minutes <= LONGEST_WALK_MIN ? minutes : null;
 }

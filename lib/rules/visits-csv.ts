@@ -49,8 +49,8 @@ export function visitsCsv(
       cost: visit.costCents === null ? null : decimal(visit.costCents / 100, 2),
       currency: visit.costCurrency,
       note: visit.note,
-      latitude: decimal(visit.lat, 6),
-      longitude: decimal(visit.lng, 6),
+      latitude: visit.lat === null ? null : decimal(visit.lat, 6),
+      longitude: visit.lng === null ? null : decimal(visit.lng, 6),
     };
     return COLUMNS.map((column) => cells[column]);
   });

@@ -28,6 +28,7 @@ export const common = {
 
   "error.title": "Something went wrong",
   "error.unexpected": "That did not work ({detail}).",
+  "error.quoted": "{text}",
   "error.diskFull": "Storage is full, so this was not saved. Free some space and try again.",
   "error.noRoom": "This needs {needed} of storage, and {free} is free.",
   "error.newerDatabase": "This data was saved by a newer version of the app. Update the app to open it.",
@@ -41,6 +42,8 @@ export const common = {
   "error.noVehicle": "Add a vehicle first.",
   "error.alreadyParked": "This vehicle has just been parked.",
   "error.cannotResume": "Only a vehicle's latest parking can be resumed, while it is not parked elsewhere.",
+  "error.changedSince": "This has been changed since, so it cannot be undone.",
+  "error.noPosition": "This parking has no position.",
   "error.noMapApp": "No map app would open. The car is at {coordinates}.",
   "error.noSettings": "Change this in the site settings, beside your browser's address bar.",
 

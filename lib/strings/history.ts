@@ -52,4 +52,5 @@ export const history = {
   "visit.timeNeeded": "Choose a date and a time.",
   "visit.endsBeforeStart": "The visit cannot end before it starts.",
   "visit.endsInFuture": "The visit cannot end in the future.",
+  "visit.resumed": "Parking resumed.",
 } as const;

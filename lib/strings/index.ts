@@ -39,6 +39,8 @@ const english = {
 export type StringKey = keyof typeof english;
 export type StringValues = Record<string, string | number>;
 
+export const isStringKey = (key: string): key is StringKey => Object.hasOwn(english, key);
+
 /** A text with a "|" has a singular and a plural, chosen by `count`. Hermes has no Intl.PluralRules. */
 export function t(key: StringKey, values: StringValues = {}): string {
   const [singular, plural = singular] = english[key].split("|") as [string, string?];

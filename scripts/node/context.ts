@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createContext, type Context } from "@/lib/actions/context";
-import { openStore } from "@/lib/db/store";
+import { openStore } from "@/lib/db/open";
 import type { SqlConnection } from "@/lib/device/sqlite.types";
 import type { Devices } from "@/lib/device/types";
 

@@ -1,5 +1,6 @@
 import type { Contents } from "@/lib/rules/backup-format";
 import type { Point } from "@/lib/rules/geometry";
+import { BLANK_PLACE } from "@/lib/rules/places";
 import type { ParkingType, Place, Session, Vehicle } from "@/lib/rules/records";
 import { DAY_MS, HOUR_MS } from "@/lib/rules/zoned-time";
 import { vehiclePaints } from "@/theme.config";
@@ -68,7 +69,7 @@ function makeVisit(random: Random, site: Site, vehicleId: string, startedAt: num
   return {
     ...{ id: random.id(), vehicleId, placeId: site.id, ...scatter(random, site, 15) },
     ...{ accuracyM: Math.round(random.between(3, 25)), source: "gps", address: site.address, addressPending: false },
-    type: site.type,
+    ...{ type: site.type, typeChosen: site.type !== "other", isWork: false, entrance: null, level: null },
     costCents: isPriced ? site.hourlyCents * Math.ceil(stayMs / HOUR_MS) : null,
     costCurrency: isPriced ? site.city.currency : null,
     note: site.type === "garage" ? `${bay}, ${random.pick(NOTES)}` : random.share() < 0.1 ? random.pick(NOTES) : null,
@@ -104,8 +105,7 @@ export function sampleHistory({ seed, visits, years = 10, until = Date.now(), sp
       : regulars[Math.floor(random.share() ** 4 * regulars.length)]!;
     const startedAt = Math.floor(since + (index + random.share() / 4) * slotMs);
     const { id, lat, lng, name } = site;
-    if (!places.has(id))
-      places.set(id, { id, lat, lng, name, note: null, pinned: false, mergedIntoId: null, createdAt: startedAt });
+    if (!places.has(id)) places.set(id, { ...BLANK_PLACE, id, lat, lng, name, createdAt: startedAt });
     return makeVisit(random, site, vehicles[random.share() < 0.75 ? 0 : 1]!.id, startedAt, slotMs * 0.75);
   });
   return {

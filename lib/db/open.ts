@@ -1,0 +1,32 @@
+import migrations from "@/drizzle/migrations.json";
+import type { SqlConnection } from "@/lib/device/sqlite.types";
+import { refuse } from "@/lib/rules/refusal";
+
+import { refillDerived } from "./refill";
+import { createStore, type Db, type Store } from "./store";
+import { takeBackSetAside } from "./take-back";
+
+const PRAGMAS = "pragma foreign_keys = on; pragma secure_delete = on; pragma temp_store = memory;";
+
+/** The scripts and the columns that only TypeScript can fill are one transaction, so a kill leaves the old version. */
+async function migrate(db: Db, version: number): Promise<void> {
+  // A script may rebuild a table, and dropping the old one must not cascade. This has no effect in a transaction.
+  await db.exec("pragma foreign_keys = off");
+  await db.change(async () => {
+    await db.exec(`${migrations.slice(version).join("\n")}\npragma user_version = ${migrations.length};`);
+    if (version > 0) await refillDerived(db);
+  });
+  await db.exec(PRAGMAS);
+}
+
+export async function openStore(connection: SqlConnection): Promise<Store> {
+  const store = createStore(connection);
+  await store.read(async (db) => {
+    await db.exec(PRAGMAS);
+    const version = Number((await db.query("pragma user_version", []))[0]?.[0]);
+    if (version > migrations.length) refuse("error.newerDatabase");
+    if (version < migrations.length) await migrate(db, version);
+    await takeBackSetAside(db);
+  });
+  return store;
+}
