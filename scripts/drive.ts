@@ -10,7 +10,17 @@ export async function tap(page: Page, ...names: (string | RegExp)[]): Promise<vo
   for (const name of names) await button(page, name).click();
 }
 
-export const openTab = (page: Page, name: string): Promise<void> => page.getByTestId(`tab-${name}`).click();
+/** A detail screen has no tab bar, so this first goes back as far as it must. */
+export async function openTab(page: Page, name: string): Promise<void> {
+  const tab = page.getByTestId(`tab-${name}`);
+  const back = button(page, "Back");
+  for (await tab.or(back).waitFor(); !(await tab.isVisible()); await tab.or(back).waitFor()) {
+    // The screen can close by itself just then.
+    await back.click({ timeout: 2000 }).catch(() => undefined);
+  }
+  await tab.click();
+}
+
 export const confirm = (page: Page): Promise<void> => page.getByTestId("confirm").click();
 
 export const standAt = (page: Page, { lat, lng }: Point, accuracy: number = 5): Promise<void> =>

@@ -3,16 +3,19 @@ import { sql } from "drizzle-orm";
 import { refreshPlaces } from "@/lib/db/places";
 import { sessions } from "@/lib/db/schema";
 import { findSession, sessionsWhere, updateSession } from "@/lib/db/sessions";
-import { MAX_ADDRESS_LENGTH } from "@/lib/rules/address";
-import type { Point } from "@/lib/rules/geometry";
+import type { Db } from "@/lib/db/store";
+import { MAX_ADDRESS_LENGTH, SAME_ADDRESS_M } from "@/lib/rules/address";
+import { distanceM, type Point } from "@/lib/rules/geometry";
 import { createQueue } from "@/lib/rules/queue";
+import type { Session } from "@/lib/rules/records";
+import { destinationOf } from "@/lib/rules/spots";
 
 import type { Resources } from "./context";
 
 /** Address lookups. They run behind the save, and a failure only leaves the coordinates showing. */
 export interface Addresses {
-  /** The first try for a new or moved pin. Any earlier lookup for it is dropped. */
-  lookUp(session: Point & { id: string }): Promise<void>;
+  /** The first try for a new or moved pin. */
+  lookUp(sessionId: string): Promise<void>;
   /** The one retry, for every parking that still has it. */
   retryPending(): Promise<void>;
 }
@@ -20,7 +23,6 @@ export interface Addresses {
 const GIVE_UP_MS = 8000;
 
 export function createAddresses({ store, geocoder, network }: Resources): Addresses {
-  const running = new Map<string, object>();
   const retries = createQueue();
 
   function ask({ lat, lng }: Point): Promise<string | null> {
@@ -33,33 +35,35 @@ export function createAddresses({ store, geocoder, network }: Resources): Addres
     });
   }
 
-  async function attempt(pin: Point & { id: string }, isLastTry: boolean): Promise<void> {
-    const ticket = {};
-    running.set(pin.id, ticket);
+  async function pendingPoint(db: Db, id: string): Promise<{ session: Session; point: Point } | null> {
+    const session = await findSession(db, id);
+    const point = session?.addressPending ? destinationOf(session) : null;
+    return session && point && { session, point };
+  }
+
+  async function attempt(id: string, isLastTry: boolean): Promise<void> {
     if (!(await network.isOnline()) || !(await geocoder.isReady())) return;
-    const address = (await ask(pin))?.trim().slice(0, MAX_ADDRESS_LENGTH) || null;
+    const asked = await store.read((db) => pendingPoint(db, id));
+    if (!asked) return;
+    const address = (await ask(asked.point))?.trim().slice(0, MAX_ADDRESS_LENGTH) || null;
     if (!address && !isLastTry) return;
     await store.write(async (db) => {
-      const session = await findSession(db, pin.id);
-      if (!session?.addressPending || running.get(pin.id) !== ticket) return;
-      running.delete(pin.id);
-      await updateSession(db, { ...session, address, addressPending: false });
-      await refreshPlaces(db, [session.placeId]);
+      // A move, an undo or a restore can have put the pin elsewhere while the lookup ran.
+      const now = await pendingPoint(db, id);
+      if (!now || distanceM(now.point, asked.point) > SAME_ADDRESS_M) return;
+      await updateSession(db, { ...now.session, address, addressPending: false });
+      await refreshPlaces(db, [now.session.placeId]);
     });
   }
 
   async function retryPending(): Promise<void> {
     if (!(await network.isOnline()) || !(await geocoder.isReady())) return;
     const pending = await store.read((db) => sessionsWhere(db, sql`${sessions.addressPending} = 1`));
-    for (const { id } of pending.sort((a, b) => b.startedAt - a.startedAt)) {
-      // Read again, since the pin can move while an earlier lookup runs.
-      const session = await store.read((db) => findSession(db, id));
-      if (session?.addressPending) await attempt(session, true);
-    }
+    for (const { id } of pending.sort((a, b) => b.startedAt - a.startedAt)) await attempt(id, true);
   }
 
   return {
-    lookUp: (session) => attempt(session, false).catch(() => undefined),
+    lookUp: (id) => attempt(id, false).catch(() => undefined),
     retryPending: () => retries(retryPending).catch(() => undefined),
   };
 }

@@ -6,7 +6,7 @@ import { sizeText } from "@/lib/format";
 import type { Bounds, Point } from "@/lib/rules/geometry";
 import { TILE_PT } from "@/lib/rules/map-view";
 import { regionRecord, type Region } from "@/lib/rules/records";
-import { explain, refuse } from "@/lib/rules/refusal";
+import { causeOf, refuse } from "@/lib/rules/refusal";
 import { sampleLevel, type Measured } from "@/lib/rules/tile-sampling";
 import type { TileSource } from "@/lib/rules/tile-source";
 import {
@@ -19,7 +19,6 @@ import {
   tilePath,
   tilesOf,
 } from "@/lib/rules/tiles";
-import { t } from "@/lib/strings";
 
 import type { Context } from "./context";
 import { createTileClient, DOWNLOAD_PATIENCE, inParallel, ONE_TRY, type Patience } from "./tile-client";
@@ -115,7 +114,7 @@ export function downloadArea(
   const running = fetchAll()
     .catch(async (error: unknown) => {
       await context.files.remove(regionFolder(id));
-      await updateRegion(context, id, { state: "failed", sizeBytes: 0, failure: explain(error) });
+      await updateRegion(context, id, { state: "failed", sizeBytes: 0, failure: causeOf(error) });
     })
     .finally(() => context.downloads.delete(id));
   context.downloads.set(id, {
@@ -144,7 +143,7 @@ export async function sweepAreas(context: Context): Promise<void> {
   const all = await context.store.read(allRegions);
   const isIdle = (id: string): boolean => !context.downloads.has(id);
   for (const { id } of all.filter((region) => region.state === "downloading" && isIdle(region.id))) {
-    await updateRegion(context, id, { state: "failed", failure: t("area.interrupted") });
+    await updateRegion(context, id, { state: "failed", failure: { key: "area.interrupted", values: {} } });
   }
   for (const id of folders.filter(isIdle)) {
     if (all.find((region) => region.id === id)?.state !== "ready") await context.files.remove(regionFolder(id));

@@ -3,15 +3,17 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { LocationAccess } from "@/lib/device/location.types";
 import type { Devices } from "@/lib/device/types";
 import type { Fix } from "@/lib/rules/fix-choice";
-import type { Point } from "@/lib/rules/geometry";
 
 export interface Whereabouts {
   /** Null until the system has answered. */
   access: LocationAccess | null;
+  /** What the screens go by. */
   fix: Fix | null;
+  /** The last fix as it came, which a save judges for itself. */
+  latest: Fix | null;
   isStale: boolean;
   /** From the system's cache, of any age. It only says where to open a map. */
-  lastKnown: Point | null;
+  lastKnown: Fix | null;
   isForeground: boolean;
 }
 
@@ -31,6 +33,7 @@ export function createLocator({ location, clock }: Pick<Devices, "location" | "c
   const state = createStore<Whereabouts>(() => ({
     access: null,
     fix: null,
+    latest: null,
     isStale: true,
     lastKnown: null,
     isForeground: true,
@@ -51,7 +54,8 @@ export function createLocator({ location, clock }: Pick<Devices, "location" | "c
     const freshForMs = at + STALE_AFTER_MS - now;
     clearTimeout(staleTimer);
     staleTimer = setTimeout(() => state.setState({ isStale: true }), Math.max(0, freshForMs));
-    state.setState({ fix: { ...fix, at }, isStale: freshForMs <= 0 });
+    const latest = { ...fix, at };
+    state.setState({ fix: latest, latest, isStale: freshForMs <= 0 });
   }
 
   function stopWatch(): void {

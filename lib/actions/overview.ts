@@ -1,12 +1,31 @@
+import { placeOfSession } from "@/lib/db/places";
 import { allRegions } from "@/lib/db/regions";
-import { activeParkings, latestVisit, type Parking } from "@/lib/db/sessions";
+import { activeParkings, latestVisit, photosOf, type Parking } from "@/lib/db/sessions";
 import { countSetAside } from "@/lib/db/settings";
+import type { Db } from "@/lib/db/store";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
 import { middleOf, pointOf, type Point } from "@/lib/rules/geometry";
-import type { Region, Vehicle } from "@/lib/rules/records";
+import { isKept } from "@/lib/rules/places";
+import type { KnownPlace, Photo, Region, Session, Vehicle } from "@/lib/rules/records";
+import { destinationOf } from "@/lib/rules/spots";
 
 import type { Context } from "./context";
 import { loadSettings, type Settings } from "./settings";
+
+export interface Surroundings {
+  /** A visit's own place, or the known place that an active parking stands at. */
+  place: KnownPlace | null;
+  photos: Photo[];
+}
+export type ShownParking = Parking & Surroundings;
+
+export async function surroundingsOf(db: Db, session: Session): Promise<Surroundings> {
+  const found = session.status === "active" || session.placeId ? await placeOfSession(db, session) : null;
+  return {
+    place: found && (found.visitCount > 0 || isKept(found)) ? found : null,
+    photos: await photosOf(db, session.id),
+  };
+}
 
 /** What nearly every screen shows. It stays small however long the history is. */
 export interface Overview {
@@ -15,7 +34,7 @@ export interface Overview {
   /** Archived vehicles too. */
   everyVehicle: Vehicle[];
   chosenVehicle: Vehicle | null;
-  parkings: Parking[];
+  parkings: ShownParking[];
   regions: Region[];
   setAsideCount: number;
   /** Where to open a map when there is no position. */
@@ -26,10 +45,14 @@ export function loadOverview({ store, regional }: Context): Promise<Overview> {
   return store.read(async (db) => {
     const settings = await loadSettings(db, regional);
     const everyVehicle = await allVehicles(db);
-    const parkings = await activeParkings(db, everyVehicle);
+    const parkings: ShownParking[] = [];
+    for (const parking of await activeParkings(db, everyVehicle))
+      parkings.push({ ...parking, ...(await surroundingsOf(db, parking.session)) });
     const regions = await allRegions(db);
     const vehicles = inUse(everyVehicle);
-    const familiar = parkings[0]?.session ?? (await latestVisit(db)) ?? (regions[0] && middleOf(regions[0].bounds));
+    const parkedAt = parkings.map(({ session }) => destinationOf(session)).find(Boolean);
+    const latest = parkedAt ? null : await latestVisit(db);
+    const familiar = parkedAt ?? (latest && destinationOf(latest)) ?? (regions[0] && middleOf(regions[0].bounds));
     return {
       settings,
       vehicles,

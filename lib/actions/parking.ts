@@ -1,23 +1,27 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { sessionRow } from "@/lib/db/derived";
-import { insertPlace, placeOfSession, refreshPlaces } from "@/lib/db/places";
-import { sessions, timers } from "@/lib/db/schema";
-import { activeSessionOf, canResume, requireActiveSession, requireSession, updateSession } from "@/lib/db/sessions";
+import { placeOfSession, refreshPlaces } from "@/lib/db/places";
+import { photos, sessions } from "@/lib/db/schema";
+import { activeSessionOf, requireActiveSession, requireSession, updateSession } from "@/lib/db/sessions";
 import { writeSettings } from "@/lib/db/settings";
-import type { Db } from "@/lib/db/store";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
-import { isRoughSpot, type Fix } from "@/lib/rules/fix-choice";
-import type { Point } from "@/lib/rules/geometry";
 import { sessionRecord, type Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
+import { destinationOf, type Spot } from "@/lib/rules/spots";
 
-import type { Context, Undoable } from "./context";
+import type { Context } from "./context";
+import { closeSession, reopenSession } from "./leaving";
 import { deletePhotoFiles, removeSessions } from "./removal";
+import { undoable, type Undoable } from "./undoable";
 
-export type Spot = Pick<Session, "lat" | "lng" | "accuracyM" | "source">;
-export type Carried = Partial<Pick<Session, "placeId" | "address" | "type" | "note" | "noteFrom">>;
-export type Details = Partial<Pick<Session, "type" | "costCents" | "costCurrency" | "note" | "noteFrom">>;
+/** What a new parking can start with, besides its position. */
+export type Carried = Partial<
+  Pick<Session, "placeId" | "address" | "entrance" | "level" | "type" | "typeChosen" | "note" | "noteFrom">
+>;
+export type Details = Partial<
+  Pick<Session, "level" | "type" | "typeChosen" | "isWork" | "costCents" | "costCurrency" | "note" | "noteFrom">
+>;
 
 export interface ParkRequest {
   vehicleId: string;
@@ -28,93 +32,53 @@ export interface ParkRequest {
 export interface Parked {
   session: Session;
   /** Present when an earlier parking was ended for this one. */
-  replacement: Undoable | null;
+  replacement: (Undoable & { endedId: string }) | null;
 }
 
-export const spotOfFix = ({ lat, lng, accuracyM }: Fix): Spot => ({ lat, lng, accuracyM, source: "gps" });
-export const spotByHand = ({ lat, lng }: Point): Spot => ({ lat, lng, accuracyM: null, source: "manual" });
-
-async function close(context: Context, db: Db, session: Session): Promise<void> {
-  const now = context.clock.now();
-  const known = await placeOfSession(db, session);
-  const placeId = known?.id ?? (isRoughSpot(session) ? null : await insertPlace(db, context.newId(), session, now));
-  // The clock may have been set back since the car was parked.
-  await updateSession(db, { ...session, placeId, status: "ended", endedAt: Math.max(now, session.startedAt) });
-  // A timer that the user had cancelled goes now, so that reopening revives only one that was running.
-  await db.delete(timers).where(and(eq(timers.sessionId, session.id), eq(timers.state, "cancelled")));
-  await db.update(timers).set({ state: "cancelled" }).where(eq(timers.sessionId, session.id));
-  await refreshPlaces(db, [placeId]);
+function undoableReplacement(context: Context, newId: string, endedId: string): Undoable {
+  let dropped: (typeof photos.$inferSelect)[] = [];
+  return undoable(context, {
+    check: (db) => requireActiveSession(db, newId).then(() => requireSession(db, endedId)),
+    async revert(db, ended) {
+      dropped = (await removeSessions(db, eq(sessions.id, newId))).photos;
+      await reopenSession(db, ended);
+    },
+    after: () => context.syncReminders(endedId).then(() => deletePhotoFiles(context, dropped)),
+  });
 }
 
-async function reopen(db: Db, id: string): Promise<void> {
-  const session = await requireSession(db, id);
-  if (!(await canResume(db, session))) refuse("error.cannotResume");
-  await updateSession(db, { ...session, status: "active", endedAt: null });
-  await db.update(timers).set({ state: "scheduled" }).where(eq(timers.sessionId, id));
-  await refreshPlaces(db, [session.placeId]);
-  // Home shows the chosen vehicle's parking, and this is the one that the user now looks for.
-  await writeSettings(db, { chosenVehicleId: session.vehicleId });
-}
-
+/** The write behind every way of parking. The parked vehicle becomes the chosen one. */
 export async function startParking(context: Context, request: ParkRequest, spot: Spot & Carried): Promise<Parked> {
   const { store, clock } = context;
   const session = sessionRecord.parse({
-    ...{ placeId: null, address: null, type: "other", note: null, noteFrom: null },
+    ...{ placeId: null, address: null, entrance: null, level: null, note: null, noteFrom: null },
+    ...{ type: "other", typeChosen: false, isWork: false, costCents: null, costCurrency: null },
     ...spot,
-    ...{ id: context.newId(), vehicleId: request.vehicleId, addressPending: !spot.address },
-    ...{ costCents: null, costCurrency: null },
+    ...{ id: context.newId(), vehicleId: request.vehicleId, addressPending: false },
     ...{ status: "active", startedAt: clock.now(), endedAt: null, timeZone: clock.timeZone() },
   });
+  session.addressPending = !session.address && destinationOf(session) !== null;
   const old = await store.write(async (db) => {
     if (!inUse(await allVehicles(db)).some(({ id }) => id === request.vehicleId)) refuse("error.vehicleGone");
     const active = await activeSessionOf(db, request.vehicleId);
     if (active && active.id !== request.replacing) refuse("error.alreadyParked");
-    if (active) await close(context, db, active);
+    if (active) await closeSession(context, db, active);
+    session.isWork = (await placeOfSession(db, session))?.isWork ?? false;
     await db.insert(sessions).values(sessionRow(session));
+    await writeSettings(db, { chosenVehicleId: session.vehicleId });
     return active;
   });
-  if (session.addressPending) void context.addresses.lookUp(session);
+  if (session.addressPending) void context.addresses.lookUp(session.id);
   if (!old) return { session, replacement: null };
-
-  await context.syncReminders();
-  async function undo(): Promise<void> {
-    const removed = await store.write(async (db) => {
-      await requireActiveSession(db, session.id);
-      const rows = await removeSessions(db, eq(sessions.id, session.id));
-      await reopen(db, old!.id);
-      return rows;
-    });
-    await context.syncReminders();
-    await deletePhotoFiles(context, removed.photos);
-  }
-  return { session, replacement: { undo } };
+  await context.syncReminders(old.id);
+  return { session, replacement: { ...undoableReplacement(context, session.id, old.id), endedId: old.id } };
 }
 
-export async function endParking(context: Context, id: string): Promise<Undoable> {
-  await context.store.write(async (db) => close(context, db, await requireActiveSession(db, id)));
-  await context.syncReminders();
-  return { undo: () => resumeParking(context, id) };
-}
-
-export async function resumeParking(context: Context, id: string): Promise<void> {
-  await context.store.write((db) => reopen(db, id));
-  await context.syncReminders();
-}
-
-/** The old address and place described the old position, so they go. */
-export async function movePin(context: Context, id: string, spot: Spot): Promise<void> {
-  await context.store.write(async (db) => {
-    const session = await requireActiveSession(db, id);
-    await updateSession(db, { ...session, ...spot, placeId: null, address: null, addressPending: true });
-    await refreshPlaces(db, [session.placeId]);
-  });
-  void context.addresses.lookUp({ ...spot, id });
-}
-
-/** A reused note loses its date once the user edits it. */
+/** A reused note loses its date once the user edits it, and a type that is given counts as chosen. */
 function withDetails(session: Session, details: Details): Session {
   const isNoteEdited = details.note !== undefined && details.note !== session.note;
-  return sessionRecord.parse({ ...session, ...(isNoteEdited && { noteFrom: null }), ...details });
+  const implied = { ...(isNoteEdited && { noteFrom: null }), ...(details.type && { typeChosen: true }) };
+  return sessionRecord.parse({ ...session, ...implied, ...details });
 }
 
 export async function saveDetails({ store }: Context, id: string, details: Details): Promise<void> {

@@ -8,15 +8,15 @@ import type { Picture } from "@/lib/device/images.types";
 import { checkRoomForPhoto } from "@/lib/rules/forms";
 import type { Photo } from "@/lib/rules/records";
 
-import type { Context, Undoable } from "./context";
+import type { Context } from "./context";
+import { undoable, type Undoable } from "./undoable";
 
 export const PHOTOS_FOLDER = "photos";
 export const photoPath = (id: string): string => `${PHOTOS_FOLDER}/${id}.jpg`;
 
-async function attach(db: Db, photo: Photo): Promise<void> {
-  await requireSession(db, photo.sessionId);
-  checkRoomForPhoto((await photosOf(db, photo.sessionId)).length);
-  await db.insert(photos).values(photo);
+async function checkRoom(db: Db, { sessionId }: Photo): Promise<void> {
+  await requireSession(db, sessionId);
+  checkRoomForPhoto((await photosOf(db, sessionId)).length);
 }
 
 /** The file comes first, so that a row never names a file that was not written. */
@@ -27,16 +27,20 @@ export async function addPhoto(context: Context, sessionId: string, capture: Pic
   const photo = { id, sessionId, fileUri: photoPath(id), takenAt: clock.now(), width, height };
   try {
     await files.write(photo.fileUri, bytes);
-    await store.write((db) => attach(db, photo));
+    await store.write((db) => checkRoom(db, photo).then(() => db.insert(photos).values(photo)));
   } catch (error) {
     await files.remove(photo.fileUri);
     throw error;
   }
 }
 
-export async function deletePhoto({ store, files }: Context, photo: Photo): Promise<Undoable> {
-  await store.write((db) => db.delete(photos).where(eq(photos.id, photo.id)));
-  return { undo: () => store.write((db) => attach(db, photo)), finish: () => files.remove(photo.fileUri) };
+export async function deletePhoto(context: Context, photo: Photo): Promise<Undoable> {
+  await context.store.write((db) => db.delete(photos).where(eq(photos.id, photo.id)));
+  return undoable(context, {
+    check: (db) => checkRoom(db, photo),
+    revert: (db) => db.insert(photos).values(photo),
+    finish: () => context.files.remove(photo.fileUri),
+  });
 }
 
 /** Removes the files that no row names: what an interrupted save, delete or restore left. */

@@ -1,27 +1,15 @@
 import { and, eq } from "drizzle-orm";
 
-import { recentVisitsAt, refreshPlaces, requirePlace, updatePlace } from "@/lib/db/places";
+import { refreshPlaces, requirePlace, updatePlace } from "@/lib/db/places";
 import { places, sessions } from "@/lib/db/schema";
 import { isEnded } from "@/lib/db/sessions";
 import { placeFiguresOf } from "@/lib/rules/places";
 import { knownPlaceRecord, MAX_LENGTH, type Place } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 
-import type { Context, Undoable } from "./context";
-import { spotByHand, startParking, type Parked, type ParkRequest } from "./parking";
+import type { Context } from "./context";
 import { isOrWasMergedInto, removeSessions, undoableRemoval } from "./removal";
-import { reusedFrom } from "./visits";
-
-/** Parks where the latest visit did, or at the anchor of a place that has none left. */
-export async function reusePlace(context: Context, request: ParkRequest, id: string): Promise<Parked> {
-  const spot = await context.store.read(async (db) => {
-    const place = await requirePlace(db, id);
-    const [latest] = await recentVisitsAt(db, place.id);
-    const carried = latest ? reusedFrom(latest) : spotByHand(place);
-    return { ...carried, placeId: place.id, address: latest?.address ?? place.address };
-  });
-  return startParking(context, request, spot);
-}
+import type { Undoable } from "./undoable";
 
 export async function editPlace(
   { store }: Context,

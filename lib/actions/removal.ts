@@ -7,7 +7,8 @@ import type { Db } from "@/lib/db/store";
 import { allVehicles } from "@/lib/db/vehicles";
 import { refuse } from "@/lib/rules/refusal";
 
-import type { Context, Undoable } from "./context";
+import type { Context } from "./context";
+import { undoable, type Undoable } from "./undoable";
 
 export interface Removed {
   sessions: (typeof sessions.$inferSelect)[];
@@ -39,10 +40,12 @@ export async function removeSessions(db: Db, where: SQL): Promise<Removed> {
   return removed;
 }
 
-async function putBack(db: Db, removed: Removed): Promise<void> {
+async function checkVehicles(db: Db, removed: Removed): Promise<void> {
   const vehicleIds = new Set((await allVehicles(db)).map((vehicle) => vehicle.id));
   if (removed.sessions.some((session) => !vehicleIds.has(session.vehicleId))) refuse("error.vehicleGone");
+}
 
+async function putBack(db: Db, removed: Removed): Promise<void> {
   // In the meantime a place may have gone, stayed or been merged into another.
   const currentIds = new Map<string | null, string>();
   for (const place of removed.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
@@ -62,14 +65,16 @@ async function putBack(db: Db, removed: Removed): Promise<void> {
   await refreshPlaces(db, [...currentIds.values()]);
 }
 
+/** The rows have gone by now, so a file that will not go is left for the next launch to sweep. */
 export async function deletePhotoFiles({ files }: Context, removed: { fileUri: string }[]): Promise<void> {
-  for (const { fileUri } of removed) await files.remove(fileUri);
+  for (const { fileUri } of removed) await files.remove(fileUri).catch(() => undefined);
 }
 
 /** The photo files stay until the chance to undo has passed. */
 export function undoableRemoval(context: Context, removed: Removed): Undoable {
-  return {
-    undo: () => context.store.write((db) => putBack(db, removed)),
+  return undoable(context, {
+    check: (db) => checkVehicles(db, removed),
+    revert: (db) => putBack(db, removed),
     finish: () => deletePhotoFiles(context, removed.photos),
-  };
+  });
 }

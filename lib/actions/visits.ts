@@ -7,27 +7,16 @@ import { isEnded, requireSession, updateSession } from "@/lib/db/sessions";
 import { allVehicles } from "@/lib/db/vehicles";
 import { CACHE } from "@/lib/device/files.types";
 import { checkStay } from "@/lib/rules/forms";
-import type { Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
+import { destinationOf } from "@/lib/rules/spots";
 import { visitsCsv } from "@/lib/rules/visits-csv";
 import { wallTime } from "@/lib/rules/zoned-time";
 
-import type { Context, Undoable } from "./context";
-import { startParking, type Parked, type ParkRequest, type Spot, type Carried } from "./parking";
+import type { Context } from "./context";
 import { removeSessions, undoableRemoval } from "./removal";
+import type { Undoable } from "./undoable";
 
 const EXPORT_PAGE_SIZE = 1000;
-
-/** What reuse takes from a visit. The cost, timer and photos belonged to that day. */
-export function reusedFrom(visit: Session): Spot & Carried {
-  const { lat, lng, accuracyM, source, placeId, address, type, note } = visit;
-  const noteFrom = note === null ? null : (visit.noteFrom ?? visit.startedAt);
-  return { lat, lng, accuracyM, source, placeId, address, type, note, noteFrom };
-}
-
-export async function reuseVisit(context: Context, request: ParkRequest, id: string): Promise<Parked> {
-  return startParking(context, request, reusedFrom(await context.store.read((db) => requireSession(db, id))));
-}
 
 export async function retimeVisit(
   { store, clock }: Context,
@@ -48,7 +37,13 @@ export async function moveVisit(context: Context, id: string, to: { id: string }
   await context.store.write(async (db) => {
     const visit = await requireSession(db, id);
     let placeId: string | null = null;
-    if (to === "new") placeId = await insertPlace(db, context.newId(), visit, context.clock.now());
+    if (to === "new")
+      placeId = await insertPlace(
+        db,
+        context.newId(),
+        destinationOf(visit) ?? refuse("error.noPosition"),
+        context.clock.now(),
+      );
     else if (to !== "none") placeId = (await requirePlace(db, to.id)).id;
     await updateSession(db, { ...visit, placeId });
     await refreshPlaces(db, [visit.placeId, placeId]);

@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
-import { knownAccuracy, knownSpeed, type Fix } from "@/lib/rules/fix-choice";
+import { knownAccuracy, knownCourse, knownSpeed, type Fix } from "@/lib/rules/fix-choice";
 
 import type { LocationAccess, LocationDevice } from "./location.types";
 
@@ -14,23 +14,31 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 };
 
 function toFix({ coords, timestamp }: Location.LocationObject): Fix {
-  const quality = { accuracyM: knownAccuracy(coords.accuracy), speedMps: knownSpeed(coords.speed) };
+  const quality = {
+    accuracyM: knownAccuracy(coords.accuracy),
+    speedMps: knownSpeed(coords.speed),
+    courseDeg: knownCourse(coords.heading),
+  };
   return { lat: coords.latitude, lng: coords.longitude, at: timestamp, ...quality };
 }
+
+let wasDeclined = false;
 
 async function access(): Promise<LocationAccess> {
   // First, because iOS reports switched-off services as a denial.
   if (!(await Location.hasServicesEnabledAsync())) return "off";
-  const { status, android, ios } = await Location.getForegroundPermissionsAsync();
+  const { status, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
   if (android?.accuracy === "coarse") return "approximate";
   if (status === "granted") return ios?.accuracy === "reduced" ? "approximate" : "granted";
-  return status === "undetermined" ? "unasked" : "denied";
+  // An "Only this time" that has run out reads as a denial that can be asked again.
+  return status === "undetermined" || (canAskAgain && !wasDeclined) ? "unasked" : "denied";
 }
 
 export const location: LocationDevice = {
   access,
   async request() {
     const { granted } = await Location.requestForegroundPermissionsAsync();
+    wasDeclined = !granted;
     if (granted && Platform.OS === "android" && !(await Location.hasServicesEnabledAsync())) {
       // Rejects when the user declines, which access() then reports.
       await Location.enableNetworkProviderAsync().catch(() => undefined);

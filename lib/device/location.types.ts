@@ -1,5 +1,4 @@
 import type { Fix } from "@/lib/rules/fix-choice";
-import type { Point } from "@/lib/rules/geometry";
 
 export type LocationAccess = "unasked" | "granted" | "approximate" | "denied" | "off";
 
@@ -9,5 +8,6 @@ export interface LocationDevice {
   request(): Promise<LocationAccess>;
   /** Resolves to a function that stops the watch. `onRefused` means that access has changed. */
   watch(onFix: (fix: Fix) => void, onRefused: () => void): Promise<() => void>;
-  lastKnown(): Promise<Point | null>;
+  /** From the system's cache, of any age. */
+  lastKnown(): Promise<Fix | null>;
 }

@@ -1,4 +1,4 @@
-import { knownAccuracy, knownSpeed } from "@/lib/rules/fix-choice";
+import { isMoving, knownAccuracy, knownCourse, knownSpeed } from "@/lib/rules/fix-choice";
 
 import type { LocationAccess, LocationDevice } from "./location.types";
 
@@ -8,6 +8,10 @@ const REPEAT_MS = 1000;
 // Safari, and any one-time grant, goes on reporting "prompt" after the user has answered.
 let answer: LocationAccess | null = null;
 const isDenial = (error: GeolocationPositionError): boolean => error.code === error.PERMISSION_DENIED;
+
+// A hidden page hears of no movement.
+let shownAgainAt = 0;
+document.addEventListener("visibilitychange", () => (shownAgainAt = Date.now()));
 
 async function access(): Promise<LocationAccess> {
   const { state } = await navigator.permissions.query({ name: "geolocation" });
@@ -27,18 +31,25 @@ export const location: LocationDevice = {
     return access();
   },
   async watch(onFix, onRefused) {
-    // A browser reports a position only when it changes, so the last one stands until an error ends it.
-    let current: GeolocationCoordinates | null = null;
-    function report(): void {
+    let current: GeolocationPosition | null = null;
+    // A browser reports a position only when it changes, so silence from a standing phone means that it still holds.
+    function report(isRepeat: boolean): void {
       if (!current) return;
-      const quality = { accuracyM: knownAccuracy(current.accuracy), speedMps: knownSpeed(current.speed) };
-      onFix({ lat: current.latitude, lng: current.longitude, at: Date.now(), ...quality });
+      const { coords, timestamp } = current;
+      const quality = {
+        accuracyM: knownAccuracy(coords.accuracy),
+        speedMps: knownSpeed(coords.speed),
+        courseDeg: knownCourse(coords.heading),
+      };
+      const stillHolds = !isMoving(quality) && timestamp >= shownAgainAt;
+      if (stillHolds || !isRepeat)
+        onFix({ lat: coords.latitude, lng: coords.longitude, at: stillHolds ? Date.now() : timestamp, ...quality });
     }
-    const repeat = setInterval(report, REPEAT_MS);
+    const repeat = setInterval(() => report(true), REPEAT_MS);
     const id = navigator.geolocation.watchPosition(
-      ({ coords }) => {
-        current = coords;
-        report();
+      (position) => {
+        current = position;
+        report(false);
       },
       (error) => {
         current = null;

@@ -4,10 +4,13 @@ import path from "node:path";
 
 import { onTestFinished } from "vitest";
 
-import { endParking, spotByHand, startParking, saveDetails } from "@/lib/actions/parking";
+import { endParking } from "@/lib/actions/leaving";
+import { park as parkAnyWay } from "@/lib/actions/park";
+import { startParking, saveDetails } from "@/lib/actions/parking";
 import { addVehicle } from "@/lib/actions/vehicles";
 import { readContents } from "@/lib/db/contents";
 import { activeSessionOf, findSession } from "@/lib/db/sessions";
+import { spotByHand } from "@/lib/rules/spots";
 import { nodeContext } from "@/scripts/node/context";
 import { openNodeDatabase } from "@/scripts/node/sqlite";
 import { HELSINKI } from "@/scripts/sample/points";
@@ -91,3 +94,9 @@ export async function makeWorld(devices = {}, { file, withVehicle = true } = {})
 }
 
 export const euros = (cents) => ({ costCents: cents, costCurrency: "EUR" });
+
+const reuse =
+  (kind) =>
+  (context, { vehicleId }, id) =>
+    parkAnyWay(context, { kind, id }, { vehicleId, agree: async () => true });
+export const [reuseVisit, reusePlace] = [reuse("visit"), reuse("place")];

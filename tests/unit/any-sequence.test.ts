@@ -1,21 +1,24 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { endParking, movePin, resumeParking, saveDetails, spotByHand, startParking } from "@/lib/actions/parking";
+import { endParking, resumeParking } from "@/lib/actions/leaving";
+import { saveDetails, startParking } from "@/lib/actions/parking";
 import { addPhoto } from "@/lib/actions/photos";
-import { editPlace, forgetPlace, mergePlaces, reusePlace } from "@/lib/actions/places";
+import { movePin } from "@/lib/actions/pin";
+import { editPlace, forgetPlace, mergePlaces } from "@/lib/actions/places";
 import { setTimer } from "@/lib/actions/timers";
 import { deleteVehicle } from "@/lib/actions/vehicles";
-import { deleteVisit, moveVisit, retimeVisit, reuseVisit } from "@/lib/actions/visits";
+import { deleteVisit, moveVisit, retimeVisit } from "@/lib/actions/visits";
 import { visitTotals } from "@/lib/db/history";
 import { findPlace } from "@/lib/db/places";
-import { readBackupJson } from "@/lib/rules/backup-format";
+import { readBackupJson, SCHEMA_VERSION } from "@/lib/rules/backup-format";
 import { placeFiguresOf } from "@/lib/rules/places";
 import { Refusal } from "@/lib/rules/refusal";
+import { spotByHand } from "@/lib/rules/spots";
 import { wallTime } from "@/lib/rules/zoned-time";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
-import { makeWorld, MINUTE } from "../support/world";
+import { reuseVisit, reusePlace, makeWorld, MINUTE } from "../support/world";
 
 const DAY = 24 * 60 * MINUTE;
 const spot = (n) => spotByHand(shifted(HELSINKI, (n % 8) * 35));
@@ -53,7 +56,7 @@ function totalOf(visits) {
 async function expectSound(world) {
   const all = await world.contents();
   // A backup's checks cover broken references and two active sessions for a vehicle.
-  readBackupJson(JSON.stringify({ schemaVersion: 1, createdAt: 0, ...all }));
+  readBackupJson(JSON.stringify({ schemaVersion: SCHEMA_VERSION, createdAt: 0, ...all }));
   expect(all.setAside).toEqual([]);
 
   const visits = all.sessions.filter(({ status }) => status === "ended").sort((a, b) => b.startedAt - a.startedAt);

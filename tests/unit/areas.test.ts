@@ -5,6 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { addArea, deleteArea, downloadArea, estimateArea, trySource } from "@/lib/actions/areas";
 import { tidyAtLaunch } from "@/lib/actions/housekeeping";
 import { boundsAround } from "@/lib/rules/geometry";
+import { causeText } from "@/lib/rules/refusal";
 import { AREA_ZOOMS, areaHasTile, imageWidth, tileAt, tilePath, tilesOf } from "@/lib/rules/tiles";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 import { seededRandom } from "@/scripts/sample/random";
@@ -100,8 +101,9 @@ describe("a server that", () => {
         (request, response, count) => isBroken && count > 5 && fault(request, response),
       );
       const failed = await download();
-      expect(failed).toMatchObject({ state: "failed", sizeBytes: 0, failure: expect.stringMatching(cause) });
-      expect(failed.failure).not.toMatch(/SECRET|127\.0/);
+      expect(failed).toMatchObject({ state: "failed", sizeBytes: 0 });
+      expect(causeText(failed.failure)).toMatch(cause);
+      expect(JSON.stringify(failed.failure)).not.toMatch(/SECRET|127\.0/);
       expect(storedTiles()).toEqual([]);
       expect(server.requests.length).toBeLessThanOrEqual(5 + 4 * HASTY.tries);
       isBroken = false;
@@ -120,14 +122,14 @@ describe("a server that", () => {
 
   test.each([401, 403])("answers %i is not asked again", async (status) => {
     const { download, server } = await withServer(answer(status));
-    expect((await download()).failure).toMatch(/Check the key/);
+    expect(causeText((await download()).failure)).toMatch(/Check the key/);
     expect(server.requests.length).toBeLessThanOrEqual(4);
   });
 
   test("has no tile of the area fails it", async () => {
     const { context, download, server } = await withServer(answer(404));
     expect(await trySource(context, server.source, HELSINKI)).toBe(false);
-    expect((await download()).failure).toMatch(/no map of this area/);
+    expect(causeText((await download()).failure)).toMatch(/no map of this area/);
   });
 });
 
@@ -137,7 +139,7 @@ test("OpenStreetMap's servers and oversized areas are refused before any request
   const osm = { url: "https://tile.openstreetmap.org/{z}/{x}/{y}.png", credit: "c" };
   await expect(estimateArea(context, osm, BOUNDS)).rejects.toThrow(/forbid/);
   await downloadArea(context, await addArea(context, "Centre", BOUNDS, 1), osm, () => {});
-  expect((await contents()).regions[0].failure).toMatch(/forbid/);
+  expect(causeText((await contents()).regions[0].failure)).toMatch(/forbid/);
   const other = { ...osm, url: "https://example.com/{z}/{x}/{y}" };
   await expect(estimateArea(context, other, boundsAround(HELSINKI, 900_000))).rejects.toThrow(/500 MB/);
   await expect(addArea(context, "Big", BOUNDS, 500_000_001)).rejects.toThrow(/500 MB/);
@@ -166,7 +168,7 @@ test("a download that the app died in is failed and swept at launch", async () =
   await context.files.write(tilePath(region.id, tileAt(HELSINKI, 12)), TILE);
   await tidyAtLaunch(context);
   expect(storedTiles()).toEqual([]);
-  expect((await contents()).regions).toMatchObject([{ state: "failed", failure: "The download was interrupted." }]);
+  expect((await contents()).regions).toMatchObject([{ state: "failed", failure: { key: "area.interrupted" } }]);
 });
 
 test("a JPEG tile's width is read from its frame header", () => {

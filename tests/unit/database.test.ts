@@ -4,16 +4,18 @@ import { describe, expect, test, vi } from "vitest";
 
 import migrations from "@/drizzle/migrations.json";
 import { eraseEverything, tidyAtLaunch } from "@/lib/actions/housekeeping";
+import { endParking } from "@/lib/actions/leaving";
 import { loadOverview } from "@/lib/actions/overview";
-import { endParking, saveDetails, spotByHand, startParking } from "@/lib/actions/parking";
+import { saveDetails, startParking } from "@/lib/actions/parking";
 import { addPhoto } from "@/lib/actions/photos";
 import { forgetPlace, mergePlaces } from "@/lib/actions/places";
 import { changeSettings } from "@/lib/actions/settings";
 import { setTimer } from "@/lib/actions/timers";
 import { deleteVisit } from "@/lib/actions/visits";
 import { visitPage } from "@/lib/db/history";
-import { openStore } from "@/lib/db/store";
+import { openStore } from "@/lib/db/open";
 import { explain } from "@/lib/rules/refusal";
+import { spotByHand } from "@/lib/rules/spots";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
 import { makeWorld, MINUTE } from "../support/world";

@@ -3,11 +3,13 @@ import fs from "node:fs";
 import { describe, expect, test, vi } from "vitest";
 
 import { tidyAtLaunch } from "@/lib/actions/housekeeping";
-import { endParking, resumeParking, spotByHand, startParking } from "@/lib/actions/parking";
+import { endParking, resumeParking } from "@/lib/actions/leaving";
+import { startParking } from "@/lib/actions/parking";
 import { addPhoto, deletePhoto } from "@/lib/actions/photos";
 import { cancelTimer, extendTimer, setTimer } from "@/lib/actions/timers";
 import { deleteVehicle, editVehicle } from "@/lib/actions/vehicles";
 import { deleteVisit } from "@/lib/actions/visits";
+import { spotByHand } from "@/lib/rules/spots";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
 import { makeWorld, MINUTE } from "../support/world";
@@ -91,10 +93,10 @@ describe("reminders", () => {
 
   test("extending moves both, and counts from now once time has run out", async () => {
     const { context, time, due, timer } = await withTimer();
-    await extendTimer(context, await timer(), 15, 10);
+    await extendTimer(context, (await timer()).sessionId, 15, 10);
     expect(due()).toEqual([25, 35]);
     time.now += 100 * MINUTE;
-    await extendTimer(context, await timer(), 30, 10);
+    await extendTimer(context, (await timer()).sessionId, 30, 10);
     expect(due()).toEqual([120, 130]);
   });
 

@@ -1,15 +1,16 @@
 import { describe, expect, test } from "vitest";
 
-import { endParking, saveDetails } from "@/lib/actions/parking";
+import { endParking } from "@/lib/actions/leaving";
+import { saveDetails } from "@/lib/actions/parking";
 import { addPhoto } from "@/lib/actions/photos";
-import { editPlace, forgetPlace, mergePlaces, reusePlace } from "@/lib/actions/places";
+import { editPlace, forgetPlace, mergePlaces } from "@/lib/actions/places";
 import { setTimer } from "@/lib/actions/timers";
-import { deleteVisit, moveVisit, reuseVisit } from "@/lib/actions/visits";
+import { deleteVisit, moveVisit } from "@/lib/actions/visits";
 import { findPlace, listPlaces, suggestPlaces } from "@/lib/db/places";
 import { boundsAround } from "@/lib/rules/geometry";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
-import { euros, makeWorld, MINUTE } from "../support/world";
+import { reuseVisit, reusePlace, euros, makeWorld, MINUTE } from "../support/world";
 
 const north = (metres) => shifted(HELSINKI, metres);
 const ids = (places) => places.map(({ id }) => id);

@@ -1,0 +1,73 @@
+import { activeParkings, type Parking } from "@/lib/db/sessions";
+import { readSettings } from "@/lib/db/settings";
+import { allVehicles, inUse } from "@/lib/db/vehicles";
+import type { Vehicle } from "@/lib/rules/records";
+import { refuse } from "@/lib/rules/refusal";
+import type { Spot } from "@/lib/rules/spots";
+
+import { parkAtFix } from "./await-fix";
+import type { Context } from "./context";
+import { startParking, type Carried, type Parked } from "./parking";
+import { spotOfPlace, spotOfVisit } from "./reuse";
+
+export type Way =
+  | { kind: "here" }
+  | { kind: "visit" | "place"; id: string }
+  /** One that a slip of the finger could have given is asked about first. */
+  | { kind: "spot"; spot: Spot & Carried; isUnconfirmed?: boolean };
+
+export interface ParkQuestion {
+  vehicle: Vehicle;
+  /** The parking that would end. With none, the question is only about the spot. */
+  replaced: Parking | null;
+}
+
+interface ParkOptions {
+  /** The chosen vehicle stands in when this is missing or deleted. */
+  vehicleId?: string;
+  agree(question: ParkQuestion): Promise<boolean>;
+}
+
+export type ParkOutcome =
+  ({ kind: "saved" } & Parked) | { kind: "noAccess"; vehicleId: string } | { kind: "cancelled" };
+
+function subjectOf({ store }: Context, vehicleId: string | undefined): Promise<ParkQuestion> {
+  return store.read(async (db) => {
+    const all = await allVehicles(db);
+    const byId = (wanted: string | undefined): Vehicle | undefined => inUse(all).find(({ id }) => id === wanted);
+    const vehicle =
+      byId(vehicleId) ?? byId((await readSettings(db)).chosenVehicleId) ?? inUse(all)[0] ?? refuse("error.noVehicle");
+    return { vehicle, replaced: (await activeParkings(db, all)).find((each) => each.vehicle === vehicle) ?? null };
+  });
+}
+
+/** Every way of parking: which vehicle, what to ask first, and how the spot is found. */
+export async function park(context: Context, way: Way, { vehicleId, agree }: ParkOptions): Promise<ParkOutcome> {
+  const { store, locator, waiting } = context;
+  const question = await subjectOf(context, vehicleId);
+  const request = { vehicleId: question.vehicle.id, replacing: question.replaced?.session.id ?? null };
+  if (way.kind === "here" && locator.state.getState().access !== "granted" && (await locator.request()) !== "granted") {
+    return { kind: "noAccess", vehicleId: request.vehicleId };
+  }
+
+  const ownWait = () => (waiting.getState()?.vehicleId === request.vehicleId ? waiting.getState() : null);
+  const hasAgreed = request.replacing === (ownWait()?.replacing ?? null);
+  if ((!hasAgreed || (way.kind === "spot" && way.isUnconfirmed)) && !(await agree(question)))
+    return { kind: "cancelled" };
+
+  if (way.kind === "here") {
+    ownWait()?.cancel();
+    // Another vehicle's tap is not lost to this one.
+    waiting.getState()?.saveNow();
+    const parked = await parkAtFix(context, request);
+    return parked ? { kind: "saved", ...parked } : { kind: "cancelled" };
+  }
+  ownWait()?.stopSearching();
+  const spot =
+    way.kind === "spot"
+      ? way.spot
+      : await store.read((db) => (way.kind === "visit" ? spotOfVisit : spotOfPlace)(db, way.id));
+  const parked = await startParking(context, request, spot);
+  ownWait()?.cancel();
+  return { kind: "saved", ...parked };
+}
