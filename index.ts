@@ -1,7 +1,10 @@
 import "./global.css";
 
 import { registerRootComponent } from "expo";
+import { createElement } from "react";
 
 import { Root } from "./app/root";
+import { startInstance } from "./hooks/core/instance";
 
-registerRootComponent(Root);
+const instance = startInstance();
+registerRootComponent(() => createElement(Root, { instance }));

@@ -3,7 +3,6 @@ import {
   DefaultTheme,
   NavigationContainer,
   useIsFocused,
-  useNavigationContainerRef,
   type LinkingOptions,
   type RouteProp,
 } from "@react-navigation/native";
@@ -14,10 +13,10 @@ import { CrashGuard } from "@/components/crash-guard";
 import { SceneGestures } from "@/components/scene-gestures";
 import { TabBar } from "@/components/tab-bar";
 import { AudibleContext } from "@/components/ui/alert";
-import { usePalette } from "@/components/ui/palette";
 import { isTab, type Routes } from "@/constants/routes";
+import { dropWhatWasLeft } from "@/hooks/core/feedback";
+import { navigation, routes, useScreensKey } from "@/hooks/core/routes";
 import { ShowingContext, useApp } from "@/hooks/core/use-app";
-import { useRoutes, useScreensKey } from "@/hooks/core/use-routes";
 import { t } from "@/lib/strings";
 
 import { SCREENS } from "./screens";
@@ -32,18 +31,19 @@ const LINKING: LinkingOptions<Routes> = {
   getPathFromState: () => "/",
   getStateFromPath: () => undefined,
 };
+// The root paints the page with a class, which changes with the theme in the same step as the text does.
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "transparent" } };
 const DOCUMENT_TITLE = { formatter: () => t("app.name") };
 
 /** A tab stays mounted, to keep its place. A detail screen goes when it is left, and with it its sensors and map. */
 function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   const isFocused = useIsFocused();
-  const { back } = useRoutes();
   const screensKey = useScreensKey();
   if (!isFocused && !isTab(route.name)) return null;
   return (
     <ShowingContext value={isFocused}>
       <AudibleContext value={isFocused}>
-        <SceneGestures onBack={isTab(route.name) ? undefined : back}>
+        <SceneGestures onBack={isTab(route.name) ? undefined : routes.back}>
           <CrashGuard key={JSON.stringify([route.params, screensKey])}>
             {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
           </CrashGuard>
@@ -55,19 +55,18 @@ function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
 
 export function Navigator(): ReactElement {
   const { reminders } = useApp();
-  const { page } = usePalette();
-  const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    if (isReady) return reminders.onOpen((id) => navigation.navigate("Guide", { id }));
-  }, [isReady, reminders, navigation]);
+    if (isReady) return reminders.onOpen((id) => routes.open("Guide", { id }));
+  }, [isReady, reminders]);
 
   return (
     <NavigationContainer
       ref={navigation}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      theme={THEME}
+      onStateChange={dropWhatWasLeft}
       onReady={() => setIsReady(true)}
     >
       <Tabs.Navigator

@@ -4,31 +4,38 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
 import { CrashGuard } from "@/components/crash-guard";
 import { LongJobCover, QuestionSheet } from "@/components/feedback-views";
 import { ErrorState } from "@/components/load-states";
+import type { Instance } from "@/hooks/core/instance";
 import { AppContext } from "@/hooks/core/use-app";
 import { useLifecycle } from "@/hooks/core/use-lifecycle";
-import { useStartup } from "@/hooks/core/use-startup";
 
 import { Navigator } from "./navigator";
 
 void SplashScreen.preventAutoHideAsync();
 
-function RunningApp(): ReactElement {
+/** Apart from the navigator, which would otherwise render again with each change to a parking. */
+function Lifecycle(): null {
   useLifecycle();
+  return null;
+}
+
+function RunningApp(): ReactElement {
   return (
     <CrashGuard>
       <Navigator />
+      <Lifecycle />
       <QuestionSheet />
       <LongJobCover />
     </CrashGuard>
   );
 }
 
-export function Root(): ReactElement {
-  const { started, error, retry } = useStartup();
+export function Root({ instance }: { instance: Instance }): ReactElement {
+  const { started, error } = useStore(instance.state);
   useEffect(() => {
     if (started || error) SplashScreen.hide();
   }, [started, error]);
@@ -44,7 +51,7 @@ export function Root(): ReactElement {
               </AppContext>
             </QueryClientProvider>
           ) : (
-            error !== undefined && <ErrorState error={error} onRetry={retry} />
+            error !== undefined && <ErrorState error={error} onRetry={instance.retry} />
           )}
         </View>
       </View>

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useRoutes } from "@/hooks/core/use-routes";
+import { useFeedback } from "@/hooks/core/feedback";
+import { routes } from "@/hooks/core/routes";
 import { t } from "@/lib/strings";
 
 import { Button, IconButton } from "./ui/button";
+import { Scroller } from "./ui/scroller";
 import { EmptyState } from "./ui/states";
 import { Text } from "./ui/text";
 
@@ -23,13 +25,13 @@ interface Props {
 }
 
 export function Screen({ title, subtitle, isTab, aside, footer, isFilled, children }: Props): ReactElement {
-  const { back } = useRoutes();
+  const problem = useFeedback((feedback) => feedback.problem);
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <View style={{ height: insets.top }} />
       <View className={`flex-row flex-wrap items-center gap-x-1 pr-4 ${isTab ? "pb-3 pl-4 pt-4" : "py-1.5 pl-1"}`}>
-        {!isTab && <IconButton isPlain icon="arrow-back" label={t("action.back")} onPress={back} />}
+        {!isTab && <IconButton isPlain icon="arrow-back" label={t("action.back")} onPress={routes.back} />}
         <View className={isTab ? "shrink grow" : "flex-1"}>
           <Text role="heading" aria-level={1} variant={isTab ? "title" : "heading"} numberOfLines={1}>
             {title}
@@ -45,13 +47,9 @@ export function Screen({ title, subtitle, isTab, aside, footer, isFilled, childr
       {isFilled ? (
         <View className="flex-1">{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="flex-1"
-          contentContainerClassName="grow gap-4 px-4 pb-4"
-        >
+        <Scroller revealOn={problem} className="flex-1" contentContainerClassName="grow gap-4 px-4 pb-4">
           {children}
-        </ScrollView>
+        </Scroller>
       )}
       {footer ? <View className="gap-2 border-t border-line px-4 py-2.5">{footer}</View> : null}
     </KeyboardAvoidingView>
@@ -60,11 +58,10 @@ export function Screen({ title, subtitle, isTab, aside, footer, isFilled, childr
 
 /** What Back or a reminder leads to when its subject is no longer there. */
 export function GoneScreen({ title, reason }: { title: string; reason: string }): ReactElement {
-  const { home } = useRoutes();
   return (
     <Screen title={title}>
       <EmptyState icon="search-off" title={reason}>
-        <Button label={t("action.goHome")} onPress={home} />
+        <Button label={t("action.goHome")} onPress={routes.home} />
       </EmptyState>
     </Screen>
   );
@@ -73,13 +70,12 @@ export function GoneScreen({ title, reason }: { title: string; reason: string })
 /** What stands under a map that fills the screen. It scrolls before it would crowd the map out. */
 export function UnderMap({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
+    <Scroller
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       className="max-h-[65%] grow-0 border-t border-line"
       contentContainerClassName="gap-3 px-4 py-3"
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }

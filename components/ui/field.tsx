@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { t } from "@/lib/strings";
@@ -8,15 +8,23 @@ import { IconButton } from "./button";
 import { classes } from "./classes";
 import { Icon } from "./icon";
 import { usePalette } from "./palette";
+import { useKeptInView, useRevealed } from "./scroller";
 import { Text } from "./text";
 
 export const INPUT_BOX = "min-h-12 rounded-chip border border-line bg-card px-3 font-regular text-field text-ink";
 
+/** Scrolls into view when it appears. */
+export function Revealed({ children }: { children: ReactNode }): ReactElement {
+  return <View {...useRevealed()}>{children}</View>;
+}
+
 export function FieldError({ error }: { error?: string | null }): ReactElement | null {
   return error ? (
-    <AlertText variant="secondary" tone="danger">
-      {error}
-    </AlertText>
+    <Revealed>
+      <AlertText variant="secondary" tone="danger">
+        {error}
+      </AlertText>
+    </Revealed>
   ) : null;
 }
 
@@ -39,22 +47,33 @@ export function Labelled({ label, error, className, children }: LabelledProps): 
   );
 }
 
+export function Input({ className, ...rest }: Omit<TextInputProps, "onFocus" | "onBlur">): ReactElement {
+  const palette = usePalette();
+  const { box, ...focus } = useKeptInView();
+  return (
+    <View {...box}>
+      <TextInput
+        placeholderTextColor={palette.quiet}
+        textAlignVertical={rest.multiline ? "top" : "center"}
+        // A note grows, and the page scrolls: iOS would leave one that scrolls itself under the keyboard.
+        scrollEnabled={rest.multiline ? false : undefined}
+        className={classes(INPUT_BOX, rest.multiline && "min-h-20 py-3 web:[field-sizing:content]", className)}
+        {...focus}
+        {...rest}
+      />
+    </View>
+  );
+}
+
 export function Field({
   label,
   error,
   className,
   ...rest
-}: TextInputProps & Omit<LabelledProps, "children">): ReactElement {
-  const palette = usePalette();
+}: ComponentProps<typeof Input> & Omit<LabelledProps, "children">): ReactElement {
   return (
     <Labelled label={label} error={error} className={className}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.quiet}
-        textAlignVertical={rest.multiline ? "top" : "center"}
-        className={classes(INPUT_BOX, rest.multiline && "max-h-40 min-h-20 py-3", error && "border-danger")}
-        {...rest}
-      />
+      <Input aria-label={label} className={error && "border-danger"} {...rest} />
     </Labelled>
   );
 }

@@ -1,67 +1,73 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "@/lib/strings";
 
 import { IconButton } from "./button";
+import { Scroller } from "./scroller";
 import { Text } from "./text";
+import { Touch } from "./touch";
 
-interface Props {
+interface FrameProps {
   title: string;
   onClose(): void;
   children: ReactNode;
-  footer?: ReactNode;
   /** Fills the screen, and does not scroll. */
   isFull?: boolean;
 }
 
-function Panel({ title, onClose, children, footer, isFull }: Props): ReactElement {
+/** For a sheet whose body and footer change while it stays open. Give it a `SheetBody`. */
+export function SheetFrame({ title, onClose, children, isFull }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-onfill/60">
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        className={isFull ? "" : "grow"}
-        style={{ minHeight: insets.top }}
-      />
-      <View
-        className={`w-full max-w-[640px] shrink self-center rounded-t-card border-t border-line bg-page ${isFull ? "grow" : ""}`}
-      >
-        <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-          <Text role="heading" aria-level={2} variant="heading" className="flex-1">
-            {title}
-          </Text>
-          <IconButton isPlain icon="close" label={t("action.close")} onPress={onClose} />
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-onfill/60">
+        <Touch
+          aria-hidden
+          role="none"
+          tabIndex={-1}
+          onPress={onClose}
+          className={isFull ? "" : "grow"}
+          style={{ minHeight: insets.top }}
+        />
+        <View
+          className={`w-full max-w-[640px] shrink self-center rounded-t-card border-t border-line bg-page ${isFull ? "grow" : ""}`}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+            <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton isPlain icon="close" label={t("action.close")} onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {isFull ? (
-          <View className="flex-1 justify-center">{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-4 pb-1">
-            {children}
-          </ScrollView>
-        )}
-        <View className="gap-2 px-4 pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
-          {footer}
-        </View>
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+type BodyProps = Pick<FrameProps, "children" | "isFull"> & { footer?: ReactNode };
+
+export function SheetBody({ children, footer, isFull }: BodyProps): ReactElement {
+  return (
+    <>
+      {isFull ? (
+        <View className="flex-1 justify-center">{children}</View>
+      ) : (
+        <Scroller contentContainerClassName="gap-4 px-4 pb-1">{children}</Scroller>
+      )}
+      <View className="gap-2 px-4 py-3">{footer}</View>
+    </>
   );
 }
 
 /** Mount it to open it. iOS cannot open one modal while another closes, so no sheet leads straight to another. */
-export function Sheet(props: Props): ReactElement {
+export function Sheet({ title, onClose, ...body }: FrameProps & BodyProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
-      <Panel {...props} />
-    </Modal>
+    <SheetFrame title={title} onClose={onClose} isFull={body.isFull}>
+      <SheetBody {...body} />
+    </SheetFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
+import { Platform, Switch } from "react-native";
 
+import { followsTap } from "./double-tap";
 import { usePalette } from "./palette";
 
 export function Toggle({
@@ -19,7 +20,7 @@ export function Toggle({
     <Switch
       aria-label={label}
       value={isOn}
-      onValueChange={onChange}
+      onValueChange={(next) => (Platform.OS !== "web" && followsTap() ? undefined : onChange(next))}
       trackColor={{ true: fill, false: quiet }}
       hitSlop={12}
       {...thumb}

@@ -1,13 +1,19 @@
 import { create } from "zustand";
 
-import type { Undoable } from "@/lib/actions/context";
+import type { Undoable } from "@/lib/actions/undoable";
 import { explain } from "@/lib/rules/refusal";
 import { t, type StringKey } from "@/lib/strings";
 
-export interface Toast {
-  message: string;
-  isError?: boolean;
-  undoable?: Undoable;
+import { currentShowing, type Showing } from "./routes";
+
+export interface Offer {
+  label: string;
+  run(): void;
+}
+
+export interface Message {
+  text: string;
+  offers?: Offer[];
 }
 
 export interface Question {
@@ -21,42 +27,66 @@ export interface Question {
 
 export type Answer = "confirm" | "alternative" | null;
 
+/** Each kind has its own place, so that none takes another's away. */
 interface Feedback {
-  toast: Toast | null;
-  question: (Question & { answer(answer: Answer): void }) | null;
+  /** Lasts until its screen goes, or the user tries something again. */
+  problem: (Message & { on: Showing }) | null;
+  notice: Message | null;
+  undo: (Message & { undoable: Undoable }) | null;
+  question: (Question & { on: Showing; answer(answer: Answer): void }) | null;
   /** While this runs the app takes no other taps, since a restore would wipe what they saved. */
-  longJob: { label: string; share: number } | null;
+  longJob: { label: string; share: number; isShown: boolean } | null;
 }
 
-const TOAST_MS = 10_000;
-let toastTimer: ReturnType<typeof setTimeout> | undefined;
+const SHOWN_MS = 10_000;
+const timers: Partial<Record<"notice" | "undo", ReturnType<typeof setTimeout>>> = {};
 
-export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, longJob: null }));
+export const useFeedback = create<Feedback>(() => ({
+  problem: null,
+  notice: null,
+  undo: null,
+  question: null,
+  longJob: null,
+}));
 
-function takeToast(): Toast | null {
-  const { toast } = useFeedback.getState();
-  clearTimeout(toastTimer);
-  useFeedback.setState({ toast: null });
-  return toast;
+export const showProblem = (text: string, offers?: Offer[]): void =>
+  useFeedback.setState({ problem: { text, offers, on: currentShowing() } });
+export const showError = (error: unknown): void => showProblem(explain(error));
+export const clearProblem = (): void => useFeedback.setState({ problem: null });
+
+export const clearNotice = (): void => useFeedback.setState({ notice: null });
+export function showNotice(text: string): void {
+  clearTimeout(timers.notice);
+  timers.notice = setTimeout(clearNotice, SHOWN_MS);
+  useFeedback.setState({ notice: { text } });
 }
 
-export function dismissToast(): void {
-  // What this fails to remove, the next launch sweeps.
-  takeToast()
-    ?.undoable?.finish?.()
+/** Ends the offer, and hands over what it could undo. */
+export function takeUndo(): Undoable | undefined {
+  const { undo } = useFeedback.getState();
+  clearTimeout(timers.undo);
+  useFeedback.setState({ undo: null });
+  return undo?.undoable;
+}
+
+// What this fails to remove, the next launch sweeps.
+export const dismissUndo = (): void =>
+  void takeUndo()
+    ?.finish?.()
     .catch(() => undefined);
+
+/** Says what was done, with Undo and any next steps beside it. */
+export function offerUndo(text: string, undoable: Undoable, offers?: Offer[]): void {
+  dismissUndo();
+  timers.undo = setTimeout(dismissUndo, SHOWN_MS);
+  useFeedback.setState({ undo: { text, undoable, offers }, notice: null });
 }
 
-/** An error stays until it is dismissed or replaced. */
-export function showToast(toast: Toast): void {
-  dismissToast();
-  useFeedback.setState({ toast });
-  if (!toast.isError) toastTimer = setTimeout(dismissToast, TOAST_MS);
+/** Call it after each write. */
+export async function dropDeadUndo(): Promise<void> {
+  const { undo } = useFeedback.getState();
+  if (undo && !(await undo.undoable.canUndo()) && undo === useFeedback.getState().undo) dismissUndo();
 }
-
-export const showError = (error: unknown): void => showToast({ message: explain(error), isError: true });
-
-export const undoToast = (): void => void takeToast()?.undoable?.undo().catch(showError);
 
 export function ask(question: Question): Promise<Answer> {
   useFeedback.getState().question?.answer(null);
@@ -65,20 +95,37 @@ export function ask(question: Question): Promise<Answer> {
       useFeedback.setState({ question: null });
       resolve(given);
     }
-    useFeedback.setState({ question: { ...question, answer } });
+    useFeedback.setState({ question: { ...question, answer, on: currentShowing() } });
   });
 }
 
-const PROGRESS_STEP = 0.02;
+/** Call it after each navigation. */
+export function dropWhatWasLeft(): void {
+  const [{ problem, question }, showing] = [useFeedback.getState(), currentShowing()];
+  if (problem && problem.on !== showing) clearProblem();
+  if (question && question.on !== showing) question.answer(null);
+}
 
+export function clearFeedback(): void {
+  dismissUndo();
+  useFeedback.setState(useFeedback.getInitialState());
+}
+
+const PROGRESS_STEP = 0.02;
+const NOTICEABLE_MS = 500;
+
+/** The cover blocks taps from the start. A job that is usually quick shows it only once it has proved slow. */
 export function withProgress<T>(
   label: StringKey,
   job: (onProgress: (share: number) => void) => Promise<T>,
+  { isUsuallyQuick = false }: { isUsuallyQuick?: boolean } = {},
 ): Promise<T> {
-  let shown = -1;
-  function report(share: number): void {
-    if (share - shown >= PROGRESS_STEP) useFeedback.setState({ longJob: { label: t(label), share: (shown = share) } });
-  }
-  report(0);
-  return job(report).finally(() => useFeedback.setState({ longJob: null }));
+  let [share, isShown] = [0, !isUsuallyQuick];
+  const show = (): void => useFeedback.setState({ longJob: { label: t(label), share, isShown } });
+  const timer = setTimeout(() => ((isShown = true), show()), NOTICEABLE_MS);
+  show();
+  return job((done) => void (done - share >= PROGRESS_STEP && ((share = done), show()))).finally(() => {
+    clearTimeout(timer);
+    useFeedback.setState({ longJob: null });
+  });
 }

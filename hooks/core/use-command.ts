@@ -3,35 +3,52 @@ import { useCallback, useRef } from "react";
 
 import type { Context } from "@/lib/actions/context";
 
-import { showError } from "./feedback";
+import { clearProblem, showError } from "./feedback";
+import { currentShowing } from "./routes";
 import { useApp } from "./use-app";
+import { storeOpenForms } from "./use-form";
 import { overviewQuery } from "./use-overview";
 
-type Run = (job: (context: Context) => Promise<unknown>, onDone?: () => void) => Promise<void>;
+/** A job returns false when the user backed out of it. `isStillHere` says whether they are on the screen that asked. */
+type Job = (context: Context, isStillHere: () => boolean) => Promise<unknown>;
+type Run = (job: Job, onDone?: () => void) => Promise<void>;
 
 /**
- * Runs what a tap asked for. A second tap is ignored while the first runs, a failure is shown, and `onDone`
- * is called once the screens can see the result.
+ * Runs what a tap asked for, after storing what has been typed. A failure is shown. `onDone` is called once the
+ * screens can see the result, and like `onError` only while the user is still where they asked.
  */
-export function useCommand(onError: (error: unknown) => void = showError): Run {
+export function useRun(onError: (error: unknown) => void = showError): Run {
   const context = useApp();
   const queries = useQueryClient();
+  return useCallback(
+    async (job, onDone) => {
+      const askedOn = currentShowing();
+      const isStillHere = (): boolean => currentShowing() === askedOn;
+      clearProblem();
+      try {
+        await storeOpenForms();
+        if ((await job(context, isStillHere)) === false) return;
+        await queries.fetchQuery(overviewQuery(context));
+        if (isStillHere()) onDone?.();
+      } catch (error) {
+        (isStillHere() ? onError : showError)(error);
+      }
+    },
+    [context, queries, onError],
+  );
+}
+
+/** As `useRun`, and a second tap is ignored while the first runs. */
+export function useCommand(onError?: (error: unknown) => void): Run {
+  const run = useRun(onError);
   const isRunning = useRef(false);
   return useCallback(
     async (job, onDone) => {
       if (isRunning.current) return;
       isRunning.current = true;
-      try {
-        // A job returns false when the user backed out of it.
-        if ((await job(context)) === false) return;
-        await queries.fetchQuery(overviewQuery(context));
-        onDone?.();
-      } catch (error) {
-        onError(error);
-      } finally {
-        isRunning.current = false;
-      }
+      await run(job, onDone);
+      isRunning.current = false;
     },
-    [context, queries, onError],
+    [run],
   );
 }

@@ -3,17 +3,20 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { REMINDER_ACCESS } from "@/hooks/parking/use-timer";
+import { watchForEntrance } from "@/lib/actions/entrance";
 import { followConnection, tidyAtLaunch } from "@/lib/actions/housekeeping";
+import { followWalkBack } from "@/lib/actions/walk-back";
 
 import { showError } from "./feedback";
 import { useApp } from "./use-app";
+import { useParkings } from "./use-overview";
 
 /** The work that belongs to no screen. Each part fails on its own, so that a stuck file cannot cost a reminder. */
 export function useLifecycle(): void {
   const context = useApp();
   const queries = useQueryClient();
   useEffect(() => {
-    context.syncReminders().catch(showError);
+    void context.syncReminders();
     tidyAtLaunch(context).catch(showError);
     const stopFollowing = followConnection(context);
     const subscription = AppState.addEventListener("change", (state) => {
@@ -21,7 +24,7 @@ export function useLifecycle(): void {
       if (state === "inactive") return;
       context.locator.setForeground(state === "active");
       if (state !== "active") return;
-      context.syncReminders().catch(showError);
+      void context.syncReminders();
       void queries.invalidateQueries(REMINDER_ACCESS);
     });
     return () => {
@@ -29,4 +32,13 @@ export function useLifecycle(): void {
       subscription.remove();
     };
   }, [context, queries]);
+
+  const parkings = useParkings();
+  useEffect(() => {
+    const stops = parkings.flatMap((parking) => [
+      watchForEntrance(context, parking.session),
+      followWalkBack(context, parking),
+    ]);
+    return () => stops.forEach((stop) => stop());
+  }, [context, parkings]);
 }

@@ -3,7 +3,7 @@ import { coordinatesText } from "@/lib/format";
 import type { Point } from "@/lib/rules/geometry";
 import { t } from "@/lib/strings";
 
-import { showToast } from "./feedback";
+import { showProblem } from "./feedback";
 import { useApp } from "./use-app";
 
 export function useOtherApps(): { openMapApp(to: Point): void; openSetting(setting: SystemSetting): void } {
@@ -11,10 +11,10 @@ export function useOtherApps(): { openMapApp(to: Point): void; openSetting(setti
   return {
     async openMapApp(to) {
       if (await otherApps.openWalkingDirections(to)) return;
-      showToast({ message: t("error.noMapApp", { coordinates: coordinatesText(to) }), isError: true });
+      showProblem(t("error.noMapApp", { coordinates: coordinatesText(to) }));
     },
     async openSetting(setting) {
-      if (!(await otherApps.openSetting(setting))) showToast({ message: t("error.noSettings") });
+      if (!(await otherApps.openSetting(setting))) showProblem(t("error.noSettings"));
     },
   };
 }

@@ -1,9 +1,8 @@
 import { queryOptions, useQuery } from "@tanstack/react-query";
 
 import type { Context } from "@/lib/actions/context";
-import { loadOverview, type Overview } from "@/lib/actions/overview";
+import { loadOverview, type Overview, type ShownParking } from "@/lib/actions/overview";
 import type { Settings } from "@/lib/actions/settings";
-import type { Parking } from "@/lib/db/sessions";
 import type { Units, Vehicle } from "@/lib/rules/records";
 
 import { useApp, useIsShowing } from "./use-app";
@@ -20,7 +19,7 @@ export const useSettings = (): Settings => useOverview((all) => all.settings);
 export const useUnits = (): Units => useOverview((all) => all.settings.units);
 export const useVehicles = (): Vehicle[] => useOverview((all) => all.vehicles);
 export const useChosenVehicle = (): Vehicle | null => useOverview((all) => all.chosenVehicle);
-export const useParkings = (): Parking[] => useOverview((all) => all.parkings);
+export const useParkings = (): ShownParking[] => useOverview((all) => all.parkings);
 
-export const useParking = (id: string | null): Parking | null =>
+export const useParking = (id: string | null): ShownParking | null =>
   useOverview((all) => all.parkings.find(({ session }) => session.id === id) ?? null);

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import { ask, showToast } from "@/hooks/core/feedback";
+import { ask, offerUndo } from "@/hooks/core/feedback";
+import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
-import { useAutosave, useDraft, type Form } from "@/hooks/core/use-draft";
-import { useRoutes } from "@/hooks/core/use-routes";
-import { useStored } from "@/hooks/core/use-stored";
+import { discardOpenForms, useForm, type Form } from "@/hooks/core/use-form";
+import { ONE_RECORD, useStored } from "@/hooks/core/use-stored";
 import { useRoughPosition } from "@/hooks/map/use-position";
 import { editPlace, forgetPlace, mergePlaces } from "@/lib/actions/places";
 import { findPlace, listPlaces, suggestPlaces, type PlaceQuery } from "@/lib/db/places";
@@ -25,14 +25,18 @@ export function useSuggestedPlaces(): KnownPlace[] {
 }
 
 export const usePlace = (id: string): UseQueryResult<KnownPlace | null> =>
-  useStored(["place", id], (db) => findPlace(db, id));
+  useStored(["place", id], (db) => findPlace(db, id), ONE_RECORD);
 
-export function usePlaceForm({ id, name, note }: KnownPlace): Form<{ name: string; note: string }, "name" | "note"> {
+export function usePlaceForm(place: KnownPlace): Form<{ name: string; note: string }, "name" | "note"> {
   const context = useApp();
-  const write = (changes: Parameters<typeof editPlace>[2]) => () => editPlace(context, id, changes);
-  return useAutosave(useDraft(`place ${id}`, { name: name ?? "", note: note ?? "" }), {
-    name: { fields: ["name"], prepare: (typed) => write({ name: readName(typed.name) }) },
-    note: { fields: ["note"], isEager: true, prepare: (typed) => write({ note: readNote(typed.note) }) },
+  return useForm("place", {
+    record: place,
+    show: ({ name, note }) => ({ name: name ?? "", note: note ?? "" }),
+    parts: {
+      name: { fields: ["name"], read: ({ name }) => ({ name: readName(name) }) },
+      note: { fields: ["note"], read: ({ note }) => ({ note: readNote(note) }) },
+    },
+    write: (changes) => editPlace(context, place.id, changes),
   });
 }
 
@@ -42,7 +46,6 @@ export function usePlaceCommands(place: KnownPlace): {
   forget(): void;
 } {
   const run = useCommand();
-  const routes = useRoutes();
   return {
     togglePin: () => run((context) => editPlace(context, place.id, { pinned: !place.pinned })),
     merge: (otherId) => run((context) => mergePlaces(context, place.id, otherId)),
@@ -51,8 +54,9 @@ export function usePlaceCommands(place: KnownPlace): {
         const title = t("place.forgetTitle", { name: placeText(place) });
         const body = t("place.forgetBody", { count: place.visitCount });
         if (!(await ask({ title, body, confirm: t("place.forget"), isDestructive: true }))) return;
+        discardOpenForms();
         routes.back();
-        showToast({ message: t("place.forgotten"), undoable: await forgetPlace(context, place.id) });
+        offerUndo(t("place.forgotten"), await forgetPlace(context, place.id));
       }),
   };
 }

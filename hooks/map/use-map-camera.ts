@@ -18,13 +18,18 @@ export interface MapCamera {
 
 const aimedAt = (view: MapView, isFollowing: boolean) => ({ target: view, shown: view, isFollowing });
 
-/** Keeps the points in frame until the user moves the map. */
-export function useMapCamera(points: Point[], framing: Framing): MapCamera {
+/** Keeps the points in frame until the user moves the map, and again when the subject changes. */
+export function useMapCamera(points: Point[], framing: Framing, subject?: string): MapCamera {
   const [state, setState] = useState(() => aimedAt(frame(points, framing, null), true));
+  const [framedSubject, setFramedSubject] = useState(subject);
   const framed = state.isFollowing ? frame(points, framing, state.target) : state.target;
   if (framed !== state.target) setState(aimedAt(framed, true));
   // A hidden map may be taken down, and is to come back where it was left.
   if (!useIsShowing() && state.shown !== state.target) setState(aimedAt(state.shown, false));
+  if (subject !== framedSubject) {
+    setFramedSubject(subject);
+    setState(aimedAt(frame(points, framing, null), true));
+  }
   return {
     ...state,
     follow: () => setState(aimedAt(frame(points, framing, null), true)),

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { usePosition } from "@/hooks/map/use-position";
 import { lightTap } from "@/lib/device/haptics";
-import { bearingDeg, distanceM } from "@/lib/rules/geometry";
+import { bearingDeg, distanceM, type Point } from "@/lib/rules/geometry";
 import { hasArrived, roughEnd } from "@/lib/rules/guidance";
 import type { Session } from "@/lib/rules/records";
 
@@ -16,7 +16,7 @@ export interface Guidance {
 }
 
 /** Null until there is a position. */
-export function useGuidance(car: Session): Guidance | null {
+export function useGuidance(car: Session & Point): Guidance | null {
   const { fix, isStale } = usePosition(({ fix, isStale }) => ({ fix, isStale }));
   const [hadArrived, setHadArrived] = useState(false);
   const metres = fix ? distanceM(fix, car) : Infinity;

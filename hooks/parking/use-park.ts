@@ -1,133 +1,94 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useStore } from "zustand";
 
-import { ask, showToast, type Question } from "@/hooks/core/feedback";
-import { useCommand } from "@/hooks/core/use-command";
-import { useChosenVehicle, useParkings, useVehicles } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
-import type { Context } from "@/lib/actions/context";
-import { parkHere, type ParkAttempt } from "@/lib/actions/park-here";
-import { spotByHand, startParking, type Parked, type ParkRequest } from "@/lib/actions/parking";
-import { reusePlace } from "@/lib/actions/places";
-import { changeSettings } from "@/lib/actions/settings";
-import { reuseVisit } from "@/lib/actions/visits";
+import { ask, showNotice, type Question } from "@/hooks/core/feedback";
+import { routes } from "@/hooks/core/routes";
+import { useApp } from "@/hooks/core/use-app";
+import { useRun } from "@/hooks/core/use-command";
+import { discardOpenForms } from "@/hooks/core/use-form";
+import { announceEnded } from "@/hooks/history/use-leaving";
+import type { Wait } from "@/lib/actions/await-fix";
+import { park, type ParkOutcome, type ParkQuestion, type Way } from "@/lib/actions/park";
+import type { Undoable } from "@/lib/actions/undoable";
 import { lightTap } from "@/lib/device/haptics";
-import { coordinatesText, whereText } from "@/lib/format";
-import type { Fix } from "@/lib/rules/fix-choice";
-import type { Point } from "@/lib/rules/geometry";
-import { refuse } from "@/lib/rules/refusal";
+import { clockText, positionText, whereText } from "@/lib/format";
+import { NO_SPOT } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
-interface Way {
-  /** Falls back to the chosen vehicle when it is missing or deleted. */
-  vehicleId?: string;
-  isReused?: boolean;
-  /** A pin that the user has yet to confirm. */
-  unconfirmed?: Point;
-  start(context: Context, request: ParkRequest): Promise<Parked | null>;
+function wordingOf({ vehicle: { name }, replaced }: ParkQuestion, way: Way, now: number, zone: string): Question {
+  if (!replaced) {
+    return {
+      title: t("park.confirmPin", { name }),
+      body: way.kind === "spot" ? positionText(way.spot) : "",
+      confirm: t("park.confirmPinLabel"),
+    };
+  }
+  const { session, timer } = replaced;
+  const ending =
+    session.address || session.source
+      ? t("park.replaceBody", { where: whereText(session) })
+      : t("park.replaceBodyNowhere");
+  const timerLost =
+    timer && timer.expiresAt > now ? ` ${t("park.replaceTimer", { time: clockText(timer.expiresAt, zone) })}` : "";
+  return { title: t("park.replaceTitle", { name }), body: ending + timerLost, confirm: t("park.replace") };
 }
 
-/** What every way of parking shares: the question, the undo and opening the new parking. */
-function useParkFlow(): (way: Way) => Promise<void> {
-  const [vehicles, chosen, parkings] = [useVehicles(), useChosenVehicle(), useParkings()];
-  const routes = useRoutes();
-  const run = useCommand();
+/** Undoing deletes the new parking, so it first leaves any screen that shows it. */
+const leavingFirst = (replacement: Undoable): Undoable => ({
+  ...replacement,
+  undo() {
+    discardOpenForms();
+    routes.home();
+    return replacement.undo();
+  },
+});
 
-  return ({ vehicleId, isReused, unconfirmed, start }) => {
-    let parked: Parked | null = null;
-    return run(
-      async (context) => {
-        const vehicle = vehicles.find(({ id }) => id === vehicleId) ?? chosen ?? refuse("error.noVehicle");
-        const active = parkings.find(({ session }) => session.vehicleId === vehicle.id)?.session;
-        const { name } = vehicle;
-        let question: Question | undefined = unconfirmed && {
-          title: t("park.confirmPin", { name }),
-          body: coordinatesText(unconfirmed),
-          confirm: t("park.confirmPinLabel"),
-        };
-        if (active) {
-          const body = t("park.replaceBody", { where: whereText(active) });
-          question = { title: t("park.replaceTitle", { name }), body, confirm: t("park.replace") };
-        }
-        if (question && !(await ask(question))) return false;
-        parked = await start(context, { vehicleId: vehicle.id, replacing: active?.id ?? null });
-        if (parked && vehicle.id !== chosen?.id) await changeSettings(context, { chosenVehicleId: vehicle.id });
-        return parked !== null;
-      },
-      () => {
-        const { session, replacement } = parked!;
-        lightTap();
-        // Undoing deletes the parking that is about to open, so it leaves that screen.
-        const undo = (): Promise<void> => (routes.home(), replacement!.undo());
-        if (replacement) showToast({ message: t("park.replaced"), undoable: { undo } });
-        // A fix can come late, when the user has gone on to something else.
-        if (!routes.isCurrent()) return void (replacement || showToast({ message: t("park.saved") }));
-        routes.home();
-        routes.open("Parking", { id: session.id, isReused });
-      },
-    );
-  };
-}
-
+/** Each parks the given vehicle, or the chosen one, and opens the new parking. */
 export interface Parker {
-  byHand(point: Point, options?: { isConfirmed: boolean }): Promise<void>;
+  here(vehicleId?: string): Promise<void>;
+  at(
+    spot: Extract<Way, { kind: "spot" }>["spot"],
+    options?: { vehicleId?: string; isUnconfirmed?: boolean },
+  ): Promise<void>;
+  withoutPosition(vehicleId?: string): Promise<void>;
   againAtVisit(id: string, vehicleId?: string): Promise<void>;
   againAtPlace(id: string, vehicleId?: string): Promise<void>;
 }
 
 export function usePark(): Parker {
-  const park = useParkFlow();
-  const reuse = (action: typeof reuseVisit) => (id: string, vehicleId?: string) =>
-    park({ vehicleId, isReused: true, start: (context, request) => action(context, request, id) });
-  return {
-    byHand: (point, options) =>
-      park({
-        unconfirmed: options?.isConfirmed ? undefined : point,
-        start: (context, request) => startParking(context, request, spotByHand(point)),
-      }),
-    againAtVisit: reuse(reuseVisit),
-    againAtPlace: reuse(reusePlace),
-  };
-}
+  // A wait can last while the user tries again, and the action itself refuses to park a vehicle twice.
+  const run = useRun();
 
-export type ParkProgress = { phase: "idle" | "noFix" } | { phase: "waiting"; best: Fix | null };
-
-export interface ParkHere extends Pick<ParkAttempt, "saveNow" | "cancel"> {
-  progress: ParkProgress;
-  start(): void;
-}
-
-export function useParkHere(): ParkHere {
-  const park = useParkFlow();
-  const routes = useRoutes();
-  const [progress, setProgress] = useState<ParkProgress>({ phase: "idle" });
-  const attempt = useRef<ParkAttempt | null>(null);
-  const asked = useRef<ParkRequest | null>(null);
-  const parkings = useParkings();
-  const cancel = (): void => (attempt.current ? attempt.current.cancel() : setProgress({ phase: "idle" }));
-
-  // Parking that vehicle another way, as at a suggested place, ends the wait and its message.
-  const stopIfOvertaken = useEffectEvent(() => {
-    const { vehicleId, replacing } = asked.current ?? {};
-    if (parkings.some(({ session }) => session.vehicleId === vehicleId && session.id !== replacing)) cancel();
-  });
-  useEffect(() => stopIfOvertaken(), [parkings]);
-
-  async function start(context: Context, request: ParkRequest): Promise<Parked | null> {
-    asked.current = request;
-    attempt.current = parkHere(context, request, (best) => setProgress({ phase: "waiting", best }));
-    const outcome = await attempt.current.outcome.finally(() => {
-      attempt.current = null;
-      setProgress({ phase: "idle" });
-    });
-    if (outcome.kind === "noFix") setProgress({ phase: "noFix" });
-    if (outcome.kind === "noAccess") routes.open("Mark", { id: null });
-    return outcome.kind === "saved" ? outcome : null;
+  function start(way: Way, vehicleId?: string): Promise<void> {
+    let outcome: ParkOutcome;
+    return run(
+      async (context, isStillHere) => {
+        const agree = async (question: ParkQuestion): Promise<boolean> =>
+          (await ask(wordingOf(question, way, context.clock.now(), context.clock.timeZone()))) !== null;
+        outcome = await park(context, way, { vehicleId, agree });
+        if (outcome.kind !== "saved") return;
+        lightTap();
+        const { replacement } = outcome;
+        if (replacement)
+          void announceEnded(context, replacement.endedId, t("park.replaced"), leavingFirst(replacement));
+        // A fix can come late, when the user has gone on to something else.
+        else if (!isStillHere()) showNotice(t("park.saved"));
+      },
+      () => {
+        if (outcome.kind === "noAccess") routes.open("Mark", { id: null, vehicleId: outcome.vehicleId });
+        if (outcome.kind !== "saved") return;
+        const reused = way.kind === "visit" ? { visitId: way.id } : way.kind === "place" ? {} : undefined;
+        routes.home();
+        routes.open("Parking", { id: outcome.session.id, reused });
+      },
+    );
   }
-
   return {
-    progress,
-    start: () => void park({ start }),
-    saveNow: () => attempt.current?.saveNow(),
-    cancel,
+    here: (vehicleId) => start({ kind: "here" }, vehicleId),
+    at: (spot, options) => start({ kind: "spot", spot, isUnconfirmed: options?.isUnconfirmed }, options?.vehicleId),
+    withoutPosition: (vehicleId) => start({ kind: "spot", spot: NO_SPOT }, vehicleId),
+    againAtVisit: (id, vehicleId) => start({ kind: "visit", id }, vehicleId),
+    againAtPlace: (id, vehicleId) => start({ kind: "place", id }, vehicleId),
   };
 }
+
+export const useWait = (): Wait | null => useStore(useApp().waiting);

@@ -1,6 +1,6 @@
 import { Camera } from "expo-camera";
 
-import { showToast } from "@/hooks/core/feedback";
+import { offerUndo } from "@/hooks/core/feedback";
 import { useCommand } from "@/hooks/core/use-command";
 import { addPhoto, deletePhoto } from "@/lib/actions/photos";
 import type { Picture } from "@/lib/device/images.types";
@@ -18,7 +18,6 @@ export function usePhotoCommands(onError?: (error: unknown) => void): PhotoComma
   return {
     askForCamera: (onAnswer) => run(async () => onAnswer((await Camera.requestCameraPermissionsAsync()).granted)),
     add: (sessionId, capture, onDone) => run(async (context) => addPhoto(context, sessionId, await capture()), onDone),
-    remove: (photo) =>
-      run(async (context) => showToast({ message: t("photo.removed"), undoable: await deletePhoto(context, photo) })),
+    remove: (photo) => run(async (context) => offerUndo(t("photo.removed"), await deletePhoto(context, photo))),
   };
 }

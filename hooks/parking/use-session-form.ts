@@ -1,51 +1,48 @@
 import { useApp } from "@/hooks/core/use-app";
-import { useAutosave, useDraft, type Form } from "@/hooks/core/use-draft";
-import { saveDetails, type Details } from "@/lib/actions/parking";
-import { retimeVisit } from "@/lib/actions/visits";
+import { useForm, type Form } from "@/hooks/core/use-form";
+import { saveDetails } from "@/lib/actions/parking";
 import { amountText } from "@/lib/format";
-import { checkStay, readCost, readInstant, readNote } from "@/lib/rules/forms";
+import { readCost, readNote } from "@/lib/rules/forms";
+import { levelText, readLevel } from "@/lib/rules/levels";
 import type { ParkingType, Session } from "@/lib/rules/records";
-import { wallTime, type WallTime } from "@/lib/rules/zoned-time";
 
-export type DetailsForm = Form<
-  { type: ParkingType; cost: string; currency: string; note: string },
-  "type" | "cost" | "note"
->;
+interface DetailValues {
+  level: string;
+  note: string;
+  /** Null until one is chosen. */
+  type: ParkingType | null;
+  cost: string;
+  currency: string;
+  isWork: boolean;
+}
+export type DetailsForm = Form<DetailValues, Exclude<keyof DetailValues, "currency">>;
 
 export function useDetailsForm(session: Session): DetailsForm {
   const context = useApp();
   const { currency, decimalMark } = context.regional;
-  const draft = useDraft(`details ${session.id}`, {
-    type: session.type,
-    cost: amountText(session.costCents, decimalMark, session.costCurrency),
-    currency: session.costCurrency ?? currency,
-    note: session.note ?? "",
-  });
-  const write = (details: Details) => () => saveDetails(context, session.id, details);
-  return useAutosave(draft, {
-    type: { fields: ["type"], isEager: true, prepare: ({ type }) => write({ type }) },
-    note: { fields: ["note"], isEager: true, prepare: ({ note }) => write({ note: readNote(note) }) },
-    cost: {
-      fields: ["cost", "currency"],
-      isEager: true,
-      prepare: (typed) => write(readCost(typed.cost, typed.currency)),
-    },
-  });
-}
-
-export function useStayForm(visit: Session): Form<{ start: WallTime; end: WallTime }, "stay"> {
-  const context = useApp();
-  const { id, timeZone, startedAt } = visit;
-  const endedAt = visit.endedAt ?? startedAt;
-  const draft = useDraft(`stay ${id}`, { start: wallTime(startedAt, timeZone), end: wallTime(endedAt, timeZone) });
-  return useAutosave(draft, {
-    stay: {
-      fields: ["start", "end"],
-      prepare({ start, end }) {
-        const [from, to] = [readInstant(start, startedAt, timeZone), readInstant(end, endedAt, timeZone)];
-        checkStay(from, to, Math.max(context.clock.now(), endedAt));
-        return () => retimeVisit(context, id, from, to);
+  return useForm("details", {
+    record: session,
+    show: (stored): DetailValues => ({
+      level: levelText(stored.level ?? ""),
+      note: stored.note ?? "",
+      type: stored.typeChosen ? stored.type : null,
+      cost: amountText(stored.costCents, decimalMark, stored.costCurrency),
+      currency: stored.costCurrency ?? currency,
+      isWork: stored.isWork,
+    }),
+    parts: {
+      level: { fields: ["level"], read: ({ level }) => ({ level: readLevel(level) }) },
+      note: {
+        fields: ["note"],
+        read(typed, opened) {
+          const note = readNote(typed.note);
+          return { note, noteFrom: note === opened.note ? opened.noteFrom : null };
+        },
       },
+      type: { fields: ["type"], read: ({ type }) => ({ type: type ?? "other", typeChosen: type !== null }) },
+      cost: { fields: ["cost", "currency"], read: (typed) => readCost(typed.cost, typed.currency) },
+      isWork: { fields: ["isWork"], read: ({ isWork }) => ({ isWork }) },
     },
+    write: (changes) => saveDetails(context, session.id, changes),
   });
 }

@@ -1,12 +1,18 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
+import { useStore } from "zustand";
 
+import { offerUndo, type Message } from "@/hooks/core/feedback";
 import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
-import { cancelTimer, extendTimer, setTimer } from "@/lib/actions/timers";
+import { usePosition } from "@/hooks/map/use-position";
+import type { Context } from "@/lib/actions/context";
+import { cancelTimer, changeWarning, extendTimer, setTimer } from "@/lib/actions/timers";
 import type { ReminderAccess } from "@/lib/device/reminders.types";
-import type { Timer } from "@/lib/rules/records";
-import { explain } from "@/lib/rules/refusal";
+import type { Session, Timer } from "@/lib/rules/records";
+import { causeText } from "@/lib/rules/refusal";
+import { destinationOf } from "@/lib/rules/spots";
+import { walkBackMin } from "@/lib/rules/timers";
+import { t } from "@/lib/strings";
 
 export const REMINDER_ACCESS = { queryKey: ["reminder access"] };
 
@@ -15,32 +21,48 @@ export function useReminderAccess(): { access: ReminderAccess | undefined; reque
   const run = useCommand();
   return {
     access: data,
-    request: () => run((context) => context.reminders.request().then(context.syncReminders), refetch),
+    request: () => run((context) => context.reminders.request().then(() => context.syncReminders()), refetch),
   };
 }
 
-interface TimerCommands {
-  error: string | null;
-  /** The end is worked out at the tap, so that a duration counts from then. */
-  start(endFrom: (now: number) => number, leadMin: number): void;
-  extend(timer: Timer, minutes: number, leadMin: number): void;
-  cancel(): void;
+/** Lasts as long as the reminders may be wrong, on every screen. */
+export function useReminderFault(): (Message & { onDismiss(): void }) | null {
+  const { reminderFault, syncReminders } = useApp();
+  const cause = useStore(reminderFault);
+  return (
+    cause && {
+      text: t("reminder.failed", { reason: causeText(cause) }),
+      offers: [{ label: t("action.retry"), run: () => void syncReminders() }],
+      onDismiss: () => reminderFault.setState(null, true),
+    }
+  );
 }
 
-export function useTimerCommands(sessionId: string, onDone: () => void): TimerCommands {
+/** Minutes on foot from the last known position. */
+export function useWalkBack(session: Session, timer: Timer): number | null {
+  const to = destinationOf(session);
+  return usePosition(({ fix }) => (to && fix ? walkBackMin(fix, to) : timer.walkMin));
+}
+
+interface TimerCommands {
+  /** The end is worked out at the tap, so that a duration counts from then. */
+  start(endFrom: (now: number) => number, leadMin: number, onDone?: () => void): void;
+  extend(minutes: number, leadMin: number, onDone: () => void): void;
+  changeWarning(leadMin: number): void;
+  cancel(onDone: () => void): void;
+}
+
+export function useTimerCommands(id: string, onError?: (error: unknown) => void): TimerCommands {
   const queries = useQueryClient();
-  const [error, setError] = useState<string | null>(null);
-  // The sheet covers the toast, so it shows its own errors.
-  const run = useCommand((failure) => setError(explain(failure)));
-  function finish(): void {
-    void queries.invalidateQueries(REMINDER_ACCESS);
-    onDone();
-  }
+  const command = useCommand(onError);
+  // Setting a timer can bring the system's prompt.
+  const run = (job: (context: Context) => Promise<void>, onDone?: () => void): void =>
+    void command((context) => job(context).then(() => void queries.invalidateQueries(REMINDER_ACCESS)), onDone);
   return {
-    error,
-    start: (endFrom, leadMin) =>
-      run((context) => setTimer(context, sessionId, endFrom(context.clock.now()), leadMin), finish),
-    extend: (timer, minutes, leadMin) => run((context) => extendTimer(context, timer, minutes, leadMin), finish),
-    cancel: () => run((context) => cancelTimer(context, sessionId), finish),
+    start: (endFrom, leadMin, onDone) =>
+      run((context) => setTimer(context, id, endFrom(context.clock.now()), leadMin), onDone),
+    extend: (minutes, leadMin, onDone) => run((context) => extendTimer(context, id, minutes, leadMin), onDone),
+    changeWarning: (leadMin) => run((context) => changeWarning(context, id, leadMin)),
+    cancel: (onDone) => run(async (context) => offerUndo(t("timer.cancelled"), await cancelTimer(context, id)), onDone),
   };
 }

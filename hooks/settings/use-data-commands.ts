@@ -1,7 +1,9 @@
-import { ask, dismissToast, showError, showToast, withProgress } from "@/hooks/core/feedback";
+import { useQueryClient } from "@tanstack/react-query";
+
+import { ask, dismissUndo, showError, showNotice, showProblem, withProgress } from "@/hooks/core/feedback";
+import { resetScreens, routes } from "@/hooks/core/routes";
 import { useCommand } from "@/hooks/core/use-command";
-import { forgetDrafts } from "@/hooks/core/use-draft";
-import { resetScreens, useRoutes } from "@/hooks/core/use-routes";
+import { overviewQuery } from "@/hooks/core/use-overview";
 import { writeBackup } from "@/lib/actions/backup";
 import type { Context } from "@/lib/actions/context";
 import { eraseEverything } from "@/lib/actions/housekeeping";
@@ -20,15 +22,9 @@ function describe({ backup, missingPhotos }: CheckedBackup, zone: string): strin
   return missingPhotos ? `${summary}\n\n${t("restore.missingPhotos", { count: missingPhotos })}` : summary;
 }
 
-/** An undo or a draft from before would act on data that is no longer there. */
-function forgetPendingEdits(): void {
-  dismissToast();
-  forgetDrafts();
-}
-
 async function backUp(context: Context): Promise<void> {
   const { path, missingPhotos } = await withProgress("backup.working", (report) => writeBackup(context, report));
-  if (missingPhotos) showToast({ message: t("backup.missingPhotos", { count: missingPhotos }), isError: true });
+  if (missingPhotos) showProblem(t("backup.missingPhotos", { count: missingPhotos }));
   // Not awaited: on iOS the share sheet may never report back.
   context.documents.share(path, "zip").catch(showError);
 }
@@ -41,9 +37,10 @@ async function restore(context: Context): Promise<boolean> {
     const body = describe(checked, context.clock.timeZone());
     if (!(await ask({ title: t("restore.confirmTitle"), body, confirm: t("restore.confirm"), isDestructive: true })))
       return false;
-    forgetPendingEdits();
+    // An undo from before would act on data that is no longer there.
+    dismissUndo();
     await withProgress("restore.working", (report) => restoreBackup(context, checked, report));
-    showToast({ message: t("restore.done") });
+    showNotice(t("restore.done"));
     return true;
   } finally {
     file.close();
@@ -53,22 +50,24 @@ async function restore(context: Context): Promise<boolean> {
 async function erase(context: Context): Promise<boolean> {
   const question = { title: t("erase.confirmTitle"), body: t("erase.confirmBody"), confirm: t("erase.confirm") };
   if (!(await ask({ ...question, isDestructive: true }))) return false;
-  forgetPendingEdits();
+  // An undo from before would act on data that is no longer there.
+  dismissUndo();
   await withProgress("erase.working", () => eraseEverything(context));
-  showToast({ message: t("erase.done") });
+  showNotice(t("erase.done"));
   return true;
 }
 
 export function useDataCommands(): { backUp(): void; restore(): void; erase(): void } {
   const run = useCommand();
-  const routes = useRoutes();
-  function startAfresh(): void {
-    routes.home();
-    resetScreens();
-  }
-  return {
-    backUp: () => run(backUp),
-    restore: () => run(restore, startAfresh),
-    erase: () => run(erase, startAfresh),
-  };
+  const queries = useQueryClient();
+  const replaceAll = (job: typeof erase) => (): void =>
+    void run(async (context) => {
+      if (!(await job(context))) return;
+      // A hidden tab keeps what it last read, and would show that for a frame.
+      queries.removeQueries({ type: "inactive", predicate: ({ queryKey }) => queryKey[0] !== "overview" });
+      await queries.fetchQuery(overviewQuery(context));
+      routes.home();
+      resetScreens();
+    });
+  return { backUp: () => run(backUp), restore: replaceAll(restore), erase: replaceAll(erase) };
 }

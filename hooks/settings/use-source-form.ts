@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { showToast } from "@/hooks/core/feedback";
+import { showNotice } from "@/hooks/core/feedback";
 import { useCommand } from "@/hooks/core/use-command";
-import { useDraft, type Draft } from "@/hooks/core/use-draft";
+import { useFields, type Fields } from "@/hooks/core/use-form";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
 import { trySource } from "@/lib/actions/areas";
 import { changeSettings } from "@/lib/actions/settings";
@@ -12,7 +12,7 @@ import { t } from "@/lib/strings";
 
 type Trial = { state: "idle" | "trying" | "noTile" } | { state: "failed"; reason: string };
 
-interface SourceForm extends Pick<Draft<{ url: string; credit: string }>, "values" | "set"> {
+interface SourceForm extends Fields<{ url: string; credit: string }> {
   trial: Trial;
   /** Tries a tile first, unless the user has just been told that there was none. */
   save(): void;
@@ -22,14 +22,10 @@ interface SourceForm extends Pick<Draft<{ url: string; credit: string }>, "value
 export function useSourceForm(onDone: () => void): SourceForm {
   const { tileSource } = useSettings();
   const familiarPoint = useOverview((all) => all.familiarPoint);
-  const draft = useDraft("map source", tileSource ?? { url: "", credit: "" });
+  const draft = useFields(tileSource ?? { url: "", credit: "" });
   const [trial, setTrial] = useState<Trial>({ state: "idle" });
   const run = useCommand((error) => setTrial({ state: "failed", reason: explain(error) }));
 
-  function finish(): void {
-    draft.discard();
-    onDone();
-  }
   return {
     trial,
     values: draft.values,
@@ -47,8 +43,8 @@ export function useSourceForm(onDone: () => void): SourceForm {
           return false;
         }
         await changeSettings(context, { tileSource: source });
-        showToast({ message: t("source.saved") });
-      }, finish),
-    remove: () => run((context) => changeSettings(context, { tileSource: null }), finish),
+        showNotice(t("source.saved"));
+      }, onDone),
+    remove: () => run((context) => changeSettings(context, { tileSource: null }), onDone),
   };
 }

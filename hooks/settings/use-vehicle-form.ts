@@ -3,9 +3,9 @@ import { useState } from "react";
 import { ask, showError } from "@/hooks/core/feedback";
 import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
-import { useAutosave, useDraft, type Form } from "@/hooks/core/use-draft";
+import { discardOpenForms, useFields, useForm, type Form } from "@/hooks/core/use-form";
 import { useParkings, useVehicles } from "@/hooks/core/use-overview";
-import { addVehicle, deleteVehicle, editVehicle, type VehicleDetails } from "@/lib/actions/vehicles";
+import { addVehicle, deleteVehicle, editVehicle } from "@/lib/actions/vehicles";
 import { readPlate, readVehicleName } from "@/lib/rules/forms";
 import type { Vehicle } from "@/lib/rules/records";
 import { check, refuse } from "@/lib/rules/refusal";
@@ -23,7 +23,7 @@ export function useNewVehicle(name: string, onAdded?: () => void): VehicleForm &
   const run = useCommand();
   const [hasTried, setHasTried] = useState(false);
   const color = Object.values(vehiclePaints).find((paint) => !vehicles.some((vehicle) => vehicle.color === paint));
-  const draft = useDraft(`new vehicle ${name}`, { name, plate: "", color: color ?? vehiclePaints.orange });
+  const draft = useFields({ name, plate: "", color: color ?? vehiclePaints.orange });
   const typedName = check(() => readVehicleName(draft.values.name));
   const plate = check(() => readPlate(draft.values.plate));
 
@@ -32,7 +32,6 @@ export function useNewVehicle(name: string, onAdded?: () => void): VehicleForm &
     if (typedName.error !== undefined || plate.error !== undefined) return;
     void run(async (context) => {
       await addVehicle(context, { name: typedName.value, plate: plate.value, color: draft.values.color });
-      draft.discard();
       if (context.locator.state.getState().access === "unasked") context.locator.request().catch(showError);
     }, onAdded);
   }
@@ -50,15 +49,16 @@ export function useVehicleEditor(
   const context = useApp();
   const isParked = useParkings().some(({ session }) => session.vehicleId === vehicle.id);
   const run = useCommand();
-  const write = (details: Partial<VehicleDetails>) => () => editVehicle(context, vehicle, details);
-  const form = useAutosave(
-    useDraft(`vehicle ${vehicle.id}`, { name: vehicle.name, plate: vehicle.plate ?? "", color: vehicle.color }),
-    {
-      name: { fields: ["name"], prepare: ({ name }) => write({ name: readVehicleName(name) }) },
-      plate: { fields: ["plate"], prepare: ({ plate }) => write({ plate: readPlate(plate) }) },
-      color: { fields: ["color"], prepare: ({ color }) => write({ color }) },
+  const form = useForm("vehicle", {
+    record: vehicle,
+    show: ({ name, plate, color }) => ({ name, plate: plate ?? "", color }),
+    parts: {
+      name: { fields: ["name"], read: ({ name }) => ({ name: readVehicleName(name) }) },
+      plate: { fields: ["plate"], read: ({ plate }) => ({ plate: readPlate(plate) }) },
+      color: { fields: ["color"], read: ({ color }) => ({ color }) },
     },
-  );
+    write: (changes) => editVehicle(context, vehicle, changes),
+  });
 
   async function confirmAndDelete(): Promise<boolean> {
     if (isParked) refuse("vehicle.endFirst");
@@ -69,9 +69,13 @@ export function useVehicleEditor(
       alternative: t("vehicle.deleteAll"),
     });
     if (!answer) return false;
-    form.discard();
+    discardOpenForms();
     await deleteVehicle(context, vehicle.id, answer === "confirm" ? "keep" : "delete");
     return true;
   }
-  return { ...form, finish: () => run(form.submit, onDone), remove: () => run(confirmAndDelete, onDone) };
+  return {
+    ...form,
+    finish: async () => (await form.submit()) && onDone(),
+    remove: () => run(confirmAndDelete, onDone),
+  };
 }

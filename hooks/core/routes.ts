@@ -1,0 +1,48 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type NavigationProp,
+  type NavigationState,
+} from "@react-navigation/native";
+import { create } from "zustand";
+
+import type { Routes, TabName } from "@/constants/routes";
+import { lightTap } from "@/lib/device/haptics";
+
+export const navigation = createNavigationContainerRef<Routes>();
+
+function onlyHome(state: Readonly<NavigationState>): ReturnType<typeof CommonActions.reset> {
+  return CommonActions.reset({ ...state, index: 0, history: [{ type: "route", key: state.routes[0]!.key }] });
+}
+
+export const routes = {
+  open: navigation.navigate as NavigationProp<Routes>["navigate"],
+  /** Also forgets the way here, so that Back does not return to a finished step. */
+  home: (): void => navigation.dispatch(onlyHome),
+  back: (): void => (navigation.canGoBack() ? navigation.goBack() : routes.home()),
+};
+
+/** Back from a tab leads Home, however many screens came before it. */
+export function pressTab(name: TabName): void {
+  lightTap();
+  routes.home();
+  if (name !== "Home") routes.open(name);
+}
+
+/** One showing of a screen. Coming back to the same screen is another. */
+export interface Showing {
+  key: string;
+  reopen(): void;
+}
+let showing: Showing = { key: "", reopen: routes.home };
+
+export function currentShowing(): Showing {
+  const { name = "Home", params } = (navigation.isReady() && navigation.getCurrentRoute()) || {};
+  const key = JSON.stringify([name, params]);
+  if (key !== showing.key) showing = { key, reopen: () => navigation.dispatch(CommonActions.navigate(name, params)) };
+  return showing;
+}
+
+/** Changes when all the data is replaced, so that no search, filter or map position outlives what it was about. */
+export const useScreensKey = create(() => 0);
+export const resetScreens = (): void => useScreensKey.setState((key) => key + 1);

@@ -1,0 +1,24 @@
+import { offerUndo } from "@/hooks/core/feedback";
+import { routes } from "@/hooks/core/routes";
+import { useCommand } from "@/hooks/core/use-command";
+import { resumeParking } from "@/lib/actions/leaving";
+import { deleteVisit, moveVisit } from "@/lib/actions/visits";
+import { t } from "@/lib/strings";
+
+interface VisitCommands {
+  resume(): void;
+  remove(): void;
+  moveToPlace(to: Parameters<typeof moveVisit>[2]): void;
+}
+
+export function useVisitCommands(id: string): VisitCommands {
+  const run = useCommand();
+  return {
+    resume: () => run(async (context) => offerUndo(t("visit.resumed"), await resumeParking(context, id)), routes.home),
+    remove() {
+      routes.back();
+      void run(async (context) => offerUndo(t("visit.deleted"), await deleteVisit(context, id)));
+    },
+    moveToPlace: (to) => run((context) => moveVisit(context, id, to)),
+  };
+}
