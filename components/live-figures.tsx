@@ -4,10 +4,8 @@ import type { ReactElement } from "react";
 import { useNow } from "@/hooks/core/use-now";
 import { useUnits } from "@/hooks/core/use-overview";
 import { freshFix, usePosition } from "@/hooks/map/use-position";
-import { countdownText, distanceText, spanText } from "@/lib/format";
+import { distanceText, spanText } from "@/lib/format";
 import { distanceM, type Point } from "@/lib/rules/geometry";
-import type { Timer } from "@/lib/rules/records";
-import { timerStateAt } from "@/lib/rules/timers";
 import { MINUTE_MS, stayMs } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
@@ -28,15 +26,4 @@ export function TimeParked({ since }: { since: number }): string {
   return now - since < MINUTE_MS
     ? t("parking.justParked")
     : t("parking.parkedFor", { span: spanText(stayMs(since, now)) });
-}
-
-export function Countdown({ timer }: { timer: Timer }): ReactElement {
-  const now = useNow(1000);
-  const state = timerStateAt(timer, now);
-  const left = timer.expiresAt - now;
-  return (
-    <Text isLive variant="control" tone={state === "scheduled" ? "good" : state === "warned" ? "caution" : "danger"}>
-      {left > 0 ? t("timer.left", { time: countdownText(left) }) : t("timer.over", { span: spanText(-left) })}
-    </Text>
-  );
 }

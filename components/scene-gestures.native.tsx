@@ -17,7 +17,7 @@ export function SceneGestures({ onBack, children }: { onBack?(): void; children:
   return (
     <GestureHandlerRootView>
       <GestureDetector gesture={swipe}>
-        <View collapsable={false} className="flex-1">
+        <View collapsable={false} className="flex-1 bg-page">
           {children}
         </View>
       </GestureDetector>

@@ -4,9 +4,10 @@ export type Routes = {
   History: undefined;
   Vehicles: undefined;
   Settings: undefined;
-  Parking: { id: string; isReused?: boolean };
-  /** Moves the pin of a parking, or with no id parks the chosen vehicle. */
-  Mark: { id: string | null };
+  /** `reused` is there when it was just made from a place or a visit. */
+  Parking: { id: string; reused?: { visitId?: string } };
+  /** Moves the pin of a parking, or with no id parks a vehicle: the given one, or else the chosen. */
+  Mark: { id: string | null; vehicleId?: string };
   Guide: { id: string };
   Visit: { id: string };
   EditVisit: { id: string };

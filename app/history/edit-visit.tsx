@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { PlaceChooser } from "@/components/history/place-chooser";
 import { DetailsFields } from "@/components/parking/details-fields";
+import { LevelField } from "@/components/parking/level-field";
 import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
 import { Labelled } from "@/components/ui/field";
@@ -11,10 +12,13 @@ import { Sheet } from "@/components/ui/sheet";
 import { WhenInput } from "@/components/ui/when-input";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
-import { useRoutes } from "@/hooks/core/use-routes";
-import { useSessionCommands, type SessionDetails } from "@/hooks/parking/use-session";
-import { useDetailsForm, useStayForm } from "@/hooks/parking/use-session-form";
+import { routes } from "@/hooks/core/routes";
+import { useStayForm } from "@/hooks/history/use-stay-form";
+import { useVisitCommands } from "@/hooks/history/use-visit-commands";
+import type { SessionDetails } from "@/hooks/parking/use-session";
+import { useDetailsForm } from "@/hooks/parking/use-session-form";
 import { placeText, zoneText } from "@/lib/format";
+import { destinationOf } from "@/lib/rules/spots";
 import type { WallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
@@ -46,19 +50,19 @@ function MomentField({ label, value, error, onChange }: MomentProps): ReactEleme
 function EditVisit({ session, place }: SessionDetails): ReactElement {
   const [details, stay] = [useDetailsForm(session), useStayForm(session)];
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
-  const { moveToPlace } = useSessionCommands(session.id);
-  const { back } = useRoutes();
+  const { moveToPlace } = useVisitCommands(session.id);
   function move(to: Parameters<typeof moveToPlace>[0]): void {
     setIsChoosingPlace(false);
     moveToPlace(to);
   }
-  const save = async (): Promise<unknown> => (await details.submit()) && (await stay.submit()) && back();
+  const save = async (): Promise<unknown> => (await details.submit()) && (await stay.submit()) && routes.back();
   return (
     <Screen
       title={t("visit.editTitle")}
       subtitle={zoneText(session.timeZone)}
       footer={<Button icon="check" label={t("action.save")} onPress={save} />}
     >
+      <LevelField form={details} />
       <DetailsFields session={session} form={details} />
       <MomentField label={t("visit.started")} value={stay.values.start} onChange={(start) => stay.set({ start })} />
       <MomentField
@@ -81,7 +85,7 @@ function EditVisit({ session, place }: SessionDetails): ReactElement {
             <Row icon="add-location-alt" title={t("visit.newPlace")} onPress={() => move("new")} />
             {place && <Row icon="location-off" title={t("visit.noPlace")} onPress={() => move("none")} />}
           </RowGroup>
-          <PlaceChooser near={session} exceptId={session.placeId} onChoose={move} />
+          <PlaceChooser near={destinationOf(session)} exceptId={session.placeId} onChoose={move} />
         </Sheet>
       )}
     </Screen>

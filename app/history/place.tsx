@@ -20,7 +20,7 @@ import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 function PlaceDetails({ place }: { place: KnownPlace }): ReactElement {
-  const { values, set, errors, save } = usePlaceForm(place);
+  const { values, set, errors } = usePlaceForm(place);
   const [isMerging, setIsMerging] = useState(false);
   const { forget } = usePlaceCommands(place);
   const figures = [
@@ -44,7 +44,6 @@ function PlaceDetails({ place }: { place: KnownPlace }): ReactElement {
         value={values.name}
         error={errors.name}
         onChangeText={(name) => set({ name })}
-        onBlur={save}
       />
       <Field
         multiline

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ReuseBar } from "@/components/history/reuse-bar";
-import { vehiclePin } from "@/components/map/pins";
+import { parkingPin } from "@/components/map/pins";
 import { SpotMap } from "@/components/map/spot-map";
 import { noteFromText } from "@/components/parking/details-fields";
 import { PhotoStrip } from "@/components/parking/photo-strip";
@@ -11,12 +11,13 @@ import { Button } from "@/components/ui/button";
 import { Fact, Row, RowGroup } from "@/components/ui/row";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useUnits } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
+import { useVisitCommands } from "@/hooks/history/use-visit-commands";
 import { usePark } from "@/hooks/parking/use-park";
-import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
-import { coordinatesText, dotted, momentText, placeText, priceText, stayText, whereText, zoneText } from "@/lib/format";
+import { useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
+import { positionText, dotted, momentText, placeText, priceText, stayText, whereText, zoneText } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { zoneOffset } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
@@ -26,11 +27,11 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
   const vehicle = useVehicleOf(session);
   const units = useUnits();
   const { clock } = useApp();
-  const { open } = useRoutes();
   const { againAtVisit } = usePark();
-  const { resume, remove } = useSessionCommands(id);
+  const { resume, remove } = useVisitCommands(id);
   if (endedAt === null) return <GoneScreen title={t("visit.title")} reason={t("error.stillParked")} />;
 
+  const pin = parkingPin(session, vehicle);
   const price = priceOf(session);
   const when = (at: number): string =>
     dotted(
@@ -41,11 +42,16 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
     <Screen
       title={place?.name ?? whereText(session)}
       aside={
-        <Button kind="link" label={t("action.edit")} onPress={() => open("EditVisit", { id })} className="-mr-2" />
+        <Button
+          kind="link"
+          label={t("action.edit")}
+          onPress={() => routes.open("EditVisit", { id })}
+          className="-mr-2"
+        />
       }
       footer={<ReuseBar originalId={session.vehicleId} onReuse={(vehicleId) => againAtVisit(id, vehicleId)} />}
     >
-      <SpotMap pin={vehiclePin(session, vehicle)} />
+      {pin && <SpotMap pin={pin} />}
       <RowGroup>
         <Fact label={t("visit.started")} value={when(startedAt)} />
         <Fact label={t("visit.ended")} value={when(endedAt)} />
@@ -55,7 +61,7 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
         {note && <Fact label={t("parking.note")} value={dotted(note, noteFromText(session))} />}
         <Fact label={t("visit.vehicle")} value={dotted(vehicle?.name, vehicle?.plate)} />
         {session.address && <Fact label={t("visit.address")} value={session.address} />}
-        <Fact label={t("visit.coordinates")} value={coordinatesText(session)} testID="coordinates" />
+        <Fact label={t("visit.coordinates")} value={positionText(session)} testID="coordinates" />
         <Fact label={t("visit.accuracy")} value={accuracyText(session, units)} />
       </RowGroup>
       <PhotoStrip photos={photos} />
@@ -65,10 +71,10 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
             icon="place"
             title={t("visit.place")}
             detail={placeText(place)}
-            onPress={() => open("Place", { id: place.id })}
+            onPress={() => routes.open("Place", { id: place.id })}
           />
         )}
-        <Row icon="navigation" title={t("visit.directions")} onPress={() => open("Guide", { id })} />
+        <Row icon="navigation" title={t("visit.directions")} onPress={() => routes.open("Guide", { id })} />
         {canResume && <Row icon="replay" title={t("visit.resume")} detail={t("visit.resumeBody")} onPress={resume} />}
         <Row icon="delete-outline" tone="danger" title={t("action.delete")} onPress={remove} />
       </RowGroup>

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { GuideReadout } from "@/components/guide/guide-readout";
-import { Countdown } from "@/components/live-figures";
 import { LocationNotice } from "@/components/location-notice";
 import { MapPanel } from "@/components/map/map-panel";
-import { vehiclePin } from "@/components/map/pins";
+import { parkingPin } from "@/components/map/pins";
 import { noteFromText } from "@/components/parking/details-fields";
 import { PhotoStrip } from "@/components/parking/photo-strip";
 import { Screen, UnderMap } from "@/components/screen";
+import { TimerStatus } from "@/components/timer/timer-status";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
@@ -16,10 +16,12 @@ import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
 import { useOtherApps } from "@/hooks/core/use-other-apps";
 import { useParking } from "@/hooks/core/use-overview";
-import { useSessionCommands, useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
+import { useEndParking } from "@/hooks/history/use-leaving";
+import { useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
 import { useStayAwake } from "@/hooks/parking/use-stay-awake";
 import { whereText } from "@/lib/format";
 import { ZOOM } from "@/lib/rules/map-view";
+import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 const SHORT_NOTE = 20;
@@ -28,7 +30,8 @@ function Guide({ session, photos, place }: SessionDetails): ReactElement {
   useStayAwake();
   const vehicle = useVehicleOf(session);
   const parking = useParking(session.id);
-  const { end } = useSessionCommands(session.id);
+  const end = useEndParking(session.id);
+  const [to, pin] = [destinationOf(session), parkingPin(session, vehicle)];
   const { openMapApp } = useOtherApps();
   // An old visit's note told of that day's bay.
   const note = parking && session.note;
@@ -40,7 +43,8 @@ function Guide({ session, photos, place }: SessionDetails): ReactElement {
         kind="secondary"
         icon="directions-walk"
         label={t("parking.mapApp")}
-        onPress={() => openMapApp(session)}
+        disabled={!to}
+        onPress={() => openMapApp(to!)}
         className="grow"
       />
       {parking && <Button label={t("parking.end")} onPress={end} className="grow" />}
@@ -56,19 +60,14 @@ function Guide({ session, photos, place }: SessionDetails): ReactElement {
       <MapPanel
         followsUser
         className="flex-1"
-        pins={[vehiclePin(session, vehicle)]}
-        focus={[session]}
-        lineTo={session}
+        pins={pin ? [pin] : []}
+        focus={to ? [to] : []}
+        lineTo={to ?? undefined}
         maxZoom={ZOOM.closeUp}
-      >
-        {parking?.timer && (
-          <View className="absolute left-3 top-3 rounded-full border border-line bg-card px-3 py-1.5">
-            <Countdown timer={parking.timer} />
-          </View>
-        )}
-      </MapPanel>
+      ></MapPanel>
       <UnderMap>
-        <GuideReadout session={session} />
+        {to && <GuideReadout session={{ ...session, ...to }} />}
+        {parking && <TimerStatus parking={parking} />}
         <LocationNotice />
         {(note || place?.note || photos.length > 0) && (
           <Card className="flex-row flex-wrap items-center gap-3 p-3">

@@ -7,14 +7,14 @@ import { Screen, UnderMap } from "@/components/screen";
 import { Button, IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
 import { useParking } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import type { MapCamera } from "@/hooks/map/use-map-camera";
 import { usePark } from "@/hooks/parking/use-park";
 import { useSessionCommands } from "@/hooks/parking/use-session";
 import { coordinatesText } from "@/lib/format";
-import type { Point } from "@/lib/rules/geometry";
-import { pointAt, ZOOM } from "@/lib/rules/map-view";
+import { pointAt, ZOOM, type MapView } from "@/lib/rules/map-view";
+import { destinationOf, spotOnMap } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 const STEP_PT = 12;
@@ -35,13 +35,13 @@ function Crosshair(): ReactElement {
   );
 }
 
-export function MarkScreen({ id }: Routes["Mark"]): ReactElement {
+export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
   const map = useRef<Pick<MapCamera, "moveTo">>(null);
-  const [spot, setSpot] = useState<Point | null>(null);
+  const [spot, setSpot] = useState<MapView | null>(null);
   const parking = useParking(id);
-  const { byHand } = usePark();
+  const park = usePark();
+  const destination = parking && destinationOf(parking.session);
   const { movePinTo } = useSessionCommands(id ?? "");
-  const { back } = useRoutes();
 
   const footer = (
     <>
@@ -49,6 +49,7 @@ export function MarkScreen({ id }: Routes["Mark"]): ReactElement {
         {NUDGES.map(({ way, ...step }) => (
           <IconButton
             key={way}
+            repeats
             icon={way}
             label={t(`map.${way}`)}
             onPress={() => map.current?.moveTo((view) => ({ ...view, ...pointAt(step, view) }))}
@@ -60,7 +61,9 @@ export function MarkScreen({ id }: Routes["Mark"]): ReactElement {
         icon="check"
         label={t("mark.confirm")}
         disabled={!spot}
-        onPress={() => (id ? movePinTo(spot!, back) : byHand(spot!, { isConfirmed: true }))}
+        onPress={() =>
+          id ? movePinTo(spotOnMap(spot!, spot!), routes.back) : park.at(spotOnMap(spot!, spot!), { vehicleId })
+        }
       />
     </>
   );
@@ -69,7 +72,7 @@ export function MarkScreen({ id }: Routes["Mark"]): ReactElement {
       <MapPanel
         ref={map}
         className="flex-1"
-        focus={parking ? [parking.session] : []}
+        focus={destination ? [destination] : []}
         maxZoom={ZOOM.closeUp}
         onViewChange={setSpot}
         onTap={(point) => map.current?.moveTo((view) => ({ ...view, ...point }))}

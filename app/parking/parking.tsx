@@ -1,115 +1,122 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
-import { View } from "react-native";
 
-import { Countdown, TimeParked } from "@/components/live-figures";
-import { vehiclePin } from "@/components/map/pins";
-import { SpotMap } from "@/components/map/spot-map";
+import { TimeParked } from "@/components/live-figures";
 import { DetailsFields } from "@/components/parking/details-fields";
-import { KnownPlaceCard } from "@/components/parking/known-place-card";
+import { LevelField } from "@/components/parking/level-field";
 import { PhotoField } from "@/components/parking/photo-field";
-import { RemindersDeniedNotice } from "@/components/parking/reminders-denied-notice";
-import { accuracyText, FarFromSpotNotice, RoughSpotNotice } from "@/components/parking/spot-notices";
-import { TimerSheet } from "@/components/parking/timer-sheet";
+import { PlaceOffers } from "@/components/parking/place-offers";
+import { SpotCard } from "@/components/parking/spot-card";
+import { EntranceOffer, FarFromSpotNotice, RoughSpotNotice } from "@/components/parking/spot-notices";
 import { GoneScreen, Screen } from "@/components/screen";
+import { Countdown } from "@/components/timer/countdown";
+import { RemindersDeniedNotice } from "@/components/timer/reminders-denied-notice";
+import { TimerSheet } from "@/components/timer/timer-sheet";
 import { Button, ButtonRow } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
 import { Row, RowGroup } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
 import { useOtherApps } from "@/hooks/core/use-other-apps";
-import { useParking, useUnits } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
-import { useSessionCommands, useSessionDetails } from "@/hooks/parking/use-session";
-import { useDetailsForm } from "@/hooks/parking/use-session-form";
-import type { Parking } from "@/lib/db/sessions";
-import { coordinatesText } from "@/lib/format";
+import { useParking } from "@/hooks/core/use-overview";
+import { useEndParking } from "@/hooks/history/use-leaving";
+import { useHabits, useReusedVisit } from "@/hooks/parking/use-session";
+import { useDetailsForm, type DetailsForm } from "@/hooks/parking/use-session-form";
+import type { ShownParking } from "@/lib/actions/overview";
+import { levelsOf } from "@/lib/rules/levels";
+import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
-function ActiveParking({ parking, isReused }: { parking: Parking; isReused?: boolean }): ReactElement {
-  const { session, vehicle, timer } = parking;
-  const { id } = session;
+interface Props extends Pick<Routes["Parking"], "reused"> {
+  parking: ShownParking;
+}
+
+/** What helps on the way back comes first, and what History wants follows. */
+function Details({ parking, reused, form }: Props & { form: DetailsForm }): ReactElement {
+  const { session, timer, place, photos } = parking;
   const [isTimerOpen, setIsTimerOpen] = useState(false);
-  const details = useSessionDetails(id).data;
+  const [habits, reusedVisit] = [useHabits(place?.id), useReusedVisit(reused?.visitId)];
+  const [end, { openMapApp }, destination] = [useEndParking(session.id), useOtherApps(), destinationOf(session)];
+  const levels = levelsOf([reusedVisit?.level ?? null, ...(habits?.levels ?? [])]);
+  return (
+    <>
+      {place && <PlaceOffers parking={parking} place={place} habits={habits} form={form} />}
+      <LevelField form={form} offered={levels} />
+      <PhotoField sessionId={session.id} photos={photos} />
+      <RowGroup>
+        <Row
+          icon="timer"
+          title={t("timer.title")}
+          detail={timer ? <Countdown timer={timer} /> : t("timer.none")}
+          onPress={() => setIsTimerOpen(true)}
+        />
+      </RowGroup>
+      {timer && <RemindersDeniedNotice />}
+      <DetailsFields session={session} form={form} />
+      <RowGroup>
+        {destination && (
+          <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(destination)} />
+        )}
+        <Row
+          icon="logout"
+          tone="danger"
+          title={t("parking.end")}
+          onPress={async () => (await form.submit()) && end()}
+        />
+      </RowGroup>
+      {isTimerOpen && <TimerSheet parking={parking} onClose={() => setIsTimerOpen(false)} />}
+    </>
+  );
+}
+
+function ActiveParking({ parking, reused }: Props): ReactElement {
+  const { session, vehicle } = parking;
   const form = useDetailsForm(session);
-  const { end, movePinTo } = useSessionCommands(id);
-  const { openMapApp } = useOtherApps();
-  const { open, back } = useRoutes();
-  const units = useUnits();
   // The saved spot answers the tap, and the form follows a frame later.
   const isSpotShown = useDeferredValue(true, false);
-
   const footer = (
     <ButtonRow>
       <Button
         kind="secondary"
         icon="navigation"
         label={t("parking.guide")}
-        onPress={() => open("Guide", { id })}
+        onPress={() => routes.open("Guide", { id: session.id })}
         className="grow"
       />
       <Button
         icon="check"
         label={t("action.save")}
-        onPress={async () => (await form.submit()) && back()}
+        onPress={async () => (await form.submit()) && routes.back()}
         className="grow"
       />
     </ButtonRow>
   );
   return (
-    <Screen title={vehicle.name} subtitle={<TimeParked since={session.startedAt} />} footer={footer}>
-      <View className="gap-2">
-        <SpotMap pin={vehiclePin(session, vehicle)} onPinDrop={movePinTo}>
-          <Chip
-            icon="edit-location-alt"
-            label={t("parking.adjust")}
-            onPress={() => open("Mark", { id })}
-            className="absolute right-2 top-2"
-          />
-        </SpotMap>
-        <View testID="parking-spot" className="px-1">
-          {session.address && <Text variant="heading">{session.address}</Text>}
-          <Text selectable testID="coordinates" variant={session.address ? "body" : "heading"}>
-            {coordinatesText(session)}
-          </Text>
-          <Text variant="secondary" tone="quiet">
-            {accuracyText(session, units)} · {t("parking.dragHint")}
-          </Text>
-        </View>
-      </View>
-      <RoughSpotNotice session={session} />
-      {isReused && <FarFromSpotNotice session={session} />}
-      {isSpotShown && (
+    <Screen
+      title={t(destinationOf(session) ? "parking.saved" : "parking.savedNowhere")}
+      subtitle={
         <>
-          {details?.place && <KnownPlaceCard place={details.place} lastNote={details.lastNoteAtPlace} form={form} />}
-          <DetailsFields session={session} form={form} />
-          <PhotoField sessionId={id} photos={details?.photos ?? []} />
-          <RowGroup>
-            <Row
-              icon="timer"
-              title={t("timer.title")}
-              detail={timer ? <Countdown timer={timer} /> : t("timer.none")}
-              onPress={() => setIsTimerOpen(true)}
-            />
-            <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(session)} />
-            <Row
-              icon="logout"
-              tone="danger"
-              title={t("parking.end")}
-              onPress={async () => (await form.submit()) && end()}
-            />
-          </RowGroup>
-          {timer && <RemindersDeniedNotice />}
+          {vehicle.name} · <TimeParked since={session.startedAt} />
         </>
+      }
+      aside={<Icon name="check-circle" tone="good" size={28} />}
+      footer={footer}
+    >
+      <SpotCard session={session} vehicle={vehicle} />
+      {session.entrance?.state === "offered" ? (
+        <EntranceOffer session={session} />
+      ) : (
+        <RoughSpotNotice session={session} />
       )}
-      {isTimerOpen && <TimerSheet parking={parking} onClose={() => setIsTimerOpen(false)} />}
+      {reused && <FarFromSpotNotice session={session} />}
+      {isSpotShown && <Details parking={parking} reused={reused} form={form} />}
     </Screen>
   );
 }
 
-export function ParkingScreen({ id, isReused }: Routes["Parking"]): ReactElement {
+export function ParkingScreen({ id, reused }: Routes["Parking"]): ReactElement {
   const parking = useParking(id);
   return parking ? (
-    <ActiveParking parking={parking} isReused={isReused} />
+    <ActiveParking parking={parking} reused={reused} />
   ) : (
     <GoneScreen title={t("parking.title")} reason={t("error.parkingEnded")} />
   );

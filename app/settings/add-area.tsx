@@ -7,9 +7,9 @@ import { Button } from "@/components/ui/button";
 import { Field, Labelled } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
-import { useDraft } from "@/hooks/core/use-draft";
+import { routes } from "@/hooks/core/routes";
+import { useFields } from "@/hooks/core/use-form";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useAreaCommands, useAreaEstimate } from "@/hooks/settings/use-areas";
 import { sizeText } from "@/lib/format";
 import { readAreaName } from "@/lib/rules/forms";
@@ -23,21 +23,16 @@ const FRAME_INSET_PT = 28;
 
 function AddArea({ source }: { source: TileSource }): ReactElement {
   const number = useOverview((all) => all.regions.length + 1);
-  const draft = useDraft("new area", { name: t("area.defaultName", { number }) });
+  const draft = useFields({ name: t("area.defaultName", { number }) });
   const name = check(() => readAreaName(draft.values.name));
   const [bounds, setBounds] = useState<Bounds | null>(null);
   const estimate = useAreaEstimate(source, bounds);
   const { add } = useAreaCommands();
-  const { back } = useRoutes();
 
   const frame = (view: MapView, { width, height }: Size): void =>
     setBounds(boundsOf(view, { width: width - 2 * FRAME_INSET_PT, height: height - 2 * FRAME_INSET_PT }));
-  function finish(): void {
-    draft.discard();
-    back();
-  }
   const isReady = name.value !== undefined && estimate.bytes !== undefined;
-  const download = (): void => add(source, name.value!, bounds!, estimate.bytes!, finish);
+  const download = (): void => add(source, name.value!, bounds!, estimate.bytes!, routes.back);
   return (
     <Screen
       isFilled

@@ -6,8 +6,8 @@ import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { Toggle } from "@/components/ui/toggle";
+import { routes } from "@/hooks/core/routes";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import { storageText } from "@/lib/format";
 import { t } from "@/lib/strings";
@@ -16,11 +16,10 @@ export function AreasScreen(): ReactElement {
   const regions = useOverview((all) => all.regions);
   const { tileSource, offlineMapOnly } = useSettings();
   const change = useChangeSettings();
-  const { open } = useRoutes();
   const footer = tileSource ? (
-    <Button icon="add" label={t("area.add")} onPress={() => open("AddArea")} />
+    <Button icon="add" label={t("area.add")} onPress={() => routes.open("AddArea")} />
   ) : (
-    <Button icon="layers" label={t("map.addSource")} onPress={() => open("MapSource")} />
+    <Button icon="layers" label={t("map.addSource")} onPress={() => routes.open("MapSource")} />
   );
   const toggle = (
     <Toggle label={t("area.onlyOffline")} isOn={offlineMapOnly} onChange={(isOn) => change({ offlineMapOnly: isOn })} />

@@ -7,14 +7,14 @@ import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Spinner } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
+import { routes } from "@/hooks/core/routes";
 import { useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useSourceForm } from "@/hooks/settings/use-source-form";
 import { t } from "@/lib/strings";
 
 export function MapSourceScreen(): ReactElement {
   const { tileSource } = useSettings();
-  const { values, set, trial, save, remove } = useSourceForm(useRoutes().back);
+  const { values, set, trial, save, remove } = useSourceForm(routes.back);
   const label = t(trial.state === "noTile" ? "source.saveAnyway" : "action.save");
   return (
     <Screen

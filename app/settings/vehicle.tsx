@@ -5,14 +5,14 @@ import { VehicleFields } from "@/components/settings/vehicle-fields";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
 import { useVehicles } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useNewVehicle, useVehicleEditor } from "@/hooks/settings/use-vehicle-form";
 import type { Vehicle } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 function NewVehicle(): ReactElement {
-  const form = useNewVehicle("", useRoutes().back);
+  const form = useNewVehicle("", routes.back);
   return (
     <Screen title={t("vehicle.new")} footer={<Button icon="check" label={t("action.save")} onPress={form.add} />}>
       <VehicleFields form={form} />
@@ -21,7 +21,7 @@ function NewVehicle(): ReactElement {
 }
 
 function EditVehicle({ vehicle }: { vehicle: Vehicle }): ReactElement {
-  const form = useVehicleEditor(vehicle, useRoutes().back);
+  const form = useVehicleEditor(vehicle, routes.back);
   return (
     <Screen title={vehicle.name} footer={<Button icon="check" label={t("action.save")} onPress={form.finish} />}>
       <VehicleFields form={form} />

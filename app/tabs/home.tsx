@@ -2,38 +2,39 @@ import { useState, type ReactElement } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ParkPanel } from "@/components/home/park-panel";
+import { VehiclePicker } from "@/components/home/vehicle-picker";
+import { Welcome } from "@/components/home/welcome";
 import { MapPanel } from "@/components/map/map-panel";
-import { vehiclePin } from "@/components/map/pins";
-import { ParkPanel } from "@/components/parking/park-panel";
-import { VehiclePicker } from "@/components/parking/vehicle-picker";
-import { Welcome } from "@/components/parking/welcome";
+import { parkingPin, vehiclePin } from "@/components/map/pins";
+import { routes } from "@/hooks/core/routes";
 import { useChosenVehicle, useParkings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { usePark } from "@/hooks/parking/use-park";
 import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import type { Point } from "@/lib/rules/geometry";
+import { destinationOf, type Spot } from "@/lib/rules/spots";
 
 const PICKER_HEIGHT = 44;
 
 export function HomeScreen(): ReactElement {
   const [vehicle, parkings] = [useChosenVehicle(), useParkings()];
   const [unconfirmed, setUnconfirmed] = useState<Point | null>(null);
-  const { byHand } = usePark();
-  const { open } = useRoutes();
+  const park = usePark();
   const insets = useSafeAreaInsets();
   const change = useChangeSettings();
   const parking = parkings.find((each) => each.vehicle.id === vehicle?.id);
-  const pins = parkings.map((each) => vehiclePin(each.session, each.vehicle));
+  const destination = parking && destinationOf(parking.session);
+  const pins = parkings.flatMap((each) => parkingPin(each.session, each.vehicle) ?? []);
   if (unconfirmed && vehicle) pins.push(vehiclePin({ ...unconfirmed, id: "unconfirmed" }, vehicle));
 
-  async function placePin(point: Point): Promise<void> {
-    setUnconfirmed(point);
-    await byHand(point);
+  async function placePin(spot: Spot & Point): Promise<void> {
+    setUnconfirmed(spot);
+    await park.at(spot, { isUnconfirmed: true });
     setUnconfirmed(null);
   }
   function pressPin(id: string): void {
     const pressed = parkings.find(({ session }) => session.id === id);
-    if (pressed === parking) open("Parking", { id });
+    if (pressed === parking) routes.open("Parking", { id });
     else if (pressed) change({ chosenVehicleId: pressed.vehicle.id });
   }
 
@@ -45,7 +46,8 @@ export function HomeScreen(): ReactElement {
         className="flex-1"
         coveredTop={insets.top + PICKER_HEIGHT}
         pins={pins}
-        focus={parking ? [parking.session] : []}
+        focus={destination ? [destination] : []}
+        subject={`${vehicle?.id} ${parking?.session.id}`}
         onLongPress={vehicle ? placePin : undefined}
         onPinPress={pressPin}
       >

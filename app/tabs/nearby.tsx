@@ -8,18 +8,18 @@ import { Notice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { VehicleTile } from "@/components/vehicle-tile";
-import { useRoutes } from "@/hooks/core/use-routes";
+import { routes } from "@/hooks/core/routes";
 import { useNearbyParkings } from "@/hooks/parking/use-nearby";
+import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 export function NearbyScreen(): ReactElement {
   const { parkings, isByDistance } = useNearbyParkings();
-  const { open, home } = useRoutes();
   return (
     <Screen isTab title={t("tab.Nearby")}>
       {parkings.length === 0 ? (
         <EmptyState icon="near-me" title={t("nearby.emptyTitle")} body={t("nearby.emptyBody")}>
-          <Button label={t("action.goHome")} onPress={home} />
+          <Button label={t("action.goHome")} onPress={routes.home} />
         </EmptyState>
       ) : (
         <>
@@ -31,8 +31,8 @@ export function NearbyScreen(): ReactElement {
                 tile={<VehicleTile color={vehicle.color} />}
                 title={vehicle.name}
                 detail={<TimeParked since={session.startedAt} />}
-                aside={<LiveDistance to={session} />}
-                onPress={() => open("Guide", { id: session.id })}
+                aside={destinationOf(session) && <LiveDistance to={destinationOf(session)!} />}
+                onPress={() => routes.open("Guide", { id: session.id })}
               />
             ))}
           </RowGroup>

@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Screen } from "@/components/screen";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
+import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import { useDataCommands } from "@/hooks/settings/use-data-commands";
 import { momentText, storageText } from "@/lib/format";
@@ -19,7 +19,6 @@ export function SettingsScreen(): ReactElement {
   const regions = useOverview((all) => all.regions);
   const { clock } = useApp();
   const change = useChangeSettings();
-  const { open } = useRoutes();
   const { backUp, restore, erase } = useDataCommands();
   const lastBackup = lastBackupAt
     ? t("backup.last", { time: momentText(lastBackupAt, clock.timeZone()) })
@@ -57,12 +56,12 @@ export function SettingsScreen(): ReactElement {
         </View>
       </RowGroup>
       <RowGroup title={t("settings.maps")}>
-        <Row icon="download-for-offline" title={t("area.title")} detail={areas} onPress={() => open("Areas")} />
+        <Row icon="download-for-offline" title={t("area.title")} detail={areas} onPress={() => routes.open("Areas")} />
         <Row
           icon="layers"
           title={t("source.title")}
           detail={tileSource?.credit ?? t("source.none")}
-          onPress={() => open("MapSource")}
+          onPress={() => routes.open("MapSource")}
         />
       </RowGroup>
       <RowGroup title={t("settings.backup")} footnote={lastBackup}>

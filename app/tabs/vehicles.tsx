@@ -5,19 +5,18 @@ import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { VehicleTile } from "@/components/vehicle-tile";
+import { routes } from "@/hooks/core/routes";
 import { useParkings, useVehicles } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { dotted } from "@/lib/format";
 import { t } from "@/lib/strings";
 
 export function VehiclesScreen(): ReactElement {
   const [vehicles, parkings] = [useVehicles(), useParkings()];
-  const { open } = useRoutes();
   return (
     <Screen
       isTab
       title={t("tab.Vehicles")}
-      footer={<Button icon="add" label={t("vehicle.add")} onPress={() => open("Vehicle", { id: null })} />}
+      footer={<Button icon="add" label={t("vehicle.add")} onPress={() => routes.open("Vehicle", { id: null })} />}
     >
       {vehicles.length === 0 ? (
         <EmptyState icon="directions-car" title={t("vehicle.emptyTitle")} body={t("vehicle.emptyBody")} />
@@ -29,7 +28,7 @@ export function VehiclesScreen(): ReactElement {
               tile={<VehicleTile color={color} />}
               title={name}
               detail={dotted(plate, parkings.some(({ vehicle }) => vehicle.id === id) && t("parking.badge"))}
-              onPress={() => open("Vehicle", { id })}
+              onPress={() => routes.open("Vehicle", { id })}
             />
           ))}
         </RowGroup>

@@ -11,6 +11,7 @@ import { usePosition } from "@/hooks/map/use-position";
 import { hasHeading, useCompass } from "@/hooks/parking/use-compass";
 import { useGuidance } from "@/hooks/parking/use-guidance";
 import { distanceText, spanText } from "@/lib/format";
+import type { Point } from "@/lib/rules/geometry";
 import { walkingMs, windOf } from "@/lib/rules/guidance";
 import type { Session } from "@/lib/rules/records";
 import { MINUTE_MS } from "@/lib/rules/zoned-time";
@@ -30,7 +31,7 @@ function StaleNotice({ since }: { since: number }): ReactElement {
   );
 }
 
-export function GuideReadout({ session }: { session: Session }): ReactElement {
+export function GuideReadout({ session }: { session: Session & Point }): ReactElement {
   const units = useUnits();
   const guidance = useGuidance(session);
   const { status, headings } = useCompass();

@@ -5,8 +5,8 @@ import { Badge, Card, CardHead } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
+import { routes } from "@/hooks/core/routes";
 import { useUnits } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { dateText, distanceText, dotted, placePriceText, placeText } from "@/lib/format";
 import { distanceM, type Point } from "@/lib/rules/geometry";
 import type { KnownPlace } from "@/lib/rules/records";
@@ -16,13 +16,12 @@ export const lastVisitText = ({ lastVisitAt, lastVisitZone }: KnownPlace): strin
   lastVisitAt === null ? null : dateText(lastVisitAt, lastVisitZone ?? "UTC");
 
 export function PlaceCard({ place, origin }: { place: KnownPlace; origin: Point | null }): ReactElement {
-  const { open } = useRoutes();
   const units = useUnits();
   const price = placePriceText(place, place.usualCents);
   const lastVisit = lastVisitText(place);
   return (
     <Card className="mb-2.5">
-      <Touch testID="place-row" onPress={() => open("Place", { id: place.id })} className="gap-2 px-4 py-3.5">
+      <Touch testID="place-row" onPress={() => routes.open("Place", { id: place.id })} className="gap-2 px-4 py-3.5">
         <CardHead
           tile={<IconTile name={place.pinned ? "push-pin" : TYPE_ICONS[place.usualType ?? "other"]} />}
           label={dotted(place.pinned && t("place.pinned"), t("history.count", { count: place.visitCount }))}

@@ -13,7 +13,8 @@ import { t } from "@/lib/strings";
 const SHOWN = 12;
 
 interface Props {
-  near: Point;
+  /** With none, the most used come first. */
+  near: Point | null;
   exceptId: string | null;
   onChoose(place: KnownPlace): void;
 }
@@ -22,7 +23,7 @@ interface Props {
 export function PlaceChooser({ near, exceptId, onChoose }: Props): ReactElement {
   const units = useUnits();
   const [search, setSearch] = useState("");
-  const places = usePlaces({ order: "nearest", origin: pointOf(near), search, limit: SHOWN }).data?.filter(
+  const places = usePlaces({ order: "nearest", origin: near && pointOf(near), search, limit: SHOWN }).data?.filter(
     ({ id }) => id !== exceptId,
   );
   return (
@@ -36,7 +37,7 @@ export function PlaceChooser({ near, exceptId, onChoose }: Props): ReactElement 
               testID="place-choice"
               title={placeText(place)}
               detail={dotted(
-                distanceText(distanceM(near, place), units),
+                near && distanceText(distanceM(near, place), units),
                 t("history.count", { count: place.visitCount }),
               )}
               onPress={() => onChoose(place)}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { MapPanel } from "@/components/map/map-panel";
 import { placePin } from "@/components/map/pins";
 import { Button, ButtonRow } from "@/components/ui/button";
-import { useRoutes } from "@/hooks/core/use-routes";
+import { routes } from "@/hooks/core/routes";
 import { usePlaces } from "@/hooks/history/use-places";
 import type { Bounds } from "@/lib/rules/geometry";
 import { boundsOf, spreadOut, ZOOM, type MapView, type Size } from "@/lib/rules/map-view";
@@ -14,7 +14,6 @@ const MOST_PINS = 100;
 const PIN_ROOM = { width: 64, height: 36 };
 
 export function PlacesMap({ search, onList }: { search: string; onList(cheapestWithin?: Bounds): void }): ReactElement {
-  const { open } = useRoutes();
   const [seen, setSeen] = useState<{ view: MapView; size: Size } | null>(null);
   const within = seen && boundsOf(seen.view, seen.size);
   const places = usePlaces({ order: "used", search, within, limit: MOST_PINS }).data ?? [];
@@ -28,7 +27,7 @@ export function PlacesMap({ search, onList }: { search: string; onList(cheapestW
         maxZoom={ZOOM.district}
         pins={seen ? spreadOut(places, seen.view, PIN_ROOM).map(placePin) : []}
         onViewChange={(view, size) => setSeen({ view, size })}
-        onPinPress={(id) => open("Place", { id })}
+        onPinPress={(id) => routes.open("Place", { id })}
       />
       <View className="border-t border-line px-4 py-2.5">
         <ButtonRow>

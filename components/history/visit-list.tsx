@@ -3,8 +3,8 @@ import { FlatList, View } from "react-native";
 
 import { Pending } from "@/components/load-states";
 import { Text } from "@/components/ui/text";
+import { routes } from "@/hooks/core/routes";
 import { useOverview } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useSteadyCallback } from "@/hooks/core/use-steady-callback";
 import type { Visits } from "@/hooks/history/use-history";
 import { usePark } from "@/hooks/parking/use-park";
@@ -38,9 +38,8 @@ const keyOf = (visit: Visit): string => visit.id;
 
 export function VisitList({ visits, error, refetch, loadMore, totals, header, empty }: Props): ReactElement {
   const vehicles = useOverview((all) => all.everyVehicle);
-  const { open } = useRoutes();
   const { againAtVisit } = usePark();
-  const onOpen = useCallback(({ id }: Visit) => open("Visit", { id }), [open]);
+  const onOpen = useCallback(({ id }: Visit) => routes.open("Visit", { id }), []);
   const onReuse = useSteadyCallback(({ id, vehicleId }: Visit) => againAtVisit(id, vehicleId));
   const monthStarts = useMemo(
     () => new Set(visits?.filter((visit, at) => visit.month !== visits[at - 1]?.month)),

@@ -7,8 +7,8 @@ import { Chip, ChipStrip } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { EmptyState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
+import { routes } from "@/hooks/core/routes";
 import { useOverview } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useExport, useTotals, useVisits } from "@/hooks/history/use-history";
 import { countText, dotted, spendText } from "@/lib/format";
 import type { Total } from "@/lib/rules/money";
@@ -54,7 +54,6 @@ function TotalCard({ total, onExport }: { total: Total; onExport(): void }): Rea
 export function VisitsView(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isChoosingDates, setIsChoosingDates] = useState(false);
-  const { home } = useRoutes();
   const vehicles = useOverview((all) => all.everyVehicle);
   // A deleted vehicle has no chip left to switch its filter off.
   const vehicleId = vehicles.find(({ id }) => id === filters.vehicleId)?.id ?? null;
@@ -113,7 +112,7 @@ export function VisitsView(): ReactElement {
     </EmptyState>
   ) : (
     <EmptyState icon="history" title={t("history.emptyTitle")} body={t("history.emptyBody")}>
-      <Button label={t("action.goHome")} onPress={home} />
+      <Button label={t("action.goHome")} onPress={routes.home} />
     </EmptyState>
   );
   const hasNoHistory = !isFiltered && visits.visits?.length === 0;

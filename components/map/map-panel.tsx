@@ -14,23 +14,32 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { classes } from "@/components/ui/classes";
+import { routes } from "@/hooks/core/routes";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useMapCamera, type MapCamera } from "@/hooks/map/use-map-camera";
 import { usePosition } from "@/hooks/map/use-position";
 import type { Point } from "@/lib/rules/geometry";
 import { isInReach, ZOOM, zoomedBy, type Framing, type MapView, type Size } from "@/lib/rules/map-view";
+import { spotOnMap, type Spot } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 import { MapFootnotes } from "./map-footnotes";
 import { drawing, MapSurface } from "./map-surface";
 import type { MapEvents, MapPin } from "./map-surface.types";
 
-interface Props extends MapEvents, Partial<Omit<Framing, "size">> {
+/** As the drawing's events, but a pin that the user places comes with how exact the view let it be. */
+export interface PanelEvents extends Pick<MapEvents, "onTap" | "onPinPress"> {
+  onLongPress?(spot: Spot & Point): void;
+  onPinDrop?(spot: Spot & Point): void;
+}
+
+interface Props extends PanelEvents, Partial<Omit<Framing, "size">> {
   ref?: Ref<Pick<MapCamera, "moveTo">>;
   pins?: MapPin[];
   /** Kept in frame until the user moves the map. With none, the map opens on the user or somewhere familiar. */
   focus?: Point[];
+  /** What the map is about. A new one is framed, even after the user has moved the map. */
+  subject?: string;
   /** Keeps the user in frame too. */
   followsUser?: boolean;
   lineTo?: Point;
@@ -55,6 +64,7 @@ function SizedMap({
   const {
     maxZoom = ZOOM.street,
     coveredTop,
+    subject,
     isFixed = false,
     offersSource,
     onViewChange,
@@ -63,14 +73,17 @@ function SizedMap({
     onPinPress,
     onPinDrop,
   } = rest;
-  const routes = useRoutes();
   const { tileSource, offlineMapOnly } = useSettings();
   const familiarPoint = useOverview((all) => all.familiarPoint);
   const { fix, isStale, lastKnown } = usePosition(({ fix, isStale, lastKnown }) => ({ fix, isStale, lastKnown }));
 
   const framed = followsUser && fix ? [...focus, fix] : focus;
   const fallback = fix ?? lastKnown ?? familiarPoint;
-  const camera = useMapCamera(framed.length === 0 && fallback ? [fallback] : framed, { size, maxZoom, coveredTop });
+  const camera = useMapCamera(
+    framed.length === 0 && fallback ? [fallback] : framed,
+    { size, maxZoom, coveredTop },
+    subject,
+  );
   useImperativeHandle(ref, () => camera, [camera]);
   const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
   useEffect(() => reportView(), [camera.shown, size]);
@@ -84,7 +97,9 @@ function SizedMap({
   return (
     <>
       <MapSurface
-        {...{ size, pins, layers, isFixed, onTap, onLongPress, onPinPress, onPinDrop }}
+        {...{ size, pins, layers, isFixed, onTap, onPinPress }}
+        onLongPress={onLongPress && ((point) => onLongPress(spotOnMap(point, camera.shown)))}
+        onPinDrop={onPinDrop && ((point) => onPinDrop(spotOnMap(point, camera.shown)))}
         view={camera.target}
         user={fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isStale }}
         line={fix && lineTo ? [fix, lineTo] : null}
@@ -98,8 +113,14 @@ function SizedMap({
           className={classes("absolute right-3 z-10 gap-1.5", drawing === "platform" ? "bottom-14" : "bottom-8")}
         >
           {!camera.isFollowing && <IconButton icon="my-location" label={t("map.recentre")} onPress={camera.follow} />}
-          <IconButton icon="add" label={t("map.zoomIn")} onPress={() => camera.moveTo((view) => zoomedBy(view, 1))} />
           <IconButton
+            repeats
+            icon="add"
+            label={t("map.zoomIn")}
+            onPress={() => camera.moveTo((view) => zoomedBy(view, 1))}
+          />
+          <IconButton
+            repeats
             icon="remove"
             label={t("map.zoomOut")}
             onPress={() => camera.moveTo((view) => zoomedBy(view, -1))}

@@ -1,15 +1,14 @@
 import { dotted, placePriceText, placeText } from "@/lib/format";
+import type { Point } from "@/lib/rules/geometry";
 import type { KnownPlace, Session, Vehicle } from "@/lib/rules/records";
+import { destinationOf } from "@/lib/rules/spots";
 import { palettes } from "@/theme.config";
 
 import type { MapPin } from "./map-surface.types";
 
 const PARKING_SIGN = "P";
 
-export function vehiclePin(
-  { id, lat, lng }: Pick<Session, "id" | "lat" | "lng">,
-  vehicle: Vehicle | undefined,
-): MapPin {
+export function vehiclePin({ id, lat, lng }: Point & { id: string }, vehicle: Vehicle | undefined): MapPin {
   return {
     id,
     lat,
@@ -18,6 +17,12 @@ export function vehiclePin(
     text: PARKING_SIGN,
     color: vehicle?.color ?? palettes.light.fill,
   };
+}
+
+/** Stands where the way back leads, which can be the entrance. Null for a parking with no position. */
+export function parkingPin(session: Session, vehicle: Vehicle | undefined): MapPin | null {
+  const destination = destinationOf(session);
+  return destination && vehiclePin({ ...destination, id: session.id }, vehicle);
 }
 
 export function placePin(place: KnownPlace): MapPin {

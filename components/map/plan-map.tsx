@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 
+import { followsTap } from "@/components/ui/double-tap";
 import { usePalette } from "@/components/ui/palette";
 import type { Point } from "@/lib/rules/geometry";
 import { GRID_PT } from "@/lib/rules/grid-png";
@@ -83,6 +84,7 @@ export function PlanMap(props: MapSurfaceProps): ReactElement {
   const tap = Gesture.Tap()
     .withTestId("plan-tap")
     .onEnd((touch) => {
+      if (followsTap()) return;
       const pin = pinUnder(touch);
       if (pin && props.onPinPress) props.onPinPress(pin.id);
       else props.onTap?.(onGround(touch));

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
-import { Platform, StyleSheet, useColorScheme } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import NativeMap, {
   Circle,
   LocalTile,
@@ -11,7 +11,8 @@ import NativeMap, {
   type Region,
 } from "react-native-maps";
 
-import { usePalette } from "@/components/ui/palette";
+import { followsTap } from "@/components/ui/double-tap";
+import { usePalette, useScheme } from "@/components/ui/palette";
 import { useIsShowing } from "@/hooks/core/use-app";
 import { regionTilesPath, useGridTile } from "@/hooks/map/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
@@ -45,7 +46,7 @@ function DrawnMarker(props: MapMarkerProps): ReactElement {
 function MountedMap(props: MapSurfaceProps): ReactElement {
   const { view, size, pins, user, line, layers, isFixed } = props;
   const palette = usePalette();
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = useScheme();
   const map = useRef<NativeMap>(null);
   const [isReady, setIsReady] = useState(false);
   const gridPath = useGridTile(layers.isOfflineOnly, palette);
@@ -82,7 +83,7 @@ function MountedMap(props: MapSurfaceProps): ReactElement {
         if (degrees > 0) props.onViewSettled({ ...toPoint(region), zoom: zoomForDegrees(degrees, size.width) });
       }}
       onPress={({ nativeEvent }) =>
-        nativeEvent.action !== "marker-press" && props.onTap?.(toPoint(nativeEvent.coordinate))
+        nativeEvent.action !== "marker-press" && !followsTap() && props.onTap?.(toPoint(nativeEvent.coordinate))
       }
       onLongPress={({ nativeEvent }) => props.onLongPress?.(toPoint(nativeEvent.coordinate))}
     >
@@ -153,6 +154,6 @@ function MountedMap(props: MapSurfaceProps): ReactElement {
 
 /** Google's map reads the theme only when it is made, and leaks itself each time its hidden tab is shown again. */
 export function PlatformMap(props: MapSurfaceProps): ReactElement | null {
-  const [isShowing, scheme] = [useIsShowing(), useColorScheme()];
+  const [isShowing, scheme] = [useIsShowing(), useScheme()];
   return isShowing || Platform.OS !== "android" ? <MountedMap key={scheme} {...props} /> : null;
 }

@@ -20,6 +20,7 @@ export function CameraSheet({ sessionId, onClose }: { sessionId: string; onClose
 
   async function shoot(): Promise<void> {
     setCanShoot(false);
+    setError(null);
     await add(sessionId, () => camera.current!.takePictureAsync(), onClose);
     setCanShoot(true);
   }
@@ -35,6 +36,8 @@ export function CameraSheet({ sessionId, onClose }: { sessionId: string; onClose
         ref={camera}
         facing="back"
         flash="auto"
+        // With rotation locked, iOS would save a landscape photo sideways.
+        responsiveOrientationWhenOrientationLocked
         style={StyleSheet.absoluteFill}
         onCameraReady={() => setTimeout(() => setCanShoot(true), FIRST_FRAME_MS)}
         onMountError={() => setError(t("camera.unavailable"))}

@@ -40,7 +40,7 @@ export function DetailsFields({ session, form }: { session: Session; form: Detai
             key={type}
             label={t(`type.${type}`)}
             isChosen={values.type === type}
-            onPress={() => set({ type })}
+            onPress={() => form.choose({ type: values.type === type ? null : type })}
             className="grow"
           />
         ))}

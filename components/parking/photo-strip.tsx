@@ -41,6 +41,14 @@ function Picture({ photo, fit }: { photo: Photo; fit: "cover" | "contain" }): Re
   ) : null;
 }
 
+export function Thumbnail({ photo }: { photo: Photo }): ReactElement {
+  return (
+    <View testID="thumbnail" className={THUMBNAIL}>
+      <Picture key={photo.id} photo={photo} fit="cover" />
+    </View>
+  );
+}
+
 /** Thumbnails that open full screen. */
 export function PhotoStrip({ photos, children }: { photos: Photo[]; children?: ReactNode }): ReactElement | null {
   const [open, setOpen] = useState<Photo | null>(null);

@@ -4,23 +4,34 @@ import { Notice, NoticeAction } from "@/components/ui/notice";
 import { useUnits } from "@/hooks/core/use-overview";
 import { freshFix, usePosition } from "@/hooks/map/use-position";
 import { useSessionCommands } from "@/hooks/parking/use-session";
-import { distanceText } from "@/lib/format";
-import { isRoughSpot } from "@/lib/rules/fix-choice";
+import { distanceText, dotted } from "@/lib/format";
 import { distanceM } from "@/lib/rules/geometry";
 import { isFarFromReused } from "@/lib/rules/places";
 import type { Session, Units } from "@/lib/rules/records";
+import { destinationOf, spotOfFix } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 export function accuracyText({ source, accuracyM }: Session, units: Units): string {
-  if (source === "manual") return t("parking.byHand");
-  return accuracyM === null
-    ? t("parking.unrated")
-    : t("parking.accuracy", { accuracy: distanceText(accuracyM, units) });
+  const accuracy = accuracyM !== null && t("parking.accuracy", { accuracy: distanceText(accuracyM, units) });
+  if (source === null) return t("parking.noPosition");
+  return source === "manual" ? dotted(t("parking.byHand"), accuracy) : accuracy || t("parking.unrated");
+}
+
+/** Asks about the first good fix after a parking that had none. */
+export function EntranceOffer({ session }: { session: Session }): ReactElement | null {
+  const { answerEntrance } = useSessionCommands(session.id);
+  if (session.entrance?.state !== "offered") return null;
+  return (
+    <Notice icon="door-front" text={t("entrance.offer")}>
+      <NoticeAction label={t("entrance.take")} onPress={() => answerEntrance("taken")} />
+      <NoticeAction label={t("entrance.decline")} onPress={() => answerEntrance("declined")} />
+    </Notice>
+  );
 }
 
 export function RoughSpotNotice({ session }: { session: Session }): ReactElement | null {
   const units = useUnits();
-  if (!isRoughSpot(session)) return null;
+  if (destinationOf(session)?.kind !== "rough") return null;
   const { accuracyM } = session;
   return (
     <Notice
@@ -33,15 +44,16 @@ export function RoughSpotNotice({ session }: { session: Session }): ReactElement
 export function FarFromSpotNotice({ session }: { session: Session }): ReactElement | null {
   const units = useUnits();
   const fix = usePosition(freshFix);
-  const { movePinToFix } = useSessionCommands(session.id);
-  if (!fix || !isFarFromReused(fix, session)) return null;
+  const { movePinTo } = useSessionCommands(session.id);
+  const to = destinationOf(session);
+  if (!fix || !to || !isFarFromReused(fix, to)) return null;
   return (
     <Notice
       tone="caution"
       icon="wrong-location"
-      text={t("parking.far", { distance: distanceText(distanceM(fix, session), units) })}
+      text={t("parking.far", { distance: distanceText(distanceM(fix, to), units) })}
     >
-      <NoticeAction label={t("parking.useMine")} onPress={() => movePinToFix(fix)} />
+      <NoticeAction label={t("parking.useMine")} onPress={() => movePinTo(spotOfFix(fix))} />
     </Notice>
   );
 }

@@ -4,25 +4,25 @@ import { View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { ProgressBar } from "@/components/ui/states";
+import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useSettings } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useAreaCommands, useDownloadShare } from "@/hooks/settings/use-areas";
 import { dateText, dotted, sizeText } from "@/lib/format";
 import type { Region } from "@/lib/rules/records";
+import { causeText } from "@/lib/rules/refusal";
 import { t } from "@/lib/strings";
 
 export function AreaRow({ region }: { region: Region }): ReactElement {
   const { name, state, failure } = region;
   const { tileSource } = useSettings();
-  const { open } = useRoutes();
   const { retry, remove } = useAreaCommands();
   const share = useDownloadShare(region.id);
   const date = dateText(region.createdAt, useApp().clock.timeZone());
   const detail = {
     ready: dotted(sizeText(region.sizeBytes), date),
     downloading: t("area.downloading", { percent: Math.round(share * 100) }),
-    failed: failure ? dotted(t("area.failed"), failure) : t("area.restored"),
+    failed: failure ? dotted(t("area.failed"), causeText(failure)) : t("area.restored"),
   }[state];
   const isDownloading = state === "downloading";
   const removeLabel = t("area.named", { action: t(isDownloading ? "action.cancel" : "action.delete"), name });
@@ -50,7 +50,7 @@ export function AreaRow({ region }: { region: Region }): ReactElement {
             <Button
               kind="secondary"
               label={t("area.retry")}
-              onPress={() => (tileSource ? retry(tileSource, region) : open("MapSource"))}
+              onPress={() => (tileSource ? retry(tileSource, region) : routes.open("MapSource"))}
             />
           )}
         </View>

@@ -5,8 +5,8 @@ import NativeMap from "react-native-maps";
 import initSqlJs from "sql.js";
 
 import { Root } from "@/app/root";
-import { dismissToast } from "@/hooks/core/feedback";
-import { forgetDrafts } from "@/hooks/core/use-draft";
+import { clearFeedback } from "@/hooks/core/feedback";
+import { startInstance } from "@/hooks/core/instance";
 import { HELSINKI } from "@/scripts/sample/points";
 
 import { phone } from "./native";
@@ -43,6 +43,7 @@ beforeEach(() => {
     isOn: true,
     watches: new Map(),
     addresses: [],
+    lastKnown: null,
   });
   Object.assign(phone.notifications.state, {
     permission: "undetermined",
@@ -74,7 +75,7 @@ export async function wait(ms = 50) {
 }
 
 export async function launch() {
-  render(<Root />);
+  render(<Root instance={startInstance()} />);
   isRunning = true;
   await wait();
   await wait();
@@ -84,27 +85,23 @@ export async function launch() {
 export async function quit() {
   cleanup();
   isRunning = false;
-  dismissToast();
-  forgetDrafts();
   await jest.advanceTimersByTimeAsync(50);
+  clearFeedback();
   jest.clearAllTimers();
-}
-
-/** A control that has just appeared ignores the second half of a double tap. */
-async function pressWhenReady(find) {
-  if (find().props.accessibilityState?.disabled) await wait(500);
-  fireEvent.press(find());
-  await wait();
 }
 
 export async function tap(...names) {
   for (const name of names) {
-    await pressWhenReady(() => screen.getByRole("button", { name }));
+    fireEvent.press(screen.getByRole("button", { name }));
+    await wait();
   }
 }
 
 export async function press(testId, index = 0) {
-  await pressWhenReady(() => screen.getAllByTestId(testId)[index]);
+  // A detail screen has no tab bar.
+  while (testId.startsWith("tab-") && !screen.queryByTestId(testId)) await tap("Back");
+  fireEvent.press(screen.getAllByTestId(testId)[index]);
+  await wait();
 }
 
 export async function type(label, words) {

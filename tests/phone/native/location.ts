@@ -11,13 +11,20 @@ export function locationModule(module) {
     watches: new Map(),
     headingWatch: null,
     addresses: [],
+    lastKnown: null,
   };
   function permission() {
     const granted = state.permission === "granted";
     const detail = isAndroid
       ? { android: { accuracy: granted ? (state.isPrecise ? "fine" : "coarse") : "none" } }
       : { ios: { scope: granted ? "whenInUse" : "none", accuracy: state.isPrecise ? "full" : "reduced" } };
-    return { status: state.permission, granted, canAskAgain: true, expires: "never", ...detail };
+    return {
+      status: state.permission,
+      granted,
+      canAskAgain: isAndroid || state.permission !== "denied",
+      expires: "never",
+      ...detail,
+    };
   }
   const methods = {
     hasServicesEnabledAsync: async () => state.isOn,
@@ -25,7 +32,10 @@ export function locationModule(module) {
     requestForegroundPermissionsAsync: async () => ((state.permission = state.answer), permission()),
     enableNetworkProviderAsync: () =>
       Promise.reject(new Error("Location request failed due to unsatisfied device settings")),
-    getLastKnownPositionAsync: async () => null,
+    async getLastKnownPositionAsync() {
+      if (state.permission !== "granted") throw new Error("Not authorized to use location services");
+      return state.lastKnown;
+    },
     async watchPositionImplAsync(id, options) {
       if (state.permission !== "granted") throw new Error("Not authorized to use location services");
       state.watches.set(id, options);
@@ -50,8 +60,9 @@ export function locationModule(module) {
         speed: isAndroid ? 0 : -1,
         heading: isAndroid ? 0 : -1,
       };
+      state.lastKnown = { coords, timestamp: Date.now() };
       for (const watchId of state.watches.keys())
-        module.emit("Expo.locationChanged", { watchId, location: { coords, timestamp: Date.now() } });
+        module.emit("Expo.locationChanged", { watchId, location: state.lastKnown });
     },
     sendHeading: (heading) =>
       module.emit("Expo.headingChanged", { watchId: state.headingWatch, heading: { accuracy: 3, ...heading } }),

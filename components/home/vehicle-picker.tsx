@@ -9,8 +9,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { VehicleTile } from "@/components/vehicle-tile";
+import { routes } from "@/hooks/core/routes";
 import { useVehicles } from "@/hooks/core/use-overview";
-import { useRoutes } from "@/hooks/core/use-routes";
 import { useChangeSettings } from "@/hooks/settings/use-change-settings";
 import type { Vehicle } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
@@ -20,7 +20,6 @@ export function VehiclePicker({ chosen }: { chosen: Vehicle }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const vehicles = useVehicles();
   const change = useChangeSettings();
-  const routes = useRoutes();
   const insets = useSafeAreaInsets();
   const closeAnd = (step: () => void) => (): void => {
     setIsOpen(false);

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { LiveDistance, TimeParked } from "@/components/live-figures";
+import { noteFromText } from "@/components/parking/details-fields";
+import { Thumbnail } from "@/components/parking/photo-strip";
+import { TimerStatus } from "@/components/timer/timer-status";
+import { Button } from "@/components/ui/button";
+import { Card, CardFoot, CardHead } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
+import { VehicleTile } from "@/components/vehicle-tile";
+import { routes } from "@/hooks/core/routes";
+import { useEndParking } from "@/hooks/history/use-leaving";
+import type { ShownParking } from "@/lib/actions/overview";
+import { parkingTitle } from "@/lib/format";
+import { levelText } from "@/lib/rules/levels";
+import { destinationOf } from "@/lib/rules/spots";
+import { t } from "@/lib/strings";
+
+/** Answers "where is the car?" without another tap. */
+export function ParkingCard({ parking, isMain }: { parking: ShownParking; isMain: boolean }): ReactElement {
+  const { session, vehicle, place, photos } = parking;
+  const { id, level, note } = session;
+  const [to, end, noteFrom] = [destinationOf(session), useEndParking(id), noteFromText(session)];
+  return (
+    <Card>
+      <View testID="active-card">
+        <Touch
+          testID="open-parking"
+          accessibilityHint={t("parking.open")}
+          onPress={() => routes.open("Parking", { id })}
+          className="gap-2 px-4 pb-2.5 pt-3.5"
+        >
+          <CardHead
+            tile={<VehicleTile color={vehicle.color} />}
+            label={vehicle.name}
+            title={parkingTitle(session, place)}
+            aside={to && <LiveDistance to={to} testID="active-distance" />}
+          />
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1 gap-0.5">
+              {level && <Text variant="title">{t("level.named", { level: levelText(level) })}</Text>}
+              {note && <Text numberOfLines={2}>{note}</Text>}
+              {note && noteFrom && (
+                <Text variant="secondary" tone="caution">
+                  {noteFrom}
+                </Text>
+              )}
+              <Text variant="secondary" tone="quiet">
+                <TimeParked since={session.startedAt} />
+              </Text>
+            </View>
+            {photos[0] && <Thumbnail photo={photos[0]} />}
+          </View>
+        </Touch>
+        <TimerStatus parking={parking} className="mx-4 border-t border-line" />
+      </View>
+      <CardFoot>
+        <Button kind="quiet" label={t("parking.end")} onPress={end} className="-ml-2" />
+        <Button
+          kind={isMain ? "primary" : "tinted"}
+          icon="navigation"
+          label={t("parking.guide")}
+          onPress={() => routes.open("Guide", { id })}
+          className="my-2 ml-2 grow"
+        />
+      </CardFoot>
+    </Card>
+  );
+}

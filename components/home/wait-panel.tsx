@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AlertText } from "@/components/ui/alert";
+import { Button, ButtonRow, IconButton } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Spinner } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { routes } from "@/hooks/core/routes";
+import { useUnits, useVehicles } from "@/hooks/core/use-overview";
+import { usePark } from "@/hooks/parking/use-park";
+import type { Wait } from "@/lib/actions/await-fix";
+import { distanceText } from "@/lib/format";
+import { t } from "@/lib/strings";
+
+import { Suggestions } from "./suggestions";
+
+/** Stands where Park here was, until the tap has become a parking. Its last row stays put as fixes come. */
+export function WaitPanel({ wait }: { wait: Wait }): ReactElement {
+  const { vehicleId, isSearching, pin } = wait;
+  const [units, { here }] = [useUnits(), usePark()];
+  const name = useVehicles().find(({ id }) => id === vehicleId)?.name ?? "";
+  const soFar = pin?.accuracyM
+    ? t("home.waitingRough", { accuracy: distanceText(pin.accuracyM, units) })
+    : t(pin ? "home.waitingUnrated" : isSearching ? "home.waitingNone" : "home.noFixBody");
+  function mark(): void {
+    wait.stopSearching();
+    routes.open("Mark", { id: null, vehicleId });
+  }
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        {isSearching ? <Spinner /> : <Icon name="gps-off" tone="caution" />}
+        <View className="flex-1">
+          <AlertText variant="strong">{t(isSearching ? "home.waiting" : "home.noFix", { name })}</AlertText>
+          <Text variant="secondary" tone="quiet">
+            {soFar}
+          </Text>
+        </View>
+        <IconButton isPlain icon="close" label={t("action.cancel")} onPress={wait.cancel} className="-mr-2" />
+      </View>
+      <Suggestions vehicleId={vehicleId} />
+      <ButtonRow>
+        <Button kind="secondary" icon="edit-location-alt" label={t("home.mark")} onPress={mark} className="grow" />
+        {pin && <Button kind="secondary" label={t("home.saveNow")} onPress={wait.saveNow} className="grow" />}
+        {!pin && !isSearching && (
+          <Button kind="secondary" label={t("action.retry")} onPress={() => here(vehicleId)} className="grow" />
+        )}
+      </ButtonRow>
+      <Button
+        kind={pin ? "secondary" : "primary"}
+        icon="garage"
+        label={t("park.withoutPosition")}
+        onPress={wait.saveWithoutPosition}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { PlaceChooser } from "@/components/history/place-chooser";
+import { parkingPin } from "@/components/map/pins";
+import { SpotMap } from "@/components/map/spot-map";
+import { Card } from "@/components/ui/card";
+import { Chip } from "@/components/ui/chip";
+import { Notice, NoticeAction } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { routes } from "@/hooks/core/routes";
+import { useUnits } from "@/hooks/core/use-overview";
+import { useSessionCommands } from "@/hooks/parking/use-session";
+import type { Parking } from "@/lib/db/sessions";
+import { coordinatesText } from "@/lib/format";
+import { t } from "@/lib/strings";
+
+import { accuracyText } from "./spot-notices";
+
+function NoPosition({ id }: { id: string }): ReactElement {
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { movePinToPlace } = useSessionCommands(id);
+  return (
+    <View testID="parking-spot">
+      <Notice icon="location-off" text={t("parking.noPositionBody")}>
+        <NoticeAction label={t("home.mark")} onPress={() => routes.open("Mark", { id })} />
+        <NoticeAction label={t("parking.choosePlace")} onPress={() => setIsChoosing(true)} />
+      </Notice>
+      {isChoosing && (
+        <Sheet title={t("parking.choosePlace")} onClose={() => setIsChoosing(false)}>
+          <PlaceChooser
+            near={null}
+            exceptId={null}
+            onChoose={(place) => (setIsChoosing(false), movePinToPlace(place.id))}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/** The saved spot: its map, address, coordinates and accuracy, or the ways to give it a position. */
+export function SpotCard({ session, vehicle }: Pick<Parking, "session" | "vehicle">): ReactElement {
+  const { id, address, entrance } = session;
+  const [pin, units, { movePinTo }] = [parkingPin(session, vehicle), useUnits(), useSessionCommands(id)];
+  if (!pin) return <NoPosition id={id} />;
+  return (
+    <Card>
+      <SpotMap pin={pin} onPinDrop={movePinTo} className="h-30">
+        <Chip
+          icon="edit-location-alt"
+          label={t("parking.adjust")}
+          accessibilityHint={t("parking.dragHint")}
+          onPress={() => routes.open("Mark", { id })}
+          className="absolute right-2 top-2"
+        />
+      </SpotMap>
+      <View testID="parking-spot" className="border-t border-line px-4 py-2">
+        {address && <Text variant="strong">{address}</Text>}
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text
+            selectable
+            testID="coordinates"
+            variant={address ? "secondary" : "strong"}
+            tone={address ? "quiet" : "ink"}
+          >
+            {coordinatesText(pin)}
+          </Text>
+          <Text variant="secondary" tone="quiet">
+            {entrance?.state === "taken" ? t("entrance.label") : accuracyText(session, units)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { Text } from "@/components/ui/text";
+import { useNow } from "@/hooks/core/use-now";
+import { clockText, countdownText, dayText, spanText } from "@/lib/format";
+import type { Timer } from "@/lib/rules/records";
+import { timerStateAt } from "@/lib/rules/timers";
+import { MINUTE_MS, wallTime } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
+
+export function endText(at: number, now: number, zone: string): string {
+  const values = { time: clockText(at, zone), day: dayText(at, zone) };
+  const isToday = wallTime(at, zone).date === wallTime(now, zone).date;
+  if (at <= now) return t(isToday ? "timer.ended" : "timer.endedOn", values);
+  return t(isToday ? "timer.ends" : "timer.endsTomorrow", values);
+}
+
+export function Countdown({ timer }: { timer: Timer }): ReactElement {
+  const now = useNow(1000);
+  const state = timerStateAt(timer, now);
+  const left = timer.expiresAt - now;
+  const over = -left < MINUTE_MS ? t("timer.up") : t("timer.over", { span: spanText(-left) });
+  return (
+    <Text isLive variant="control" tone={state === "scheduled" ? "good" : state === "warned" ? "caution" : "danger"}>
+      {left > 0 ? t("timer.left", { time: countdownText(left) }) : over}
+    </Text>
+  );
+}
