@@ -13,4 +13,8 @@ export const csv = {
   "csv.note": "Note",
   "csv.latitude": "Latitude",
   "csv.longitude": "Longitude",
+  "csv.level": "Level",
+  "csv.work": "Work",
+  "csv.yes": "Yes",
+  "csv.no": "No",
 } as const;
