@@ -6,7 +6,6 @@ import { BACKUP_JSON, BACKUP_LIMITS, photoPathsOf, readBackupJson, type Backup }
 import { isWholeJpeg } from "@/lib/rules/jpeg";
 import type { Region } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
-import { readStrictJson } from "@/lib/rules/strict-json";
 
 import type { Context } from "./context";
 import { STAGING_FOLDER, sweepLeftovers } from "./housekeeping";
@@ -40,7 +39,7 @@ export async function inspectBackup(file: FileReader, onProgress: (share: number
   if (others.length > 0) refuse("restore.severalBackups");
   if (json.size > BACKUP_LIMITS.jsonBytes) refuse("restore.tooLarge");
   if (json.size > MAX_PACKING * json.packedSize) refuse("restore.notRecords");
-  const backup = readBackupJson(JSON.stringify(readStrictJson(await json.read())));
+  const backup = readBackupJson(await json.read());
 
   const folder = json.name.slice(0, -BACKUP_JSON.length);
   const itemsByName = new Map(items.map((item) => [item.name.toLowerCase(), item]));

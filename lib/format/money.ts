@@ -30,5 +30,5 @@ export const spendText = ({ spend }: Total): string =>
     .join(" + ");
 
 /** An amount as it stands in the cost field. */
-export const amountText = (cents: number | null, decimalMark: string, currency?: string | null): string =>
+export const amountText = (cents: number | null, decimalMark: string, currency: string | null): string =>
   cents === null ? "" : (cents / 100).toFixed(currency ? shownDecimals(cents, currency) : 2).replace(".", decimalMark);

@@ -13,19 +13,26 @@ import {
   vehicleRecord,
 } from "./records";
 import { refuse } from "./refusal";
+import { readStrictJson } from "./strict-json";
 
 export const BACKUP_JSON = "backup.json";
 
 /** Within what a zip holds without the Zip64 extension, which the writer lacks. */
 export const BACKUP_LIMITS = { entries: 60_000, totalBytes: 4e9, jsonBytes: 200e6, photoBytes: 30e6 };
 
+const nameIsNotBlank = z.refine<{ name: string | null }>(({ name }) => name?.trim() !== "", { path: ["name"] });
+// A zone that this phone does not know is shown as UTC, so one that cannot be a zone's name must not get that far.
+const zoneIsNamed = z.refine<{ timeZone: string }>(({ timeZone }) => /^[\w+\-/:]+$/.test(timeZone), {
+  path: ["timeZone"],
+});
+
 const ROWS = {
-  vehicles: vehicleRecord.check(z.refine(({ name }) => name.trim() !== "", { path: ["name"] })),
-  places: placeRecord,
-  sessions: sessionRecord,
+  vehicles: vehicleRecord.check(nameIsNotBlank),
+  places: placeRecord.check(nameIsNotBlank),
+  sessions: sessionRecord.check(zoneIsNamed),
   photos: photoRecord,
   timers: timerRecord,
-  regions: regionRecord,
+  regions: regionRecord.check(nameIsNotBlank),
   setAside: setAsideRecord,
 };
 type Kind = keyof typeof ROWS;
@@ -60,23 +67,16 @@ function readRows(kind: Kind, list: unknown, version: number): unknown[] {
   });
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return refuse("restore.notJson");
-  }
-}
-
-export function readBackupJson(text: string): Backup {
-  const json = parseJson(text);
+export function readBackupJson(bytes: Uint8Array): Backup {
+  const json = readStrictJson(bytes);
   const version = z.object({ schemaVersion: z.union([z.number(), z.string()]) }).safeParse(json).data?.schemaVersion;
   if (version === undefined) refuse("restore.notBackup");
-  if (!Number.isInteger(version) || Number(version) < 1 || Number(version) > SCHEMA_VERSION) {
-    refuse("restore.version", { found: JSON.stringify(version), known: SCHEMA_VERSION });
+  if (typeof version === "string") refuse("restore.invalid", { where: "schemaVersion" });
+  if (!Number.isInteger(version) || version < 1 || version > SCHEMA_VERSION) {
+    refuse("restore.version", { found: String(version), known: SCHEMA_VERSION });
   }
   const head = checked(backupHead, json);
-  const lists = KINDS.map((kind) => [kind, readRows(kind, (json as Record<Kind, unknown>)[kind], Number(version))]);
+  const lists = KINDS.map((kind) => [kind, readRows(kind, (json as Record<Kind, unknown>)[kind], version)]);
   const backup: Backup = { schemaVersion: SCHEMA_VERSION, ...head, ...Object.fromEntries(lists) };
   checkReferences(backup);
   return backup;
@@ -114,11 +114,13 @@ function checkReferences(backup: Backup): void {
   checkLinks("photos", photos, "sessionId", sessions);
   checkLinks("timers", timers, "sessionId", sessions);
 
-  const active = sessions.filter((session) => session.status === "active");
-  for (const { id, name, archivedAt } of vehicles) {
-    const parked = active.filter((session) => session.vehicleId === id).length;
-    if (parked > 1) refuse("restore.twoActive", { name });
-    if (parked > 0 && archivedAt !== null) refuse("restore.archivedActive", { name });
+  const vehiclesById = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const parked = new Set<string>();
+  for (const { vehicleId } of sessions.filter((session) => session.status === "active")) {
+    const { name, archivedAt } = vehiclesById.get(vehicleId)!;
+    if (parked.has(vehicleId)) refuse("restore.twoActive", { name });
+    if (archivedAt !== null) refuse("restore.archivedActive", { name });
+    parked.add(vehicleId);
   }
   const photoCounts = new Map<string, number>();
   for (const { sessionId } of photos) photoCounts.set(sessionId, (photoCounts.get(sessionId) ?? 0) + 1);

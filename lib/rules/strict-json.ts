@@ -4,8 +4,8 @@ import { storableText } from "./text";
 
 const MAX_DEPTH = 16;
 const MAX_KEYS = 200;
-// The smallest record takes over 30 characters, and a field over 6. Anything denser is not records.
-const LEAST_CHARACTERS = { container: 24, value: 6, allowance: 20_000 };
+// Records take over 100 characters for each object or list, and about 20 a field. Anything denser is not records.
+const LEAST_CHARACTERS = { container: 64, value: 12, allowance: 20_000 };
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [...'"\\,:[]{}'].map(
   (mark) => mark.charCodeAt(0),
 );

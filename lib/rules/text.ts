@@ -33,8 +33,9 @@ const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g
 const MAX_SEARCH_WORDS = 20;
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-// A surrogate pair is matched too, so that only a half on its own is dropped.
-const UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufeff]/g;
+// A surrogate pair is matched too, so that only a half on its own is dropped. A terminal's colour code goes whole.
+const UNSTORABLE =
+  /([\ud800-\udbff][\udc00-\udfff])|\x1b\[[\d;]{0,20}m|[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff\ufeff]/g;
 const INVISIBLE = /\p{Cf}/gu;
 const DIGIT = /\p{Nd}/u;
 const FOREIGN_DIGIT = /(?![0-9])\p{Nd}/gu;

@@ -31,7 +31,7 @@ export const backup = {
   "restore.notUtf8": "backup.json in this file is not UTF-8 text. Use the original backup, or save it again as UTF-8.",
   "restore.duplicateKey": "backup.json in this file gives “{key}” twice in one record.",
   "restore.notRecords": "backup.json in this file does not hold this app's records.",
-  "restore.version": "This backup has schemaVersion {found}, and this version of the app reads {known}.",
+  "restore.version": "This backup has schemaVersion {found}, and this version of the app reads 1 to {known}.",
   "restore.invalid": "This backup has a missing or invalid value at {where}.",
   "restore.duplicate": "This backup has a duplicate among its {kind}.",
   "restore.reference": "This backup has a broken reference: {where} points at nothing.",

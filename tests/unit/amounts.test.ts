@@ -152,6 +152,7 @@ describe("pasted text", () => {
   test.each([
     ["Level\0 2", "Level 2"],
     ["\0", null],
+    ["\x1b[32mP2\x1b[0m", "P2"],
     ["\u200b\u200f", null],
     ["a\ud83d b\ude97 🚗", "a b 🚗"],
     ["\ud83d\0\ude97x", "x"],

@@ -56,7 +56,7 @@ function totalOf(visits) {
 async function expectSound(world) {
   const all = await world.contents();
   // A backup's checks cover broken references and two active sessions for a vehicle.
-  readBackupJson(JSON.stringify({ schemaVersion: SCHEMA_VERSION, createdAt: 0, ...all }));
+  readBackupJson(Buffer.from(JSON.stringify({ schemaVersion: SCHEMA_VERSION, createdAt: 0, ...all })));
   expect(all.setAside).toEqual([]);
 
   const visits = all.sessions.filter(({ status }) => status === "ended").sort((a, b) => b.startedAt - a.startedAt);

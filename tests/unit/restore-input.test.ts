@@ -34,6 +34,13 @@ describe("backup.json saved again", () => {
     ["as UTF-16 without a mark", (text) => Buffer.from(text.replace(/[^ -~]/g, escaped), "utf16le"), /not UTF-8/],
     ["with a key twice", (text) => text.replace('"costCents":', '"costCents":1,"costCents":'), /“costCents” twice/],
     ["with a list twice", (text) => text.replace(/}$/, ',"s\\u0065ssions":[]}'), /“sessions” twice/],
+    ["with a blank vehicle name", (text) => text.replace('"My car"', '" "'), /vehicles\[0\]\.name/],
+    ["with a space after a zone", (text) => text.replace("Europe/Helsinki", "$& "), /sessions\[0\]\.timeZone/],
+    [
+      "with its version in quotes",
+      (text) => text.replace(/(?<="schemaVersion":)\d+/, '"$&"'),
+      /value at schemaVersion/,
+    ],
     ["twice over", (text) => text + text, /not valid JSON/],
   ])("%s is refused with its cause", async (_, save, cause) => {
     const world = await backedUpWorld();
