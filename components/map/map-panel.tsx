@@ -40,12 +40,16 @@ interface Props extends PanelEvents, Partial<Omit<Framing, "size">> {
   focus?: Point[];
   /** What the map is about. A new one is framed, even after the user has moved the map. */
   subject?: string;
+  /** Opens the map here, as if the user had moved it. */
+  initialView?: MapView;
   /** Keeps the user in frame too. */
   followsUser?: boolean;
   lineTo?: Point;
   isFixed?: boolean;
   /** Says how to get streets on a map that has none. */
   offersSource?: boolean;
+  /** Draws the map source even while Settings keeps maps to the downloaded areas. */
+  showsSource?: boolean;
   onViewChange?(view: MapView, size: Size): void;
   className?: string;
   /** Drawn over the map. */
@@ -83,6 +87,7 @@ function SizedMap({
     framed.length === 0 && fallback ? [fallback] : framed,
     { size, maxZoom, coveredTop },
     subject,
+    rest.initialView,
   );
   useImperativeHandle(ref, () => camera, [camera]);
   const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
@@ -92,7 +97,7 @@ function SizedMap({
   const regions = useOverview((all) =>
     all.regions.filter((area) => area.state === "ready" && isInReach(area.bounds, camera.shown, size)),
   );
-  const layers = { regions, source: tileSource, isOfflineOnly: offlineMapOnly };
+  const layers = { regions, source: tileSource, isOfflineOnly: offlineMapOnly && !rest.showsSource };
   const lacksStreets = drawing !== "platform" && !tileSource && regions.length === 0;
   return (
     <>

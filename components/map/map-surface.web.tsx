@@ -10,7 +10,8 @@ import { pointOf, shortTurn, type Point } from "@/lib/rules/geometry";
 import { ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
 
-import { pinIcon, tileLayers, userIcon } from "./leaflet-layers";
+import { pinIcon, userIcon } from "./leaflet-icons";
+import { tileLayers } from "./leaflet-layers";
 import { LONG_PRESS_MS, type Drawing, type MapSurfaceProps } from "./map-surface.types";
 
 export const drawing: Drawing = "browser";

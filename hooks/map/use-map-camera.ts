@@ -19,8 +19,8 @@ export interface MapCamera {
 const aimedAt = (view: MapView, isFollowing: boolean) => ({ target: view, shown: view, isFollowing });
 
 /** Keeps the points in frame until the user moves the map, and again when the subject changes. */
-export function useMapCamera(points: Point[], framing: Framing, subject?: string): MapCamera {
-  const [state, setState] = useState(() => aimedAt(frame(points, framing, null), true));
+export function useMapCamera(points: Point[], framing: Framing, subject?: string, initialView?: MapView): MapCamera {
+  const [state, setState] = useState(() => aimedAt(initialView ?? frame(points, framing, null), !initialView));
   const [framedSubject, setFramedSubject] = useState(subject);
   const framed = state.isFollowing ? frame(points, framing, state.target) : state.target;
   if (framed !== state.target) setState(aimedAt(framed, true));
