@@ -7,7 +7,7 @@ import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Visit } from "@/lib/db/history";
-import { clockText, dayText, dotted, priceText, stayText, whereText } from "@/lib/format";
+import { clockText, dayText, dotted, priceText, stayText, visitSubtitle, visitTitle } from "@/lib/format";
 import { priceOf } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
@@ -19,9 +19,9 @@ interface Props {
 }
 
 export const VisitCard = memo(function VisitCard({ visit, vehicleName, onOpen, onReuse }: Props): ReactElement {
-  const { startedAt, timeZone, placeName } = visit;
+  const { startedAt, timeZone } = visit;
   const price = priceOf(visit);
-  const title = placeName ?? whereText(visit);
+  const title = visitTitle(visit);
   return (
     <Card>
       <Touch testID="history-row" onPress={() => onOpen(visit)} className="gap-2 px-4 pb-2.5 pt-3.5">
@@ -32,7 +32,7 @@ export const VisitCard = memo(function VisitCard({ visit, vehicleName, onOpen, o
           aside={<Badge label={t(`type.${visit.type}`)} />}
         />
         <Text variant="secondary" tone="quiet" numberOfLines={3}>
-          {placeName && `${whereText(visit)}\n`}
+          {visitSubtitle(visit)?.concat("\n")}
           {dotted(clockText(startedAt, timeZone), stayText(startedAt, visit.endedAt!), vehicleName)}
         </Text>
         {visit.note && (

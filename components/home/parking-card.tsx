@@ -13,7 +13,7 @@ import { VehicleTile } from "@/components/vehicle-tile";
 import { routes } from "@/hooks/core/routes";
 import { useEndParking } from "@/hooks/history/use-leaving";
 import type { ShownParking } from "@/lib/actions/overview";
-import { parkingTitle } from "@/lib/format";
+import { coordinatesText, parkingTitle } from "@/lib/format";
 import { levelText } from "@/lib/rules/levels";
 import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
@@ -35,11 +35,16 @@ export function ParkingCard({ parking, isMain }: { parking: ShownParking; isMain
           <CardHead
             tile={<VehicleTile color={vehicle.color} />}
             label={vehicle.name}
-            title={parkingTitle(session, place)}
+            title={parkingTitle(session, place, parking.nearName)}
             aside={to && <LiveDistance to={to} testID="active-distance" />}
           />
           <View className="flex-row items-center gap-3">
             <View className="flex-1 gap-0.5">
+              {to && !session.address && !place?.name && (
+                <Text variant="secondary" tone="quiet">
+                  {coordinatesText(to)}
+                </Text>
+              )}
               {level && <Text variant="title">{t("level.named", { level: levelText(level) })}</Text>}
               {note && <Text numberOfLines={2}>{note}</Text>}
               {note && noteFrom && (

@@ -1,3 +1,4 @@
+import { withNearNames, type Near } from "@/lib/db/landmarks";
 import { placeOfSession } from "@/lib/db/places";
 import { allRegions } from "@/lib/db/regions";
 import { activeParkings, latestVisit, photosOf, type Parking } from "@/lib/db/sessions";
@@ -12,17 +13,20 @@ import { destinationOf } from "@/lib/rules/spots";
 import type { Context } from "./context";
 import { loadSettings, type Settings } from "./settings";
 
-export interface Surroundings {
+export interface Surroundings extends Near {
   /** A visit's own place, or the known place that an active parking stands at. */
-  place: KnownPlace | null;
+  place: (KnownPlace & Near) | null;
   photos: Photo[];
 }
 export type ShownParking = Parking & Surroundings;
 
 export async function surroundingsOf(db: Db, session: Session): Promise<Surroundings> {
   const found = session.status === "active" || session.placeId ? await placeOfSession(db, session) : null;
+  const [place = null] = await withNearNames(db, found && (found.visitCount > 0 || isKept(found)) ? [found] : []);
+  const [spot] = await withNearNames(db, [{ ...session, placeName: place?.name }]);
   return {
-    place: found && (found.visitCount > 0 || isKept(found)) ? found : null,
+    place,
+    nearName: spot!.nearName,
     photos: await photosOf(db, session.id),
   };
 }

@@ -5,6 +5,7 @@ import type { ParkingType, Session } from "@/lib/rules/records";
 import { searchWords } from "@/lib/rules/text";
 import { monthOf, type DateRange } from "@/lib/rules/zoned-time";
 
+import { withNearNames, type Near } from "./landmarks";
 import { places, sessions } from "./schema";
 import { isEnded, newestFirst } from "./sessions";
 import type { Db } from "./store";
@@ -18,7 +19,7 @@ export interface VisitFilter {
   dates?: DateRange | null;
 }
 
-export type Visit = Session & { month: string; placeName: string | null };
+export type Visit = Session & Near & { month: string; placeName: string | null };
 export type VisitKey = Pick<Visit, "month" | "startedAt" | "id">;
 
 export interface VisitPage {
@@ -38,7 +39,7 @@ export interface Totals {
 const PAGE_SIZE = 30;
 
 // instr() has no wildcards, so % and _ are plain text.
-const mentions = (word: string): SQL => sql`(instr(${sessions.search}, ${word})
+export const mentions = (word: string): SQL => sql`(instr(${sessions.search}, ${word})
   or +${sessions.placeId} in (select id from places where search <> '' and instr(search, ${word})))`;
 
 function passes({ search = "", vehicleId, placeId, type, dates }: VisitFilter): SQL | undefined {
@@ -77,7 +78,10 @@ export async function visitPage(
   );
   const last = rows[size - 1]?.session;
   return {
-    visits: sound.map((session) => ({ ...session, ...labels.get(session.id)! })),
+    visits: await withNearNames(
+      db,
+      sound.map((session) => ({ ...session, ...labels.get(session.id)! })),
+    ),
     next: last ? { month: last.month, startedAt: last.startedAt, id: last.id } : null,
   };
 }

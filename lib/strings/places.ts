@@ -1,4 +1,9 @@
 export const places = {
+  "title.parking": "Parking",
+  "title.near": "{kind} near {near}",
+  "title.dated": "{kind}, {day}",
+  "title.unnamed": "Unnamed place",
+
   "places.used": "Most used",
   "places.recent": "Recent",
   "places.nearest": "Nearest",
