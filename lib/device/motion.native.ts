@@ -2,7 +2,7 @@ import { Accelerometer, DeviceMotion, Gyroscope, Magnetometer, type DeviceSensor
 import { Platform } from "react-native";
 
 import { RADIANS } from "@/lib/rules/geometry";
-import type { MotionSample } from "@/lib/rules/heading/attitude";
+import { GRAVITY, type MotionSample } from "@/lib/rules/heading/attitude";
 import { lengthOf, scaled, type Vector } from "@/lib/rules/heading/space";
 
 import type { MotionDevice } from "./motion.types";
@@ -12,7 +12,6 @@ type Subscription = { remove(): void };
 
 // Android drops events until more than this has passed, so it ends up near 25 Hz.
 const INTERVAL_MS = 35;
-const GRAVITY = 9.80665;
 // Half a second of samples.
 const MOST_REUSES = 12;
 

@@ -1,5 +1,5 @@
 import { onCircle, RADIANS } from "@/lib/rules/geometry";
-import type { MotionSample } from "@/lib/rules/heading/attitude";
+import { GRAVITY, type MotionSample } from "@/lib/rules/heading/attitude";
 import { after, lengthOf, matrixOf, plus, rotationBy, scaled, unapplied, ZERO } from "@/lib/rules/heading/space";
 import type { Rotation, Vector } from "@/lib/rules/heading/space";
 
@@ -28,7 +28,6 @@ export interface WalkSample extends MotionSample {
   trueDeg: number;
 }
 
-const GRAVITY = 9.81;
 const STEPS_PER_S = 1.8;
 
 const noise = (random: Random, size: number): Vector => ({

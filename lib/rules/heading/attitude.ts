@@ -25,6 +25,7 @@ export interface Attitude {
   gravity: Vector;
 }
 
+export const GRAVITY = 9.80665;
 // A stride takes about a second, and its pushes cancel.
 const STRIDE_MS = 1000;
 // A gyroscope's own low-pass filter makes it about this late.

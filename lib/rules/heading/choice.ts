@@ -34,14 +34,13 @@ export const NO_SOURCES: Sources = {
 
 // Slower samples miss too much of each step. Android can hold an app to 5 a second.
 const SLOWEST_SAMPLE_MS = 125;
-const FEWEST_SAMPLES = 4;
 // Further than a plain compass strays in a clear field, or a phone in the hand from the way that its owner walks.
 const FAR_DEG = 45;
 // The system's heading is that of the top edge, which points nowhere on an upright phone.
-const STEEPEST_PLAIN_DEG = 60;
+const STEEPEST_PLAIN_DEG = 45;
 const CHECK_EVERY_MS = 250;
 const DISPUTE_MS = 4000;
-// A heading that runs wrong still crosses the right one now and then.
+// Agreement earns trust, but slowly: a heading that runs wrong still crosses the right one now and then.
 const AGREEMENT_WEIGHT = 0.25;
 const OFF_COURSE_MS = 4000;
 const CONFIRMED_DEG = 15;
@@ -52,10 +51,8 @@ const isFar = (a: number, b: number): boolean => Math.abs(shortTurn(a - b)) > FA
 const systemDeg = ({ degrees, steady }: NonNullable<Sources["system"]>, now: number): number =>
   now - steady.at >= HEADING_SILENCE_MS ? degrees : steady.degrees;
 
-function liveFusion({ fusion, fusionHeardAt }: Sources, now: number): Fusion | null {
-  if (!fusion || now - fusionHeardAt > 2 * MOTION_GAP_MS || fusion.samples < FEWEST_SAMPLES) return null;
-  return fusion.attitude.last.at - fusion.attitude.since <= fusion.samples * SLOWEST_SAMPLE_MS ? fusion : null;
-}
+const liveFusion = ({ fusion, fusionHeardAt }: Sources, now: number): Fusion | null =>
+  fusion && now - fusionHeardAt <= 2 * MOTION_GAP_MS && fusion.everyMs <= SLOWEST_SAMPLE_MS ? fusion : null;
 
 function compassOf(sources: Sources, now: number): { degrees: number; isUnsure: boolean } | null {
   const { system, declinationDeg, dispute } = sources;
@@ -76,7 +73,7 @@ function disputed({ system, declinationDeg, dispute }: Sources, fusion: Fusion, 
   const canTell = system && slantDeg(fusion.attitude) <= STEEPEST_PLAIN_DEG && isFieldClear(fusion);
   if (!canTell) return { ...dispute, checkedAt: now };
   const weight = isFar(fusion.degrees + declinationDeg, system.degrees) ? 1 : -AGREEMENT_WEIGHT;
-  const ms = Math.max(0, Math.min(2 * DISPUTE_MS, dispute.ms + weight * CHECK_EVERY_MS));
+  const ms = Math.max(-2 * DISPUTE_MS, Math.min(2 * DISPUTE_MS, dispute.ms + weight * CHECK_EVERY_MS));
   return { checkedAt: now, ms, isLost: dispute.isLost ? ms > 0 : ms >= DISPUTE_MS };
 }
 

@@ -9,7 +9,8 @@ export interface Fusion {
   /** Clockwise from magnetic north. */
   degrees: number;
   attitude: Attitude;
-  samples: number;
+  /** The recent time between samples. It starts long, so that a few have to prove it short. */
+  everyMs: number;
   gathering: Gathering;
   readings: Reading[];
   fit: FieldFit;
@@ -52,12 +53,13 @@ function started(sample: MotionSample, knownOffset: Vector): Fusion {
   const fit = fitField(readings, null, 0);
   const northDeg = northOf(fit, sample.at);
   const degrees = onCircle(facingDeg(attitude) - northDeg);
-  return { degrees, attitude, samples: 1, gathering, readings, fit, fits: 1, northDeg, pendingDeg: 0, knownOffset };
+  return { degrees, attitude, everyMs: MOTION_GAP_MS / 2, gathering, readings, fit, fits: 1, northDeg, pendingDeg: 0, knownOffset };
 }
 
 /** The gyroscope turns the heading at once. The magnetic field moves north, as far as it has behaved like the Earth's. */
 export function fuse(before: Fusion | null, sample: MotionSample): Fusion {
   if (!before) return started(sample, ZERO);
+  if (!Number.isFinite(sample.at + lengthOf(sample.force) + lengthOf(sample.spin) + lengthOf(sample.field))) return before;
   const { knownOffset } = before;
   const elapsed = sample.at - before.attitude.last.at;
   if (Math.abs(elapsed) > MOTION_GAP_MS)
@@ -80,8 +82,8 @@ export function fuse(before: Fusion | null, sample: MotionSample): Fusion {
   const pendingDeg = shortTurn(northOf(fit, sample.at) - driftedDeg);
   const northDeg = driftedDeg + (pendingDeg * elapsed) / (elapsed + Math.min(EASING_MS, youngMs));
   const degrees = onCircle(facingDeg(attitude) - northDeg);
-  const samples = before.samples + 1;
-  return { degrees, attitude, samples, gathering, readings, fit, fits, northDeg, pendingDeg, knownOffset };
+  const everyMs = before.everyMs + (elapsed - before.everyMs) / 5;
+  return { degrees, attitude, everyMs, gathering, readings, fit, fits, northDeg, pendingDeg, knownOffset };
 }
 
 const isEarthly = (strength: number): boolean => strength >= EARTH_STRENGTH.min && strength <= EARTH_STRENGTH.max;
@@ -94,11 +96,10 @@ export function isUnsure({ fit: { earth, support, spread }, pendingDeg }: Fusion
   return (support < FULL_SUPPORT && errorDeg > DOUBTFUL_DEG) || Math.abs(pendingDeg) > SETTLED_DEG;
 }
 
-/** Whether a plain compass should be right here. It goes by the field's strength, which no wrong axis or sign changes. */
-export function isFieldClear(fusion: Fusion): boolean {
-  const { readings, fit, knownOffset } = fusion;
-  const strength = lengthOf(readings.at(-1)!.field);
-  const alike = readings.filter(({ field }) => Math.abs(lengthOf(field) - strength) <= CLEAR_SPREAD * strength);
-  const hasOffset = !isUnsure(fusion) && lengthOf(plus(fit.offset, knownOffset)) > LARGE_OFFSET;
+/** Whether a plain compass should be right here. */
+export function isFieldClear({ readings, fit, knownOffset }: Fusion): boolean {
+  const { strength } = readings.at(-1)!;
+  const alike = readings.filter((each) => Math.abs(each.strength - strength) <= CLEAR_SPREAD * strength);
+  const hasOffset = fit.support >= FULL_SUPPORT && lengthOf(plus(fit.offset, knownOffset)) > LARGE_OFFSET;
   return isEarthly(strength) && alike.length >= CLEAR_SHARE * readings.length && !hasOffset;
 }

@@ -8,6 +8,8 @@ export interface Reading {
   field: Vector;
   /** From the phone's axes to the level frame. */
   pose: Matrix;
+  /** As the phone gave it, which no wrong axis or sign changes. */
+  strength: number;
   /** The seconds of evidence in it. */
   worth: number;
   /** How long the readings up to this one have said nothing new. */
@@ -25,7 +27,7 @@ export interface Gathering {
   hasMoved: boolean;
 }
 
-// A live magnetometer's noise is wider than this, in µT. Near steel, iOS repeats its last field, turned by the gyroscope.
+// A live magnetometer's noise is wider than this, in µT. iOS can repeat an old field, turned by the gyroscope.
 const FROZEN_RANGE = 0.4;
 // A hand at rest stays under these, in m/s² and rad/s. A step or a turn does not.
 const RESTING_PUSH = 0.7;
@@ -70,6 +72,7 @@ export function readingOf(sums: Gathering, { last, since }: Attitude, previous?:
     at: last.at - spanMs / 2,
     field: scaled(sums.field, 1 / sums.count),
     pose: plusMatrix(ZEROS, sums.pose, 1 / sums.count),
+    strength: (sums.weakest + sums.strongest) / 2,
     worth: (spanMs / 1000) * news * Math.min(1, (last.at - since + spanMs) / LEVELLED_MS),
     repeatedMs,
   };
