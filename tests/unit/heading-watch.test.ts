@@ -127,7 +127,7 @@ describe("the fused heading", () => {
   });
 
   test.each([
-    ["beside steel", { steel: (second) => ({ x: second > 10 ? 50 : 0, y: 0, z: 0 }) }, 10_000],
+    ["beside steel", { steel: (second) => ({ x: second > 13 ? 50 : 0, y: 0, z: 0 }) }, 13_000],
     ["on an upright phone", { pitchDeg: () => 88 }, 0],
     ["with a magnet on the phone", { offset: { x: 25, y: 0, z: 0 } }, 0],
   ])("holds against a system compass that is wrong %s", (_, walk, wrongFrom) => {
@@ -162,14 +162,17 @@ describe("the walking course", () => {
     expect(statuses.at(-1)).toBe("missing");
   });
 
-  test.each([[{ accuracyM: 40 }], [{ accuracyM: null }], [{ speedMps: 12 }], [{ speedMps: null }], [{ courseDeg: null }]])(
-    "is not taken from fixes with %o",
-    (fix) => {
-      const { walk, statuses } = watch();
-      walk(10, { courseDeg: 80, ...fix });
-      expect(statuses).toEqual(["missing"]);
-    },
-  );
+  test.each([
+    [{ accuracyM: 40 }],
+    [{ accuracyM: null }],
+    [{ speedMps: 12 }],
+    [{ speedMps: null }],
+    [{ courseDeg: null }],
+  ])("is not taken from fixes with %o", (fix) => {
+    const { walk, statuses } = watch();
+    walk(10, { courseDeg: 80, ...fix });
+    expect(statuses).toEqual(["missing"]);
+  });
 
   test("casts doubt on a compass that a straight walk contradicts, though not at a corner", () => {
     const { walk, sendReading, heading, statuses } = watch();

@@ -21,10 +21,7 @@ const LASTS_MS = 9000;
 const isLive = (course: Course | null, now: number): course is Course => course !== null && now - course.at < LASTS_MS;
 
 /** Null when the fix shows no walk, or is too rough to tell. */
-export function followCourse(
-  last: Course | null,
-  { at, courseDeg = null, speedMps, accuracyM }: Fix & { courseDeg?: number | null },
-): Course | null {
+export function followCourse(last: Course | null, { at, courseDeg, speedMps, accuracyM }: Fix): Course | null {
   const isWalking = speedMps !== null && speedMps >= WALKING_MPS.min && speedMps <= WALKING_MPS.max;
   if (courseDeg === null || !isWalking || (accuracyM ?? Infinity) > ROUGHEST_FIX_M) return null;
   if (!isLive(last, at)) return { degrees: courseDeg, at, since: at, straightSince: at };

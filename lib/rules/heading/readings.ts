@@ -47,13 +47,13 @@ export const emptyGathering = (from: number): Gathering => ({
   hasMoved: false,
 });
 
-export function gather(sums: Gathering, { last, rotation, gravity }: Attitude, knownOffset: Vector): Gathering {
+export function gather(sums: Gathering, { last, rotation, gravity }: Attitude): Gathering {
   const pose = matrixOf(rotation);
   const strength = lengthOf(last.field);
   return {
     from: sums.from,
     count: sums.count + 1,
-    field: plus(sums.field, applied(pose, plus(last.field, knownOffset, -1))),
+    field: plus(sums.field, applied(pose, last.field)),
     pose: plusMatrix(sums.pose, pose, 1),
     weakest: Math.min(sums.weakest, strength),
     strongest: Math.max(sums.strongest, strength),
