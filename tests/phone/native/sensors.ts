@@ -30,7 +30,8 @@ export function sensorModules(nativeModule) {
   const emit = (name, event) => state.lacking.includes(name) || modules[name].emit(EVENTS[name], event);
 
   return {
-    modules,
+    // The package loads every sensor, and jest-expo has no stand-in for this one.
+    modules: { ...modules, ExpoLightSensor: nativeModule() },
     state,
     askPermission,
     running: () => Object.keys(EVENTS).filter((name) => modules[name].listenerCount(EVENTS[name]) > 0),
