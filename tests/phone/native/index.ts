@@ -68,12 +68,12 @@ export const phone = {
     const { File } = fileSystem();
     const isAndroid = require("react-native").Platform.OS === "android";
     const file = new File(isAndroid ? "content://drive/document/1" : "file:///mock/tmp/app-Inbox/backup.zip");
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-    modules.ExpoDocumentPicker.getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
-      canceled: false,
-      assets: [{ uri: copyToCacheDirectory ? writeCacheFile("DocumentPicker", bytes) : file.uri, name: "backup" }],
-    }));
+    modules.ExpoDocumentPicker.getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+      const uri = copyToCacheDirectory ? writeCacheFile("DocumentPicker", bytes) : file.uri;
+      return { canceled: false, assets: [{ uri, name: "backup" }] };
+    });
     return file.uri;
   },
 };
