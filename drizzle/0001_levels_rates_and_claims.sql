@@ -42,6 +42,7 @@ ALTER TABLE `places` ADD `is_work` integer DEFAULT false NOT NULL;--> statement-
 ALTER TABLE `places` ADD `hourly_cents` integer;--> statement-breakpoint
 ALTER TABLE `places` ADD `daily_max_cents` integer;--> statement-breakpoint
 ALTER TABLE `places` ADD `rate_currency` text;--> statement-breakpoint
+ALTER TABLE `regions` ADD `gap_zooms` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `timers` ADD `duration_min` integer;--> statement-breakpoint
 ALTER TABLE `timers` ADD `walk_min` integer;--> statement-breakpoint
 UPDATE `sessions` SET `type_chosen` = true WHERE `type` <> 'other';--> statement-breakpoint

@@ -168,6 +168,7 @@ export const regions = sqliteTable("regions", {
   bounds: json("bounds").$type<Bounds>().notNull(),
   minZoom: integer("min_zoom").notNull(),
   maxZoom: integer("max_zoom").notNull(),
+  gapZooms: json("gap_zooms").$type<number[]>().notNull().default([]),
   tilePx: integer("tile_px").notNull(),
   credit: text("credit").notNull(),
   sizeBytes: integer("size_bytes").notNull(),

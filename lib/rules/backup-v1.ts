@@ -60,5 +60,9 @@ export const UPGRADES_FROM_V1: { [Kind in keyof Rows]?: (row: Rows[Kind]) => obj
   }),
   sessions: (row) => ({ ...row, entrance: null, level: null, typeChosen: row.type !== "other", isWork: false }),
   timers: (row) => ({ ...row, durationMin: null, walkMin: null }),
-  regions: (row) => ({ ...row, failure: row.failure ? { key: "error.quoted", values: { text: row.failure } } : null }),
+  regions: (row) => ({
+    ...row,
+    gapZooms: [],
+    failure: row.failure ? { key: "error.quoted", values: { text: row.failure } } : null,
+  }),
 };

@@ -143,6 +143,8 @@ export const regionRecord = z.object({
   bounds: z.object({ n: latitude, s: latitude, e: longitude, w: longitude }),
   minZoom: zoomLevel,
   maxZoom: zoomLevel,
+  /** The lower zooms whose tiles show through where the source had no closer one. */
+  gapZooms: z.array(zoomLevel).check(z.maxLength(22)),
   tilePx: wholeBetween(1, 4096),
   credit: z.string().check(z.maxLength(MAX_LENGTH.credit)),
   sizeBytes: z.int().check(z.gte(0)),
