@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
+import { LINK_SCHEME } from "./constants/links";
 import { version } from "./package.json";
 import { palettes } from "./theme.config";
 
@@ -34,6 +35,7 @@ const config: ExpoConfig = {
   name: "Car Finder",
   slug: "car-parking-location-finder",
   version,
+  scheme: LINK_SCHEME,
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
@@ -99,6 +101,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: dark.page },
       },
     ],
+    "./plugins/with-shortcuts",
     "expo-font",
     "expo-localization",
     "expo-sqlite",

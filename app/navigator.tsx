@@ -6,7 +6,7 @@ import {
   type LinkingOptions,
   type RouteProp,
 } from "@react-navigation/native";
-import { createElement, useEffect, useState, type ComponentType, type ReactElement } from "react";
+import { createElement, useState, type ComponentType, type ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { CrashGuard } from "@/components/crash-guard";
@@ -16,7 +16,8 @@ import { AudibleContext } from "@/components/ui/alert";
 import { isTab, type Routes } from "@/constants/routes";
 import { dropWhatWasLeft } from "@/hooks/core/feedback";
 import { navigation, routes, useScreensKey } from "@/hooks/core/routes";
-import { ShowingContext, useApp } from "@/hooks/core/use-app";
+import { ShowingContext } from "@/hooks/core/use-app";
+import { useOpenings } from "@/hooks/parking/use-links";
 import { t } from "@/lib/strings";
 
 import { SCREENS } from "./screens";
@@ -53,13 +54,13 @@ function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   );
 }
 
-export function Navigator(): ReactElement {
-  const { reminders } = useApp();
-  const [isReady, setIsReady] = useState(false);
-  useEffect(() => {
-    if (isReady) return reminders.onOpen((id) => routes.open("Guide", { id }));
-  }, [isReady, reminders]);
+function Openings(): null {
+  useOpenings();
+  return null;
+}
 
+export function Navigator(): ReactElement {
+  const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
       ref={navigation}
@@ -78,6 +79,7 @@ export function Navigator(): ReactElement {
           <Tabs.Screen key={name} name={name} component={Scene} />
         ))}
       </Tabs.Navigator>
+      {isReady && <Openings />}
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { VisitScreen } from "./history/visit";
 import { GuideScreen } from "./parking/guide";
 import { MarkScreen } from "./parking/mark";
 import { ParkingScreen } from "./parking/parking";
+import { SharedSpotScreen } from "./parking/shared-spot";
 import { AddAreaScreen } from "./settings/add-area";
 import { AreasScreen } from "./settings/areas";
 import { MapSourceScreen } from "./settings/map-source";
@@ -29,6 +30,7 @@ export const SCREENS: {
   Settings: () => SettingsScreen,
   Parking: () => ParkingScreen,
   Mark: () => MarkScreen,
+  SharedSpot: () => SharedSpotScreen,
   Guide: () => GuideScreen,
   Visit: () => VisitScreen,
   EditVisit: () => EditVisitScreen,

@@ -8,6 +8,8 @@ export type Routes = {
   Parking: { id: string; reused?: { visitId?: string } };
   /** Moves the pin of a parking, or with no id parks a vehicle: the given one, or else the chosen. */
   Mark: { id: string | null; vehicleId?: string };
+  /** The path of a link that shares a spot. */
+  SharedSpot: { path: string };
   Guide: { id: string };
   Visit: { id: string };
   EditVisit: { id: string };

@@ -19,6 +19,7 @@ import { routes } from "@/hooks/core/routes";
 import { useOtherApps } from "@/hooks/core/use-other-apps";
 import { useParking } from "@/hooks/core/use-overview";
 import { useEndParking } from "@/hooks/history/use-leaving";
+import { useShareSpot } from "@/hooks/parking/use-links";
 import { useHabits, useReusedVisit } from "@/hooks/parking/use-session";
 import { useDetailsForm, type DetailsForm } from "@/hooks/parking/use-session-form";
 import type { ShownParking } from "@/lib/actions/overview";
@@ -36,6 +37,7 @@ function Details({ parking, reused, form }: Props & { form: DetailsForm }): Reac
   const [isTimerOpen, setIsTimerOpen] = useState(false);
   const [habits, reusedVisit] = [useHabits(place?.id), useReusedVisit(reused?.visitId)];
   const [end, { openMapApp }, destination] = [useEndParking(session.id), useOtherApps(), destinationOf(session)];
+  const share = useShareSpot(parking);
   const levels = levelsOf([reusedVisit?.level ?? null, ...(habits?.levels ?? [])]);
   return (
     <>
@@ -56,6 +58,7 @@ function Details({ parking, reused, form }: Props & { form: DetailsForm }): Reac
         {destination && (
           <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(destination)} />
         )}
+        <Row icon="ios-share" title={t("share.spot")} onPress={share} />
         <Row
           icon="logout"
           tone="danger"

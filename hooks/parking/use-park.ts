@@ -1,16 +1,18 @@
 import { useStore } from "zustand";
 
-import { ask, showNotice, type Question } from "@/hooks/core/feedback";
+import { ask, showError, showNotice, type Question } from "@/hooks/core/feedback";
 import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useRun } from "@/hooks/core/use-command";
 import { discardOpenForms } from "@/hooks/core/use-form";
 import { announceEnded } from "@/hooks/history/use-leaving";
 import type { Wait } from "@/lib/actions/await-fix";
+import type { Context } from "@/lib/actions/context";
 import { park, type ParkOutcome, type ParkQuestion, type Way } from "@/lib/actions/park";
 import type { Undoable } from "@/lib/actions/undoable";
 import { lightTap } from "@/lib/device/haptics";
 import { clockText, positionText, whereText } from "@/lib/format";
+import type { Session } from "@/lib/rules/records";
 import { NO_SPOT } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
@@ -42,12 +44,14 @@ const leavingFirst = (replacement: Undoable): Undoable => ({
   },
 });
 
+type NextStep = (context: Context, parked: Session) => Promise<void>;
+
 /** Each parks the given vehicle, or the chosen one, and opens the new parking. */
 export interface Parker {
   here(vehicleId?: string): Promise<void>;
   at(
     spot: Extract<Way, { kind: "spot" }>["spot"],
-    options?: { vehicleId?: string; isUnconfirmed?: boolean },
+    options?: { vehicleId?: string; isUnconfirmed?: boolean; andThen?: NextStep },
   ): Promise<void>;
   withoutPosition(vehicleId?: string): Promise<void>;
   againAtVisit(id: string, vehicleId?: string): Promise<void>;
@@ -58,7 +62,7 @@ export function usePark(): Parker {
   // A wait can last while the user tries again, and the action itself refuses to park a vehicle twice.
   const run = useRun();
 
-  function start(way: Way, vehicleId?: string): Promise<void> {
+  function start(way: Way, vehicleId?: string, andThen?: NextStep): Promise<void> {
     let outcome: ParkOutcome;
     return run(
       async (context, isStillHere) => {
@@ -67,6 +71,8 @@ export function usePark(): Parker {
         outcome = await park(context, way, { vehicleId, agree });
         if (outcome.kind !== "saved") return;
         lightTap();
+        // The parking is saved, so this neither holds it up nor fails it.
+        andThen?.(context, outcome.session).catch(showError);
         const { replacement } = outcome;
         if (replacement)
           void announceEnded(context, replacement.endedId, t("park.replaced"), leavingFirst(replacement));
@@ -84,7 +90,8 @@ export function usePark(): Parker {
   }
   return {
     here: (vehicleId) => start({ kind: "here" }, vehicleId),
-    at: (spot, options) => start({ kind: "spot", spot, isUnconfirmed: options?.isUnconfirmed }, options?.vehicleId),
+    at: (spot, options) =>
+      start({ kind: "spot", spot, isUnconfirmed: options?.isUnconfirmed }, options?.vehicleId, options?.andThen),
     withoutPosition: (vehicleId) => start({ kind: "spot", spot: NO_SPOT }, vehicleId),
     againAtVisit: (id, vehicleId) => start({ kind: "visit", id }, vehicleId),
     againAtPlace: (id, vehicleId) => start({ kind: "place", id }, vehicleId),

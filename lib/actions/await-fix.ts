@@ -86,6 +86,5 @@ export function parkAtFix(context: Context, request: ParkRequest): Promise<Parke
       else if (isSearching && now.latest !== before.latest) consider(now.latest);
     });
     consider(locator.state.getState().latest);
-    if (!locator.state.getState().isForeground) controls.saveNow();
   });
 }

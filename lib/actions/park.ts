@@ -44,6 +44,8 @@ function subjectOf({ store }: Context, vehicleId: string | undefined): Promise<P
 /** Every way of parking: which vehicle, what to ask first, and how the spot is found. */
 export async function park(context: Context, way: Way, { vehicleId, agree }: ParkOptions): Promise<ParkOutcome> {
   const { store, locator, waiting } = context;
+  // A link or the system's prompt can find the app not yet in front, which is no locking.
+  const isInHand = locator.state.getState().isForeground && locator.state.getState().access === "granted";
   const question = await subjectOf(context, vehicleId);
   const request = { vehicleId: question.vehicle.id, replacing: question.replaced?.session.id ?? null };
   if (way.kind === "here" && locator.state.getState().access !== "granted" && (await locator.request()) !== "granted") {
@@ -59,7 +61,9 @@ export async function park(context: Context, way: Way, { vehicleId, agree }: Par
     ownWait()?.cancel();
     // Another vehicle's tap is not lost to this one.
     waiting.getState()?.saveNow();
-    const parked = await parkAtFix(context, request);
+    const parking = parkAtFix(context, request);
+    if (isInHand && !locator.state.getState().isForeground) ownWait()?.saveNow();
+    const parked = await parking;
     return parked ? { kind: "saved", ...parked } : { kind: "cancelled" };
   }
   ownWait()?.stopSearching();

@@ -5,6 +5,7 @@ import { documents } from "./documents";
 import { files } from "./files";
 import { geocoder } from "./geocoder";
 import { images } from "./images";
+import { links } from "./links";
 import { location } from "./location";
 import { motion } from "./motion";
 import { network } from "./network";
@@ -27,4 +28,5 @@ export const realDevices = (): Devices => ({
   documents,
   images,
   otherApps,
+  links,
 });

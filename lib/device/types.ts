@@ -6,6 +6,7 @@ import type { Documents } from "./documents.types";
 import type { FileStore } from "./files.types";
 import type { Geocoder } from "./geocoder.types";
 import type { Images } from "./images.types";
+import type { Links } from "./links.types";
 import type { LocationDevice } from "./location.types";
 import type { MotionDevice } from "./motion.types";
 import type { Network } from "./network.types";
@@ -37,4 +38,5 @@ export interface Devices {
   documents: Documents;
   images: Images;
   otherApps: OtherApps;
+  links: Links;
 }

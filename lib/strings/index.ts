@@ -4,6 +4,7 @@ import { compass } from "./compass";
 import { csv } from "./csv";
 import { guide } from "./guide";
 import { history } from "./history";
+import { links } from "./links";
 import { maps } from "./maps";
 import { mark } from "./mark";
 import { measures } from "./measures";
@@ -23,6 +24,7 @@ const english = {
   ...csv,
   ...guide,
   ...history,
+  ...links,
   ...maps,
   ...mark,
   ...measures,

@@ -81,3 +81,18 @@ test("the Maps key comes from the build's environment, and the app is told wheth
 test("a malformed map source stops the build", () => {
   expect(() => introspect({ EXPO_PUBLIC_TILE_URL: "https://example.com/tiles" })).toThrow(/must hold \{z\}/);
 });
+
+test("both phones open the app's links, and Android's icon has the two shortcuts", () => {
+  const [activity] = application.activity;
+  expect(ios.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain("carfinder");
+  expect(activity["intent-filter"].flatMap(({ data = [] }) => data.map(({ $ }) => $["android:scheme"]))).toEqual([
+    "carfinder",
+  ]);
+  expect(activity["meta-data"]).toEqual([
+    { $: { "android:name": "android.app.shortcuts", "android:resource": "@xml/shortcuts" } },
+  ]);
+  const labels = config._internal.modResults.android.strings.resources.string.filter(({ $ }) =>
+    $.name.startsWith("shortcut_"),
+  );
+  expect(labels.map(({ _ }) => _)).toEqual(["Park here", "Guide me"]);
+});

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { showError, showNotice, showProblem, useFeedback } from "@/hooks/core/feedback";
+import { routes } from "@/hooks/core/routes";
+import { useApp } from "@/hooks/core/use-app";
+import { useRun } from "@/hooks/core/use-command";
+import { useSettings } from "@/hooks/core/use-overview";
+import { loadOverview, type Overview, type ShownParking } from "@/lib/actions/overview";
+import { parkingOf, shareText, usableEnd } from "@/lib/actions/share";
+import { setTimer } from "@/lib/actions/timers";
+import { readLink, vehicleNamed, type SharedSpot } from "@/lib/rules/links";
+import type { Vehicle } from "@/lib/rules/records";
+import { refuse } from "@/lib/rules/refusal";
+import { t } from "@/lib/strings";
+
+import { usePark } from "./use-park";
+
+/** With no vehicle named, the chosen one's parking, or else the newest. */
+function parkingFor(named: Vehicle | null, { parkings, chosenVehicle }: Overview): ShownParking {
+  const own = parkings.find(({ vehicle }) => vehicle.id === (named ?? chosenVehicle)?.id);
+  return own ?? (named ? refuse("link.notParked", { name: named.name }) : (parkings[0] ?? refuse("nearby.emptyTitle")));
+}
+
+/** Follows the links and reminders that open the app. Call it once the navigator is ready. */
+export function useOpenings(): void {
+  const { links, reminders } = useApp();
+  const [run, park] = [useRun(), usePark()];
+  const follow = useEffectEvent((path: string) => {
+    if (useFeedback.getState().longJob) return showProblem(t("link.busy"));
+    void run(async (context) => {
+      const link = readLink(path);
+      if (!link) return;
+      if (link.kind === "spot") return routes.open("SharedSpot", { path });
+      const overview = await loadOverview(context);
+      const named = link.vehicle === null ? null : vehicleNamed(link.vehicle, overview.vehicles);
+      if (link.kind === "guide") return routes.open("Guide", { id: parkingFor(named, overview).session.id });
+      routes.home();
+      await park.here(named?.id);
+    });
+  });
+  useEffect(() => links.onOpen((path) => follow(path)), [links]);
+  useEffect(() => reminders.onOpen((id) => routes.open("Guide", { id })), [reminders]);
+}
+
+export function useShareSpot(parking: ShownParking): () => void {
+  const [run, { units }] = [useRun(), useSettings()];
+  return () =>
+    void run(async (context) => {
+      // Read again, since the note may have been stored only just now.
+      const latest = (await loadOverview(context)).parkings.find(({ session }) => session.id === parking.session.id);
+      // Not awaited: a share sheet may never report back.
+      context.links
+        .shareText(shareText(context, latest ?? refuse("error.parkingEnded"), units))
+        .then((way) => way === "copied" && showNotice(t("share.copied")), showError);
+    });
+}
+
+/** Parks a vehicle at a shared spot, with the timer that came with it. */
+export function useSharedSpot(spot: SharedSpot): (vehicleId: string) => void {
+  const [park, { defaultLeadMin }] = [usePark(), useSettings()];
+  return (vehicleId) =>
+    void park.at(parkingOf(spot), {
+      vehicleId,
+      async andThen(context, { id }) {
+        const end = usableEnd(spot, context.clock.now());
+        if (end !== null) await setTimer(context, id, end, defaultLeadMin);
+      },
+    });
+}

@@ -1,0 +1,28 @@
+export const links = {
+  "share.spot": "Share spot",
+  "share.copied": "The spot is copied. Paste it into a message.",
+  "share.place": "The car is at {place}",
+  "share.parked": "Where the car is parked",
+  "share.until": "Parking time ends {day}, {time}",
+  "share.entrance": "The map shows the entrance",
+  "share.rough": "The position is only good to ±{accuracy}",
+  "share.map": "Map: {link}",
+  "share.app": "In the app: {link}",
+
+  "shared.title": "Shared spot",
+  "shared.question": "Park {name} at this spot?",
+  "shared.park": "Park {name} here",
+  "shared.timerEnd": "Timer ends",
+  "shared.timerEnded": "Time ran out",
+
+  "link.unknown": "The app does not know this link. It opens park, guide and spot links.",
+  "link.tooLong": "This link is too long. The limit is {max} characters.",
+  "link.badPart": "This link is damaged: its “{part}” cannot be read.",
+  "link.longPart": "This link's “{part}” is longer than the app allows.",
+  "link.empty": "This link holds no spot.",
+  "link.onlyVehicle": "This link can name only a vehicle, as in park?vehicle=Van.",
+  "link.noVehicle": "No vehicle has the name or plate “{name}”.",
+  "link.severalVehicles": "Several vehicles are called “{name}”. Rename one, or give its plate.",
+  "link.notParked": "{name} is not parked.",
+  "link.busy": "The link was not opened, since the app was busy. Open it again.",
+} as const;
