@@ -45,11 +45,15 @@ const SURE_PAIRS = [
 ].map((sources) => sources.map(inMessage));
 // Three decimals can also be two prices in dinars, or in thousands.
 const ROUGH_PAIR = inMessage(pair(decimalDegrees(3)));
-const LONE_PAIRS = [...lettered(ANY), pair(`${DEGREES}${FRACTION}?`), pair(MARKED)].map(
-  (source) => new RegExp(`^[([]?${source}[)\\]]?$`, "i"),
-);
-// "O" is east in German, and west in French and Spanish.
-const STRAY_LETTER = { before: /(?:^|[^\w'])[NSEWO] ?$/, after: /^ ?[NSEWO](?![\w'])/ };
+const LONE_PAIRS = [
+  ...lettered(ANY),
+  pair(`${DEGREES}${FRACTION}?`),
+  pair(MARKED),
+  pair(`${DEGREES} ${SIXTIETHS}${FRACTION}`),
+  pair(`${DEGREES} ${SIXTIETHS} ${SIXTIETHS}${FRACTION}?`),
+].map((source) => new RegExp(`^[([]?${source}[)\\]]?$`, "i"));
+// "O" is east in German, and west in French and Spanish. A dash and a space can be a bullet or a minus.
+const STRAY_LETTER = { before: /(?:^|[^\w'])[NSEWO] ?$|^- $/, after: /^ ?[NSEWO](?![\w'])/ };
 const HALF_LETTERED = inMessage(pair(`${PRECISE} ?${LETTER}`, PRECISE));
 
 /** One form of each digit, degree sign, quote mark, minus and space. */

@@ -58,7 +58,7 @@ export const isCurrencyMark = (typed: string): boolean => codesInUse().some((cod
 
 /** A currency's code, typed as itself or as a sign that only one currency has. */
 export function readCurrency(typed: string): string {
-  const code = fold(typed).trim().toUpperCase();
+  const code = fold(typed).trim().toUpperCase().replace(/^RMB$/, "CNY");
   // The table of signs also knows withdrawn currencies, which old visits were paid in.
   if (/^[A-Z]{3}$/.test(code))
     return signOf(code) || codesInUse().includes(code) ? code : refuse("cost.unknownCurrency", { code });

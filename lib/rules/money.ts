@@ -15,7 +15,7 @@ const MAX_TYPED_LENGTH = 40;
 const MARKED = /^(\D*(?:\p{L}\.|\/\.|[^\d .,]))? ?([.,]?\d(?:[\d .,'’]*\d)?[.,]?) ?(\D*)$/u;
 const MARK_FOR_DECIMALS = /^(\d+) ?(\p{Sc}) ?(\d\d)$/u;
 // "3.–", "3,-" and "50/-" say that there are no cents.
-const NO_CENTS = /(\d)[.,/:] ?[-–—]+/;
+const NO_CENTS = /(\d[.,]|\d(?=[/:]))[/:]? ?[-–—]+/;
 // In thousands, or in India's lakhs and crores.
 const GROUPED = /^[1-9]\d{0,2}([\s.,'’])(?:(?:\d{3}\1)*|(?:\d\d\1)+)\d{3}$/;
 
@@ -35,7 +35,8 @@ function splitNumber(number: string, currency: string): [whole: string, fraction
 function checkMark(mark: string, currency: string): void {
   if (/[-−–]/.test(mark)) refuse("cost.negative");
   if (!mark || markFits(mark, currency)) return;
-  refuse(isCurrencyMark(mark) ? "cost.otherCurrency" : "cost.notNumber", { mark, currency });
+  // A lone letter is more often thousands or pence than the sign of a kyat or a pula.
+  refuse(!/^[a-z]$/i.test(mark) && isCurrencyMark(mark) ? "cost.otherCurrency" : "cost.notNumber", { mark, currency });
 }
 
 /** A typed amount of the currency, in whole hundredths. 0 is free. */

@@ -34,6 +34,7 @@ describe("an amount", () => {
       350,
     ]),
     ["€.50", "EUR", 50],
+    ["1.000,-", "EUR", 100000],
     ["3,- €", "EUR", 300],
     ["Fr. 3.–", "CHF", 300],
     ["20 kr.", "DKK", 2000],
@@ -62,7 +63,8 @@ describe("an amount", () => {
     ["US$5", "CAD", "says “US$”"],
     ["R$5", "USD", "says “R$”"],
     ["€5 USD", "USD", "says “€”"],
-    ["80p", "GBP", "says “p”"],
+    ["80p", "GBP", "in digits"],
+    ["5k", "VND", "in digits"],
     ["۵۰۰۰ تومان", "IRR", "in digits"],
     ["€-3", "EUR", "negative"],
     ["−€3", "EUR", "negative"],
@@ -76,6 +78,7 @@ describe("an amount", () => {
   );
 
   test("takes a currency by a sign that no other has", () => {
+    expect(readCost("2", "rmb").costCurrency).toBe("CNY");
     expect(readCost("2", "€").costCurrency).toBe("EUR");
     expect(readCost("2", "ｊｐｙ").costCurrency).toBe("JPY");
     expect(() => readCost("2", "£")).toThrow("three letters");

@@ -39,6 +39,8 @@ describe("60.1699, 24.9384 is read from", () => {
       60 10 11.64 N 24 56 18.24 E
       60:10:11.64N 24:56:18.24E
       N 60° 10.194 E 024° 56.304
+      60 10.194, 24 56.304
+      60 10 11.64, 24 56 18.24
       N 60 10.194 E 24 56.304
       60°10,194'N 24°56,304'E
       Longitude: 24.9384, Latitude: 60.1699
@@ -120,6 +122,8 @@ test.each([
   ["Level 2, 14.30, 3.50 €", /No coordinates/],
   ["It was 20° 25° all day", /No coordinates/],
   ["60°10'", /No coordinates/],
+  ["12:30 14:45", /No coordinates/],
+  ["- 34.6037, -58.3816", /minus signs/],
   ["60,17", /commas/],
   ["60,17,24", /commas/],
   ["151.2093, -33.8688", /Latitude comes first/],
