@@ -2,7 +2,9 @@ import type { ComponentType } from "react";
 
 import type { Routes } from "@/constants/routes";
 
+import { AddCostScreen } from "./history/add-cost";
 import { EditVisitScreen } from "./history/edit-visit";
+import { MissedVisitScreen } from "./history/missed-visit";
 import { PlaceScreen } from "./history/place";
 import { VisitScreen } from "./history/visit";
 import { GuideScreen } from "./parking/guide";
@@ -34,6 +36,8 @@ export const SCREENS: {
   Guide: () => GuideScreen,
   Visit: () => VisitScreen,
   EditVisit: () => EditVisitScreen,
+  AddCost: () => AddCostScreen,
+  MissedVisit: () => MissedVisitScreen,
   Place: () => PlaceScreen,
   Vehicle: () => VehicleScreen,
   Areas: () => AreasScreen,

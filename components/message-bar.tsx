@@ -6,6 +6,7 @@ import { useRun } from "@/hooks/core/use-command";
 import { useReminderFault } from "@/hooks/parking/use-timer";
 import { t } from "@/lib/strings";
 
+import { ForgottenEndQuestion } from "./history/forgotten-end";
 import { AlertText } from "./ui/alert";
 import { Button, IconButton } from "./ui/button";
 import { Icon } from "./ui/icon";
@@ -52,6 +53,7 @@ export function MessageBar(): ReactElement {
   }
   return (
     <>
+      <ForgottenEndQuestion />
       {problem && <MessageRow isProblem {...problem} onDismiss={clearProblem} />}
       {reminderFault && <MessageRow isProblem {...reminderFault} />}
       {notice && <MessageRow {...notice} onDismiss={clearNotice} />}

@@ -13,6 +13,9 @@ export type Routes = {
   Guide: { id: string };
   Visit: { id: string };
   EditVisit: { id: string };
+  /** `isForReceipt` leaves the keyboard down. */
+  AddCost: { id: string; isForReceipt?: boolean };
+  MissedVisit: { placeId: string };
   Place: { id: string };
   Vehicle: { id: string | null };
   Areas: undefined;

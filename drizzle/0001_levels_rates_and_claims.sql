@@ -32,10 +32,10 @@ INSERT INTO `__new_sessions`(`id`, `vehicle_id`, `place_id`, `lat`, `lng`, `accu
 DROP TABLE `sessions`;--> statement-breakpoint
 ALTER TABLE `__new_sessions` RENAME TO `sessions`;--> statement-breakpoint
 CREATE UNIQUE INDEX `one_active_per_vehicle` ON `sessions` (`vehicle_id`) WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX `sessions_by_time` ON `sessions` (`status`,`month`,`started_at`,`id`,`place_id`,`search`);--> statement-breakpoint
+CREATE INDEX `sessions_by_time` ON `sessions` (`status`,`month`,`started_at`,`id`,`is_work`,`cost_currency`,`type`,`place_id`,`search`);--> statement-breakpoint
 CREATE INDEX `sessions_by_place` ON `sessions` (`place_id`,`status`,`month`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_vehicle` ON `sessions` (`vehicle_id`,`started_at`);--> statement-breakpoint
-CREATE INDEX `sessions_for_totals` ON `sessions` (`status`,`month`,`vehicle_id`,`cost_currency`,`cost_cents`,`type`,`day`,`place_id`,`search`);--> statement-breakpoint
+CREATE INDEX `sessions_for_totals` ON `sessions` (`status`,`month`,`vehicle_id`,`cost_currency`,`cost_cents`,`is_work`,`type`,`day`,`place_id`,`search`);--> statement-breakpoint
 CREATE INDEX `sessions_awaiting_address` ON `sessions` (`address_pending`) WHERE address_pending = 1;--> statement-breakpoint
 ALTER TABLE `places` ADD `is_placed_by_hand` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `places` ADD `is_work` integer DEFAULT false NOT NULL;--> statement-breakpoint

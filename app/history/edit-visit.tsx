@@ -1,56 +1,33 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 
+import { LikelyEndChoices } from "@/components/history/forgotten-end";
+import { MomentField } from "@/components/history/moment-field";
 import { PlaceChooser } from "@/components/history/place-chooser";
 import { DetailsFields } from "@/components/parking/details-fields";
 import { LevelField } from "@/components/parking/level-field";
+import { PhotoField } from "@/components/parking/photo-field";
 import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
-import { Labelled } from "@/components/ui/field";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { WhenInput } from "@/components/ui/when-input";
 import { WithSession } from "@/components/with-session";
 import type { Routes } from "@/constants/routes";
 import { routes } from "@/hooks/core/routes";
+import { useHindsight } from "@/hooks/history/use-leaving";
 import { useStayForm } from "@/hooks/history/use-stay-form";
 import { useVisitCommands } from "@/hooks/history/use-visit-commands";
 import type { SessionDetails } from "@/hooks/parking/use-session";
 import { useDetailsForm } from "@/hooks/parking/use-session-form";
 import { placeText, zoneText } from "@/lib/format";
 import { destinationOf } from "@/lib/rules/spots";
-import type { WallTime } from "@/lib/rules/zoned-time";
+import { wallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
-interface MomentProps {
-  label: string;
-  value: WallTime;
-  error?: string;
-  onChange(value: WallTime): void;
-}
-
-function MomentField({ label, value, error, onChange }: MomentProps): ReactElement {
-  return (
-    <Labelled label={label} error={error}>
-      <View className="flex-row flex-wrap gap-2">
-        {(["date", "time"] as const).map((mode) => (
-          <WhenInput
-            key={mode}
-            mode={mode}
-            label={t(`visit.${mode}Of`, { label })}
-            value={value[mode]}
-            onChange={(part) => onChange({ ...value, [mode]: part })}
-          />
-        ))}
-      </View>
-    </Labelled>
-  );
-}
-
-function EditVisit({ session, place }: SessionDetails): ReactElement {
+function EditVisit({ session, place, photos }: SessionDetails): ReactElement {
   const [details, stay] = [useDetailsForm(session), useStayForm(session)];
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
   const { moveToPlace } = useVisitCommands(session.id);
+  const [hindsight, spot] = [useHindsight(session.id), destinationOf(session)];
   function move(to: Parameters<typeof moveToPlace>[0]): void {
     setIsChoosingPlace(false);
     moveToPlace(to);
@@ -71,6 +48,10 @@ function EditVisit({ session, place }: SessionDetails): ReactElement {
         error={stay.errors.stay}
         onChange={(end) => stay.set({ end })}
       />
+      {hindsight && (
+        <LikelyEndChoices {...hindsight} onChoose={(at) => stay.choose({ end: wallTime(at, session.timeZone) })} />
+      )}
+      <PhotoField sessionId={session.id} photos={photos} />
       <RowGroup>
         <Row
           icon="place"
@@ -81,11 +62,13 @@ function EditVisit({ session, place }: SessionDetails): ReactElement {
       </RowGroup>
       {isChoosingPlace && (
         <Sheet title={t("visit.moveTitle")} onClose={() => setIsChoosingPlace(false)}>
-          <RowGroup>
-            <Row icon="add-location-alt" title={t("visit.newPlace")} onPress={() => move("new")} />
-            {place && <Row icon="location-off" title={t("visit.noPlace")} onPress={() => move("none")} />}
-          </RowGroup>
-          <PlaceChooser near={destinationOf(session)} exceptId={session.placeId} onChoose={move} />
+          {(spot || place) && (
+            <RowGroup>
+              {spot && <Row icon="add-location-alt" title={t("visit.newPlace")} onPress={() => move("new")} />}
+              {place && <Row icon="location-off" title={t("visit.noPlace")} onPress={() => move("none")} />}
+            </RowGroup>
+          )}
+          <PlaceChooser near={spot} exceptId={session.placeId} onChoose={move} />
         </Sheet>
       )}
     </Screen>

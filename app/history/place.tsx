@@ -12,6 +12,7 @@ import { IconButton } from "@/components/ui/button";
 import { Field } from "@/components/ui/field";
 import { Fact, Row, RowGroup } from "@/components/ui/row";
 import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
 import { useTotals, useVisits } from "@/hooks/history/use-history";
 import { usePlace, usePlaceCommands, usePlaceForm } from "@/hooks/history/use-places";
 import { usePark } from "@/hooks/parking/use-park";
@@ -54,6 +55,11 @@ function PlaceDetails({ place }: { place: KnownPlace }): ReactElement {
         onChangeText={(note) => set({ note })}
       />
       <RowGroup>
+        <Row
+          icon="more-time"
+          title={t("missed.title")}
+          onPress={() => routes.open("MissedVisit", { placeId: place.id })}
+        />
         <Row icon="merge-type" title={t("place.merge")} onPress={() => setIsMerging(true)} />
         <Row icon="delete-outline" tone="danger" title={t("place.forget")} onPress={forget} />
       </RowGroup>

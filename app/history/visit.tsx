@@ -4,7 +4,7 @@ import { ReuseBar } from "@/components/history/reuse-bar";
 import { parkingPin } from "@/components/map/pins";
 import { SpotMap } from "@/components/map/spot-map";
 import { noteFromText } from "@/components/parking/details-fields";
-import { PhotoStrip } from "@/components/parking/photo-strip";
+import { PhotoField } from "@/components/parking/photo-field";
 import { accuracyText } from "@/components/parking/spot-notices";
 import { GoneScreen, Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
@@ -17,13 +17,25 @@ import { useUnits } from "@/hooks/core/use-overview";
 import { useVisitCommands } from "@/hooks/history/use-visit-commands";
 import { usePark } from "@/hooks/parking/use-park";
 import { useVehicleOf, type SessionDetails } from "@/hooks/parking/use-session";
-import { positionText, dotted, momentText, placeText, priceText, stayText, whereText, zoneText } from "@/lib/format";
+import {
+  positionText,
+  dotted,
+  momentText,
+  parkingSubtitle,
+  parkingTitle,
+  placeText,
+  stayText,
+  zoneText,
+} from "@/lib/format";
+import { paidText } from "@/lib/format/stays";
+import { levelText } from "@/lib/rules/levels";
 import { priceOf } from "@/lib/rules/money";
+import { destinationOf } from "@/lib/rules/spots";
 import { zoneOffset } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
-function Visit({ session, photos, place, canResume }: SessionDetails): ReactElement {
-  const { id, startedAt, endedAt, timeZone, note } = session;
+function Visit({ session, photos, place, nearName, canResume }: SessionDetails): ReactElement {
+  const { id, startedAt, endedAt, timeZone, note, level } = session;
   const vehicle = useVehicleOf(session);
   const units = useUnits();
   const { clock } = useApp();
@@ -32,6 +44,7 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
   if (endedAt === null) return <GoneScreen title={t("visit.title")} reason={t("error.stillParked")} />;
 
   const pin = parkingPin(session, vehicle);
+  const spot = destinationOf(session);
   const price = priceOf(session);
   const when = (at: number): string =>
     dotted(
@@ -40,7 +53,8 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
     );
   return (
     <Screen
-      title={place?.name ?? whereText(session)}
+      title={parkingTitle(session, place, nearName)}
+      subtitle={dotted(session.isWork && t("work.label"), parkingSubtitle(session, place))}
       aside={
         <Button
           kind="link"
@@ -55,16 +69,32 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
       <RowGroup>
         <Fact label={t("visit.started")} value={when(startedAt)} />
         <Fact label={t("visit.ended")} value={when(endedAt)} />
-        <Fact label={t("visit.stay")} value={stayText(startedAt, endedAt)} />
-        <Fact label={t("parking.type")} value={t(`type.${session.type}`)} />
-        <Fact label={t("cost.label")} value={price ? priceText(price) : t("visit.noCost")} />
+        {!price && <Fact label={t("visit.stay")} value={stayText(startedAt, endedAt)} />}
+        {price ? (
+          <Fact label={t("cost.label")} value={paidText(price, startedAt, endedAt)} />
+        ) : (
+          <Row
+            icon="payments"
+            title={t("leaving.addCost")}
+            detail={t("visit.noCost")}
+            onPress={() => routes.open("AddCost", { id })}
+          />
+        )}
+      </RowGroup>
+      <PhotoField sessionId={id} photos={photos} />
+      <RowGroup>
+        {level && <Fact label={t("level.label")} value={levelText(level)} />}
+        <Fact label={t("parking.type")} value={session.typeChosen ? t(`type.${session.type}`) : t("visit.noType")} />
         {note && <Fact label={t("parking.note")} value={dotted(note, noteFromText(session))} />}
         <Fact label={t("visit.vehicle")} value={dotted(vehicle?.name, vehicle?.plate)} />
         {session.address && <Fact label={t("visit.address")} value={session.address} />}
-        <Fact label={t("visit.coordinates")} value={positionText(session)} testID="coordinates" />
-        <Fact label={t("visit.accuracy")} value={accuracyText(session, units)} />
+        <Fact
+          label={t(spot?.kind === "entrance" ? "entrance.label" : "visit.coordinates")}
+          value={positionText(spot ?? session)}
+          testID="coordinates"
+        />
+        {spot && spot.kind !== "entrance" && <Fact label={t("visit.accuracy")} value={accuracyText(session, units)} />}
       </RowGroup>
-      <PhotoStrip photos={photos} />
       <RowGroup>
         {place && (
           <Row
@@ -74,7 +104,7 @@ function Visit({ session, photos, place, canResume }: SessionDetails): ReactElem
             onPress={() => routes.open("Place", { id: place.id })}
           />
         )}
-        <Row icon="navigation" title={t("visit.directions")} onPress={() => routes.open("Guide", { id })} />
+        {spot && <Row icon="navigation" title={t("visit.directions")} onPress={() => routes.open("Guide", { id })} />}
         {canResume && <Row icon="replay" title={t("visit.resume")} detail={t("visit.resumeBody")} onPress={resume} />}
         <Row icon="delete-outline" tone="danger" title={t("action.delete")} onPress={remove} />
       </RowGroup>

@@ -7,6 +7,7 @@ import { PhotoField } from "@/components/parking/photo-field";
 import { PlaceOffers } from "@/components/parking/place-offers";
 import { SpotCard } from "@/components/parking/spot-card";
 import { EntranceOffer, FarFromSpotNotice, RoughSpotNotice } from "@/components/parking/spot-notices";
+import { StartRow } from "@/components/parking/start-row";
 import { GoneScreen, Screen } from "@/components/screen";
 import { Countdown } from "@/components/timer/countdown";
 import { RemindersDeniedNotice } from "@/components/timer/reminders-denied-notice";
@@ -55,6 +56,7 @@ function Details({ parking, reused, form }: Props & { form: DetailsForm }): Reac
       {timer && <RemindersDeniedNotice />}
       <DetailsFields session={session} form={form} />
       <RowGroup>
+        <StartRow session={session} />
         {destination && (
           <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(destination)} />
         )}

@@ -1,58 +1,80 @@
 import { memo, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { TYPE_ICONS } from "@/components/parking-type";
-import { Button } from "@/components/ui/button";
-import { Badge, Card, CardFoot, CardHead } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon";
+import { Badge, Card } from "@/components/ui/card";
+import { Icon, IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import type { Visit } from "@/lib/db/history";
 import { clockText, dayText, dotted, priceText, stayText, visitSubtitle, visitTitle } from "@/lib/format";
+import { levelText } from "@/lib/rules/levels";
 import { priceOf } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
 interface Props {
   visit: Visit;
   vehicleName: string | undefined;
+  /** Otherwise the details end where their line does. */
+  isWhole?: boolean;
   onOpen(visit: Visit): void;
   onReuse(visit: Visit): void;
 }
 
-export const VisitCard = memo(function VisitCard({ visit, vehicleName, onOpen, onReuse }: Props): ReactElement {
-  const { startedAt, timeZone } = visit;
-  const price = priceOf(visit);
-  const title = visitTitle(visit);
+function detailsOf(visit: Visit, vehicleName: string | undefined): string {
+  const { type, typeChosen, placeName, address, level } = visit;
+  // With neither a name nor an address, the title is made of the type.
+  const isTypeInTitle = !placeName && !address && type !== "other";
+  return dotted(
+    typeChosen && !isTypeInTitle && t(`type.${type}`),
+    vehicleName,
+    visitSubtitle(visit),
+    clockText(visit.startedAt, visit.timeZone),
+    level && t("level.named", { level: levelText(level) }),
+    visit.note,
+  );
+}
+
+export const VisitCard = memo(function VisitCard({
+  visit,
+  vehicleName,
+  isWhole,
+  onOpen,
+  onReuse,
+}: Props): ReactElement {
+  const [price, title, stay] = [priceOf(visit), visitTitle(visit), stayText(visit.startedAt, visit.endedAt!)];
   return (
     <Card>
-      <Touch testID="history-row" onPress={() => onOpen(visit)} className="gap-2 px-4 pb-2.5 pt-3.5">
-        <CardHead
-          tile={<IconTile name={TYPE_ICONS[visit.type]} />}
-          label={dayText(startedAt, timeZone)}
-          title={title}
-          aside={<Badge label={t(`type.${visit.type}`)} />}
-        />
-        <Text variant="secondary" tone="quiet" numberOfLines={3}>
-          {visitSubtitle(visit)?.concat("\n")}
-          {dotted(clockText(startedAt, timeZone), stayText(startedAt, visit.endedAt!), vehicleName)}
-        </Text>
-        {visit.note && (
-          <Text variant="secondary" numberOfLines={1}>
-            {visit.note}
+      <Touch testID="history-row" onPress={() => onOpen(visit)} className="flex-row items-center gap-2.5 px-3 py-2">
+        <IconTile name={TYPE_ICONS[visit.type]} size="small" />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text variant="label" tone="brand">
+              {dayText(visit.startedAt, visit.timeZone)}
+            </Text>
+            <Text variant="caption" tone="quiet" className="shrink">
+              {price ? <Text variant="control">{priceText(price)}</Text> : t("visit.noCost")}
+              {` · ${stay}`}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-1.5 pr-8">
+            <Text variant="strong" numberOfLines={isWhole ? 2 : 1} className="shrink">
+              {title}
+            </Text>
+            {visit.isWork && <Badge label={t("work.label")} />}
+          </View>
+          <Text variant="secondary" tone="quiet" numberOfLines={isWhole ? 4 : 1} className="pr-8">
+            {detailsOf(visit, vehicleName)}
           </Text>
-        )}
+        </View>
       </Touch>
-      <CardFoot>
-        <Text variant={price ? "strong" : "secondary"} tone={price ? "ink" : "quiet"}>
-          {price ? priceText(price) : t("visit.noCost")}
-        </Text>
-        <Button
-          kind="link"
-          label={t("visit.reuseShort")}
-          aria-label={t("home.reuse", { place: title })}
-          onPress={() => onReuse(visit)}
-          className="-mr-2"
-        />
-      </CardFoot>
+      <Touch
+        aria-label={t("home.reuse", { place: title })}
+        onPress={() => onReuse(visit)}
+        className="absolute bottom-1 right-0 items-center justify-center"
+      >
+        <Icon name="replay" tone="brand" />
+      </Touch>
     </Card>
   );
 });

@@ -17,7 +17,10 @@ import { VisitCard } from "./visit-card";
 
 function MonthHeading({ month, total }: { month: string; total: Total | undefined }): ReactElement {
   return (
-    <View testID="month-heading" className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pb-2 pt-2">
+    <View
+      testID="month-heading"
+      className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pb-1.5 pt-1.5"
+    >
       <Text role="heading" aria-level={2} variant="heading">
         {monthText(month)}
       </Text>
@@ -32,11 +35,22 @@ interface Props extends Visits {
   totals: Totals | undefined;
   header: ReactElement;
   empty?: ReactElement;
+  /** Rows then show their notes, where the match may be. */
+  isSearched?: boolean;
 }
 
 const keyOf = (visit: Visit): string => visit.id;
 
-export function VisitList({ visits, error, refetch, loadMore, totals, header, empty }: Props): ReactElement {
+export function VisitList({
+  visits,
+  error,
+  refetch,
+  loadMore,
+  totals,
+  header,
+  empty,
+  isSearched,
+}: Props): ReactElement {
   const vehicles = useOverview((all) => all.everyVehicle);
   const { againAtVisit } = usePark();
   const onOpen = useCallback(({ id }: Visit) => routes.open("Visit", { id }), []);
@@ -47,17 +61,18 @@ export function VisitList({ visits, error, refetch, loadMore, totals, header, em
   );
   const renderItem = useCallback(
     ({ item }: { item: Visit }) => (
-      <View className="pb-2.5">
+      <View className="pb-1.5">
         {monthStarts.has(item) && <MonthHeading month={item.month} total={totals?.months[item.month]} />}
         <VisitCard
           visit={item}
-          vehicleName={vehicles.find(({ id }) => id === item.vehicleId)?.name}
+          vehicleName={vehicles.length > 1 ? vehicles.find(({ id }) => id === item.vehicleId)?.name : undefined}
+          isWhole={isSearched}
           onOpen={onOpen}
           onReuse={onReuse}
         />
       </View>
     ),
-    [monthStarts, totals, vehicles, onOpen, onReuse],
+    [monthStarts, totals, vehicles, isSearched, onOpen, onReuse],
   );
   return (
     <FlatList
@@ -65,14 +80,14 @@ export function VisitList({ visits, error, refetch, loadMore, totals, header, em
       data={error ? [] : visits}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      ListHeaderComponent={<View className="gap-3 pb-2">{header}</View>}
+      ListHeaderComponent={<View className="gap-3 pb-1">{header}</View>}
       ListEmptyComponent={visits && !error ? empty : <Pending error={error} refetch={refetch} />}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      initialNumToRender={5}
-      maxToRenderPerBatch={2}
+      initialNumToRender={7}
+      maxToRenderPerBatch={3}
       updateCellsBatchingPeriod={16}
-      windowSize={7}
+      windowSize={5}
       // Android drops the search field's focus when its header is clipped.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

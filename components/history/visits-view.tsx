@@ -2,91 +2,53 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Chip, ChipStrip } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { EmptyState } from "@/components/ui/states";
-import { Text } from "@/components/ui/text";
 import { routes } from "@/hooks/core/routes";
 import { useOverview } from "@/hooks/core/use-overview";
-import { useExport, useTotals, useVisits } from "@/hooks/history/use-history";
-import { countText, dotted, spendText } from "@/lib/format";
-import type { Total } from "@/lib/rules/money";
+import { useTotals, useVisits } from "@/hooks/history/use-history";
+import { countText } from "@/lib/format";
 import { PARKING_TYPES, type ParkingType } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 import { DatesSheet, type NamedRange } from "./dates-sheet";
 import { VisitList } from "./visit-list";
+import { VisitTotal } from "./visit-total";
 
 interface Filters {
   search: string;
   vehicleId: string | null;
   type: ParkingType | null;
   dates: NamedRange | null;
+  onlyWork: boolean;
+  onlyWithoutCost: boolean;
 }
-const NO_FILTERS: Filters = { search: "", vehicleId: null, type: null, dates: null };
-
-function TotalCard({ total, onExport }: { total: Total; onExport(): void }): ReactElement {
-  const { visits, withoutCost } = total;
-  return (
-    <Card testID="history-total" className="px-4 pt-3">
-      <Text variant="strong">{spendText(total) || t("visit.noCost")}</Text>
-      <View className="-mt-2 flex-row items-center">
-        <Text variant="secondary" tone="quiet" className="flex-1 py-2">
-          {dotted(
-            t("history.count", { count: visits }),
-            withoutCost > 0 && t("history.withoutCost", { count: withoutCost }),
-          )}
-        </Text>
-        <Button
-          kind="link"
-          icon="ios-share"
-          label={t("history.csv")}
-          aria-label={t("history.export")}
-          onPress={onExport}
-          className="-mr-2"
-        />
-      </View>
-    </Card>
-  );
-}
+const NO_FILTERS: Filters = {
+  search: "",
+  vehicleId: null,
+  type: null,
+  dates: null,
+  onlyWork: false,
+  onlyWithoutCost: false,
+};
 
 export function VisitsView(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const vehicles = useOverview((all) => all.everyVehicle);
   // A deleted vehicle has no chip left to switch its filter off.
-  const vehicleId = vehicles.find(({ id }) => id === filters.vehicleId)?.id ?? null;
+  const vehicleChips = vehicles.length > 1 ? vehicles : [];
+  const vehicleId = vehicleChips.find(({ id }) => id === filters.vehicleId)?.id ?? null;
   const filter = { ...useDeferredValue(filters), vehicleId };
   const visits = useVisits(filter);
   const totals = useTotals(filter).data;
-  const exportShown = useExport(filter);
   const change = (changes: Partial<Filters>): void => setFilters({ ...filters, ...changes });
   const isFiltered = Object.values({ ...filters, vehicleId }).some(Boolean);
-  const allVisits = Object.values(totals?.vehicles ?? {}).reduce((sum, count) => sum + count, 0);
 
   const header = (
-    <>
+    <View className="gap-2">
       <SearchField value={filters.search} onChange={(search) => change({ search })} />
-      {vehicles.length > 1 && (
-        <ChipStrip>
-          <Chip
-            label={t("history.allVehicles")}
-            count={countText(allVisits)}
-            isChosen={!vehicleId}
-            onPress={() => change({ vehicleId: null })}
-          />
-          {vehicles.map(({ id, name, archivedAt }) => (
-            <Chip
-              key={id}
-              label={archivedAt === null ? name : t("history.deletedVehicle", { name })}
-              count={countText(totals?.vehicles[id] ?? 0)}
-              isChosen={id === vehicleId}
-              onPress={() => change({ vehicleId: id })}
-            />
-          ))}
-        </ChipStrip>
-      )}
       <ChipStrip>
         <Chip
           icon="date-range"
@@ -94,6 +56,21 @@ export function VisitsView(): ReactElement {
           isChosen={filters.dates !== null}
           onPress={() => setIsChoosingDates(true)}
         />
+        <Chip
+          icon="work-outline"
+          label={t("work.label")}
+          isChosen={filters.onlyWork}
+          onPress={() => change({ onlyWork: !filters.onlyWork })}
+        />
+        {vehicleChips.map(({ id, name, archivedAt }) => (
+          <Chip
+            key={id}
+            label={archivedAt === null ? name : t("history.deletedVehicle", { name })}
+            count={countText(totals?.vehicles[id] ?? 0)}
+            isChosen={id === vehicleId}
+            onPress={() => change({ vehicleId: id === vehicleId ? null : id })}
+          />
+        ))}
         {PARKING_TYPES.map((type) => (
           <Chip
             key={type}
@@ -103,10 +80,22 @@ export function VisitsView(): ReactElement {
           />
         ))}
       </ChipStrip>
-      {totals && totals.all.visits > 0 && <TotalCard total={totals.all} onExport={exportShown} />}
-    </>
+      {totals && totals.all.visits > 0 && (
+        <VisitTotal
+          total={totals.all}
+          filter={filter}
+          isFiltered={isFiltered}
+          onToggleWithoutCost={() => change({ onlyWithoutCost: !filters.onlyWithoutCost })}
+        />
+      )}
+    </View>
   );
-  const empty = isFiltered ? (
+  // Entering the last missing cost empties this list, which is the job done and no failed search.
+  const empty = filters.onlyWithoutCost ? (
+    <EmptyState icon="task-alt" tone="good" title={t("history.allPriced")}>
+      <Button label={t("history.showPriced")} onPress={() => change({ onlyWithoutCost: false })} />
+    </EmptyState>
+  ) : isFiltered ? (
     <EmptyState icon="search-off" title={t("history.noMatchTitle")} body={t("history.noMatchBody")}>
       <Button label={t("history.clearFilters")} onPress={() => setFilters(NO_FILTERS)} />
     </EmptyState>
@@ -118,7 +107,13 @@ export function VisitsView(): ReactElement {
   const hasNoHistory = !isFiltered && visits.visits?.length === 0;
   return (
     <>
-      <VisitList {...visits} totals={totals} header={hasNoHistory ? <></> : header} empty={empty} />
+      <VisitList
+        {...visits}
+        totals={totals}
+        header={hasNoHistory ? <></> : header}
+        empty={empty}
+        isSearched={filter.search !== ""}
+      />
       {isChoosingDates && (
         <DatesSheet
           chosen={filters.dates}

@@ -2,16 +2,41 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { Field, FieldError } from "@/components/ui/field";
+import { Field } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
 import { useSessionCommands } from "@/hooks/parking/use-session";
 import type { DetailsForm } from "@/hooks/parking/use-session-form";
 import { dateText } from "@/lib/format";
-import { PARKING_TYPES, type Session } from "@/lib/rules/records";
+import { PARKING_TYPES, type ParkingType, type Session } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
+
+import { CostFields } from "./cost-fields";
 
 export const noteFromText = ({ noteFrom, timeZone }: Session): string | null =>
   noteFrom === null ? null : t("parking.noteFrom", { date: dateText(noteFrom, timeZone) });
+
+/** Tapping the chosen type again leaves none chosen. */
+export function TypeChips({
+  type,
+  onChange,
+}: {
+  type: ParkingType | null;
+  onChange(type: ParkingType | null): void;
+}): ReactElement {
+  return (
+    <ChipGroup label={t("parking.type")}>
+      {PARKING_TYPES.map((each) => (
+        <Chip
+          key={each}
+          label={t(`type.${each}`)}
+          isChosen={each === type}
+          onPress={() => onChange(each === type ? null : each)}
+          className="grow"
+        />
+      ))}
+    </ChipGroup>
+  );
+}
 
 export function DetailsFields({ session, form }: { session: Session; form: DetailsForm }): ReactElement {
   const { values, set, errors } = form;
@@ -34,40 +59,8 @@ export function DetailsFields({ session, form }: { session: Session; form: Detai
           </Notice>
         )}
       </View>
-      <ChipGroup label={t("parking.type")}>
-        {PARKING_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={t(`type.${type}`)}
-            isChosen={values.type === type}
-            onPress={() => form.choose({ type: values.type === type ? null : type })}
-            className="grow"
-          />
-        ))}
-      </ChipGroup>
-      <View className="gap-1.5">
-        <View className="flex-row gap-2">
-          <Field
-            label={t("cost.label")}
-            placeholder={t("cost.hint")}
-            inputMode="decimal"
-            value={values.cost}
-            onChangeText={(cost) => set({ cost })}
-
-            className="flex-[3]"
-          />
-          <Field
-            label={t("cost.currencyLabel")}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            value={values.currency}
-            onChangeText={(currency) => set({ currency })}
-
-            className="flex-[2]"
-          />
-        </View>
-        <FieldError error={errors.cost} />
-      </View>
+      <TypeChips type={values.type} onChange={(type) => form.choose({ type })} />
+      <CostFields values={values} error={errors.cost} set={set} choose={form.choose} />
     </>
   );
 }

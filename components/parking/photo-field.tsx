@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { classes } from "@/components/ui/classes";
 import { FieldError, Revealed } from "@/components/ui/field";
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Notice, NoticeAction } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
@@ -17,10 +17,32 @@ import { t } from "@/lib/strings";
 import { CameraSheet } from "./camera-sheet";
 import { PhotoStrip, THUMBNAIL } from "./photo-strip";
 
+interface SourceProps {
+  icon: IconName;
+  label: string;
+  /** While no photo needs the room, the label shows too. */
+  isWide: boolean;
+  isSpent?: boolean;
+  onPress(): void;
+}
+
+function Source({ icon, label, isWide, isSpent, onPress }: SourceProps): ReactElement {
+  return (
+    <Touch
+      aria-label={label}
+      onPress={onPress}
+      className={classes(THUMBNAIL, "min-w-11 bg-card", isWide && "min-h-14 grow flex-row gap-2 rounded-card px-3")}
+    >
+      <Icon name={icon} tone={isSpent ? "quiet" : "brand"} />
+      {isWide && <Text variant="strong">{label}</Text>}
+    </Touch>
+  );
+}
+
 export function PhotoField({ sessionId, photos }: { sessionId: string; photos: Photo[] }): ReactElement {
   const [step, setStep] = useState<"idle" | "full" | "denied" | "camera">("idle");
   const { openSetting } = useOtherApps();
-  const { askForCamera } = usePhotoCommands();
+  const { askForCamera, pick } = usePhotoCommands();
   const { error: noRoom } = check(() => checkRoomForPhoto(photos.length));
   const isEmpty = photos.length === 0;
   const add = (): void =>
@@ -28,14 +50,10 @@ export function PhotoField({ sessionId, photos }: { sessionId: string; photos: P
   return (
     <View className="gap-1.5">
       <PhotoStrip photos={photos}>
-        <Touch
-          aria-label={t("photo.add")}
-          onPress={add}
-          className={classes(THUMBNAIL, isEmpty && "min-h-14 grow flex-row gap-2 rounded-card bg-card")}
-        >
-          <Icon name="add-a-photo" tone={noRoom ? "quiet" : "brand"} size={isEmpty ? 22 : 26} />
-          {isEmpty && <Text variant="strong">{t("photo.add")}</Text>}
-        </Touch>
+        <Source icon="add-a-photo" label={t("photo.add")} isWide={isEmpty} isSpent={Boolean(noRoom)} onPress={add} />
+        {!noRoom && (
+          <Source icon="photo-library" label={t("photo.pick")} isWide={isEmpty} onPress={() => pick(sessionId)} />
+        )}
       </PhotoStrip>
       <FieldError error={step === "full" ? noRoom : undefined} />
       {step === "denied" && (

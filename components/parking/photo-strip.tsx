@@ -62,7 +62,7 @@ export function PhotoStrip({ photos, children }: { photos: Photo[]; children?: R
   if (photos.length === 0 && !children) return null;
   return (
     <>
-      <View className="shrink flex-row flex-wrap gap-2">
+      <View className="shrink flex-row flex-wrap gap-1.5">
         {children}
         {photos.map((photo) => (
           <Touch

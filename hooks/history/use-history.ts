@@ -1,12 +1,23 @@
 import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { showError } from "@/hooks/core/feedback";
+import { showError, showProblem, withProgress } from "@/hooks/core/feedback";
 import { useApp, useIsShowing } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
 import { useStored } from "@/hooks/core/use-stored";
+import { exportClaim } from "@/lib/actions/claim";
 import { exportVisits } from "@/lib/actions/visits";
-import { visitPage, visitTotals, type Totals, type Visit, type VisitFilter, type VisitKey } from "@/lib/db/history";
+import {
+  hasPhotos,
+  visitPage,
+  visitTotals,
+  type Totals,
+  type Visit,
+  type VisitFilter,
+  type VisitKey,
+} from "@/lib/db/history";
+import { HOUR_MS } from "@/lib/rules/zoned-time";
+import { t } from "@/lib/strings";
 
 export interface Visits {
   /** Undefined until the first page is there. */
@@ -16,6 +27,9 @@ export interface Visits {
   loadMore(): void;
 }
 
+// A hidden list does not hold its pages, and one that had to start again from the first would lose its place.
+const PAGES_KEPT_MS = HOUR_MS;
+
 export function useVisits(filter: VisitFilter): Visits {
   const { store } = useApp();
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
@@ -24,6 +38,7 @@ export function useVisits(filter: VisitFilter): Visits {
     initialPageParam: null as VisitKey | null,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
+    gcTime: PAGES_KEPT_MS,
     subscribed: useIsShowing(),
   });
   const visits = useMemo(() => data?.pages.flatMap((page) => page.visits), [data]);
@@ -33,11 +48,29 @@ export function useVisits(filter: VisitFilter): Visits {
 export const useTotals = (filter: VisitFilter): UseQueryResult<Totals> =>
   useStored(["totals", filter], (db) => visitTotals(db, filter));
 
-export function useExport(filter: VisitFilter): () => void {
+export const useHasPhotos = (filter: VisitFilter | null): boolean =>
+  useStored(["hasPhotos", filter], async (db) => filter !== null && hasPhotos(db, filter)).data ?? false;
+
+/** Neither waits for the share sheet, which on iOS may never report back. */
+export function useExport(filter: VisitFilter): { asCsv(): void; withPhotos(): void } {
   const run = useCommand();
-  return () =>
-    run(async (context) => {
-      // Not awaited: on iOS the share sheet may never report back.
-      context.documents.share(await exportVisits(context, filter), "csv").catch(showError);
-    });
+  return {
+    asCsv: () =>
+      run(async (context) => {
+        const path = await withProgress("history.exporting", () => exportVisits(context, filter), {
+          isUsuallyQuick: true,
+        });
+        context.documents.share(path, "csv").catch(showError);
+      }),
+    withPhotos: () =>
+      run(async (context) => {
+        const { path, missingPhotos } = await withProgress(
+          "history.exporting",
+          (onProgress) => exportClaim(context, filter, onProgress),
+          { isUsuallyQuick: true },
+        );
+        if (missingPhotos > 0) showProblem(t("claim.missingPhotos", { count: missingPhotos }));
+        context.documents.share(path, "zip").catch(showError);
+      }),
+  };
 }

@@ -1,19 +1,33 @@
-import { offerUndo } from "@/hooks/core/feedback";
+import { create } from "zustand";
+
+import { offerUndo, showNotice, useFeedback, type Offer } from "@/hooks/core/feedback";
 import { routes } from "@/hooks/core/routes";
 import { useCommand } from "@/hooks/core/use-command";
+import { discardOpenForms } from "@/hooks/core/use-form";
+import { ONE_RECORD, useStored } from "@/hooks/core/use-stored";
 import type { Context } from "@/lib/actions/context";
 import { endParking } from "@/lib/actions/leaving";
+import { retimeVisit, setCost } from "@/lib/actions/stays";
 import type { Undoable } from "@/lib/actions/undoable";
+import { hindsightOf, type Hindsight } from "@/lib/db/hindsight";
+import { findSession } from "@/lib/db/sessions";
+import { stayText } from "@/lib/format";
+import { dayAndClockText, paidText } from "@/lib/format/stays";
+import { priceOf, type Price } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
+/** The visit that ended last, and the end that it was given then. */
+const useLastEnded = create<{ ended: { id: string; endedAt: number | null } | null }>(() => ({ ended: null }));
+
+const visitOf = ({ store }: Context, id: string) => store.read((db) => findSession(db, id));
+const costOffers = (id: string, costCents: number | null | undefined): Offer[] =>
+  costCents === null ? [{ label: t("leaving.addCost"), run: () => routes.open("AddCost", { id }) }] : [];
+
 /** Says that a parking has become a visit, by End parking or by being replaced. */
-export async function announceEnded(
-  _context: Context,
-  _visitId: string,
-  text: string,
-  undoable: Undoable,
-): Promise<void> {
-  offerUndo(text, undoable);
+export async function announceEnded(context: Context, id: string, text: string, undoable: Undoable): Promise<void> {
+  const visit = await visitOf(context, id);
+  offerUndo(text, undoable, costOffers(id, visit?.costCents));
+  useLastEnded.setState({ ended: visit && { id, endedAt: visit.endedAt } });
 }
 
 export function useEndParking(id: string): () => void {
@@ -22,5 +36,70 @@ export function useEndParking(id: string): () => void {
     // Leaving comes first, so that the screen never shows a parking that has ended.
     routes.home();
     void run(async (context) => announceEnded(context, id, t("parking.ended"), await endParking(context, id)));
+  };
+}
+
+export const useHindsight = (id: string): Hindsight | null | undefined =>
+  useStored(["hindsight", id], (db) => hindsightOf(db, id), ONE_RECORD).data;
+
+export const useLastEndedVisit = (): { id: string; endedAt: number | null } | null =>
+  useLastEnded((last) => last.ended);
+
+interface ForgottenEnd extends Hindsight {
+  leaveAt(at: number): void;
+  keep(): void;
+}
+
+/**
+ * The question about an end that looks forgotten. A driver who has just parked is busy, so it outlasts Undo: it stands
+ * for as long as the visit has that end, and comes back if a correction is undone.
+ */
+export function useForgottenEnd(id: string, endedAt: number | null): ForgottenEnd | null {
+  const [hindsight, run] = [useHindsight(id), useCommand()];
+  if (hindsight?.endedAt !== endedAt || hindsight.likelyEnds.length === 0) return null;
+  const { startedAt, timeZone } = hindsight;
+  return {
+    ...hindsight,
+    keep: () => useLastEnded.setState({ ended: null }),
+    leaveAt: (at) =>
+      run(async (context) => {
+        const correction = await retimeVisit(context, id, startedAt, at);
+        const text = t("leaving.corrected", { when: dayAndClockText(at, timeZone), stay: stayText(startedAt, at) });
+        offerUndo(text, correction, costOffers(id, (await visitOf(context, id))?.costCents));
+      }),
+  };
+}
+
+interface PriceCommands {
+  /** Stores a price that was offered. */
+  take(price: Price): void;
+  /** For after a typed cost has been stored. */
+  finish(): void;
+}
+
+/** Both leave the screen that asked for the cost, and say what the visit now has. */
+export function usePriceCommands(id: string, hasPhoto: boolean): PriceCommands {
+  const run = useCommand();
+  const receipt = { label: t("leaving.addReceipt"), run: () => routes.open("AddCost", { id, isForReceipt: true }) };
+  async function savedText(context: Context): Promise<string | null> {
+    const visit = await visitOf(context, id);
+    const price = visit && priceOf(visit);
+    return price && t("leaving.costSaved", { price: paidText(price, visit.startedAt, visit.endedAt!) });
+  }
+  return {
+    take: ({ cents, currency }) =>
+      run(async (context) => {
+        discardOpenForms();
+        const change = await setCost(context, id, { costCents: cents, costCurrency: currency });
+        offerUndo((await savedText(context))!, change, hasPhoto ? [] : [receipt]);
+      }, routes.back),
+    finish: () =>
+      run(async (context) => {
+        const text = await savedText(context);
+        if (!text) return;
+        // An Undo that still stands keeps its time, without the offer that has just been taken.
+        useFeedback.setState(({ undo }) => ({ undo: undo && { ...undo, offers: [] } }));
+        showNotice(text);
+      }, routes.back),
   };
 }

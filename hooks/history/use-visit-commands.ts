@@ -2,13 +2,13 @@ import { offerUndo } from "@/hooks/core/feedback";
 import { routes } from "@/hooks/core/routes";
 import { useCommand } from "@/hooks/core/use-command";
 import { resumeParking } from "@/lib/actions/leaving";
-import { deleteVisit, moveVisit } from "@/lib/actions/visits";
+import { deleteVisit, moveVisit, type MoveTo } from "@/lib/actions/visits";
 import { t } from "@/lib/strings";
 
 interface VisitCommands {
   resume(): void;
   remove(): void;
-  moveToPlace(to: Parameters<typeof moveVisit>[2]): void;
+  moveToPlace(to: MoveTo): void;
 }
 
 export function useVisitCommands(id: string): VisitCommands {
@@ -19,6 +19,6 @@ export function useVisitCommands(id: string): VisitCommands {
       routes.back();
       void run(async (context) => offerUndo(t("visit.deleted"), await deleteVisit(context, id)));
     },
-    moveToPlace: (to) => run((context) => moveVisit(context, id, to)),
+    moveToPlace: (to) => run(async (context) => offerUndo(t("visit.moved"), await moveVisit(context, id, to))),
   };
 }

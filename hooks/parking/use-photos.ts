@@ -4,12 +4,14 @@ import { offerUndo } from "@/hooks/core/feedback";
 import { useCommand } from "@/hooks/core/use-command";
 import { addPhoto, deletePhoto } from "@/lib/actions/photos";
 import type { Picture } from "@/lib/device/images.types";
+import { pickPicture } from "@/lib/device/photo-picker";
 import type { Photo } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 interface PhotoCommands {
   askForCamera(onAnswer: (isGranted: boolean) => void): void;
   add(sessionId: string, capture: () => Promise<Picture>, onDone: () => void): Promise<void>;
+  pick(sessionId: string): void;
   remove(photo: Photo): void;
 }
 
@@ -18,6 +20,11 @@ export function usePhotoCommands(onError?: (error: unknown) => void): PhotoComma
   return {
     askForCamera: (onAnswer) => run(async () => onAnswer((await Camera.requestCameraPermissionsAsync()).granted)),
     add: (sessionId, capture, onDone) => run(async (context) => addPhoto(context, sessionId, await capture()), onDone),
+    pick: (sessionId) =>
+      run(async (context) => {
+        const picture = await pickPicture();
+        if (picture) await addPhoto(context, sessionId, picture);
+      }),
     remove: (photo) => run(async (context) => offerUndo(t("photo.removed"), await deletePhoto(context, photo))),
   };
 }

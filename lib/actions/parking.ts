@@ -11,7 +11,7 @@ import { refuse } from "@/lib/rules/refusal";
 import { destinationOf, type Spot } from "@/lib/rules/spots";
 
 import type { Context } from "./context";
-import { closeSession, reopenSession } from "./leaving";
+import { closeSession, rememberWork, reopenSession } from "./leaving";
 import { deletePhotoFiles, removeSessions } from "./removal";
 import { undoable, type Undoable } from "./undoable";
 
@@ -85,6 +85,10 @@ export async function saveDetails({ store }: Context, id: string, details: Detai
   await store.write(async (db) => {
     const session = await requireSession(db, id);
     await updateSession(db, withDetails(session, details));
+    if (details.isWork !== undefined && details.isWork !== session.isWork) {
+      const placeId = session.status === "ended" ? session.placeId : (await placeOfSession(db, session))?.id;
+      await rememberWork(db, placeId, details.isWork);
+    }
     if (session.status === "ended") await refreshPlaces(db, [session.placeId]);
   });
 }

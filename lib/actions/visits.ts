@@ -1,52 +1,63 @@
 import { and, eq } from "drizzle-orm";
 
 import { visitPage, type Visit, type VisitFilter, type VisitKey } from "@/lib/db/history";
-import { insertPlace, refreshPlaces, requirePlace } from "@/lib/db/places";
-import { sessions } from "@/lib/db/schema";
+import { findPlace, insertPlace, refreshPlaces, requirePlace } from "@/lib/db/places";
+import { places, sessions } from "@/lib/db/schema";
 import { isEnded, requireSession, updateSession } from "@/lib/db/sessions";
+import type { Db } from "@/lib/db/store";
 import { allVehicles } from "@/lib/db/vehicles";
 import { CACHE } from "@/lib/device/files.types";
-import { checkStay } from "@/lib/rules/forms";
+import type { Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
-import { destinationOf } from "@/lib/rules/spots";
+import { destinationOf, spotByHand } from "@/lib/rules/spots";
 import { visitsCsv } from "@/lib/rules/visits-csv";
 import { wallTime } from "@/lib/rules/zoned-time";
 
 import type { Context } from "./context";
-import { removeSessions, undoableRemoval } from "./removal";
-import type { Undoable } from "./undoable";
+import { rememberWork } from "./leaving";
+import { isOrWasMergedInto, removeSessions, undoableRemoval } from "./removal";
+import { undoable, type Undoable } from "./undoable";
 
 const EXPORT_PAGE_SIZE = 1000;
 
-export async function retimeVisit(
-  { store, clock }: Context,
-  id: string,
-  startedAt: number,
-  endedAt: number,
-): Promise<void> {
-  await store.write(async (db) => {
-    const visit = await requireSession(db, id);
-    if (visit.endedAt === null) refuse("error.stillParked");
-    await updateSession(db, { ...visit, ...checkStay(startedAt, endedAt, Math.max(clock.now(), visit.endedAt)) });
-    await refreshPlaces(db, [visit.placeId]);
-  });
+export type MoveTo = { id: string } | "new" | "none";
+
+async function filedUnder({ newId, clock }: Context, db: Db, visit: Session, to: MoveTo): Promise<Session> {
+  const spot = destinationOf(visit);
+  if (to === "none") return { ...visit, placeId: null };
+  if (to === "new") {
+    const placeId = await insertPlace(db, newId(), spot ?? refuse("error.noPosition"), clock.now());
+    await rememberWork(db, placeId, visit.isWork);
+    return { ...visit, placeId };
+  }
+  const place = await requirePlace(db, to.id);
+  return { ...visit, placeId: place.id, ...(!spot && { ...spotByHand(place), address: place.address }) };
 }
 
-/** Moves a visit to another place, to a new one at its own spot, or to none. */
-export async function moveVisit(context: Context, id: string, to: { id: string } | "new" | "none"): Promise<void> {
-  await context.store.write(async (db) => {
-    const visit = await requireSession(db, id);
-    let placeId: string | null = null;
-    if (to === "new")
-      placeId = await insertPlace(
-        db,
-        context.newId(),
-        destinationOf(visit) ?? refuse("error.noPosition"),
-        context.clock.now(),
-      );
-    else if (to !== "none") placeId = (await requirePlace(db, to.id)).id;
-    await updateSession(db, { ...visit, placeId });
-    await refreshPlaces(db, [visit.placeId, placeId]);
+/** Moves a visit to another place, to a new one at its own spot, or to none. With no position, it takes the place's. */
+export async function moveVisit(context: Context, id: string, to: MoveTo): Promise<Undoable> {
+  const { before, moved, anchors } = await context.store.write(async (db) => {
+    const before = await requireSession(db, id);
+    // The old place can go with its last visit.
+    const anchors = before.placeId ? await db.select().from(places).where(isOrWasMergedInto(before.placeId)) : [];
+    const moved = await filedUnder(context, db, before, to);
+    await updateSession(db, moved);
+    await refreshPlaces(db, [before.placeId, moved.placeId]);
+    return { before, moved, anchors };
+  });
+  return undoable(context, {
+    async check(db) {
+      const visit = await requireSession(db, id);
+      return visit.placeId === moved.placeId && visit.endedAt !== null ? visit : refuse("error.changedSince");
+    },
+    async revert(db, visit) {
+      if (anchors.length > 0) await db.insert(places).values(anchors).onConflictDoNothing();
+      const { lat, lng, source, accuracyM } = before;
+      const placeId = before.placeId && (await findPlace(db, before.placeId))!.id;
+      const address = destinationOf(before) ? visit.address : before.address;
+      await updateSession(db, { ...visit, lat, lng, source, accuracyM, address, placeId });
+      await refreshPlaces(db, [placeId, moved.placeId]);
+    },
   });
 }
 
@@ -57,8 +68,11 @@ export async function deleteVisit(context: Context, id: string): Promise<Undoabl
   );
 }
 
-export async function exportVisits(context: Context, filter: VisitFilter): Promise<string> {
-  const { store, clock, files, regional } = context;
+/** The visits that pass the filter, their CSV, and what to call a file that holds it. */
+export async function tableOf(
+  { store, clock, regional }: Context,
+  filter: VisitFilter,
+): Promise<{ visits: Visit[]; csv: Uint8Array; name: string }> {
   const visits: Visit[] = [];
   let after: VisitKey | null = null;
   do {
@@ -66,10 +80,13 @@ export async function exportVisits(context: Context, filter: VisitFilter): Promi
     visits.push(...page.visits);
     after = page.next;
   } while (after);
-  const path = `${CACHE}/parking-history-${wallTime(clock.now(), clock.timeZone()).date}.csv`;
-  await files.write(
-    path,
-    new TextEncoder().encode(visitsCsv(visits, await store.read(allVehicles), regional.decimalMark)),
-  );
+  const csv = new TextEncoder().encode(visitsCsv(visits, await store.read(allVehicles), regional.decimalMark));
+  return { visits, csv, name: `parking-history-${wallTime(clock.now(), clock.timeZone()).date}` };
+}
+
+export async function exportVisits(context: Context, filter: VisitFilter): Promise<string> {
+  const { csv, name } = await tableOf(context, filter);
+  const path = `${CACHE}/${name}.csv`;
+  await context.files.write(path, csv);
   return path;
 }

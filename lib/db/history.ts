@@ -1,12 +1,12 @@
-import { and, count, eq, gte, lte, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, exists, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
 
 import { addToTotal, emptyTotal, priceOf, type Total } from "@/lib/rules/money";
-import type { ParkingType, Session } from "@/lib/rules/records";
+import type { ParkingType, Photo, Session } from "@/lib/rules/records";
 import { searchWords } from "@/lib/rules/text";
 import { monthOf, type DateRange } from "@/lib/rules/zoned-time";
 
 import { withNearNames, type Near } from "./landmarks";
-import { places, sessions } from "./schema";
+import { photos, places, sessions } from "./schema";
 import { isEnded, newestFirst } from "./sessions";
 import type { Db } from "./store";
 import { validated } from "./validation";
@@ -17,6 +17,8 @@ export interface VisitFilter {
   placeId?: string;
   type?: ParkingType | null;
   dates?: DateRange | null;
+  onlyWork?: boolean;
+  onlyWithoutCost?: boolean;
 }
 
 export type Visit = Session & Near & { month: string; placeName: string | null };
@@ -42,7 +44,8 @@ const PAGE_SIZE = 30;
 export const mentions = (word: string): SQL => sql`(instr(${sessions.search}, ${word})
   or +${sessions.placeId} in (select id from places where search <> '' and instr(search, ${word})))`;
 
-function passes({ search = "", vehicleId, placeId, type, dates }: VisitFilter): SQL | undefined {
+function passes(filter: VisitFilter): SQL | undefined {
+  const { search = "", vehicleId, placeId, type, dates, onlyWork, onlyWithoutCost } = filter;
   const { from, to } = dates ?? {};
   return and(
     isEnded,
@@ -50,6 +53,8 @@ function passes({ search = "", vehicleId, placeId, type, dates }: VisitFilter): 
     vehicleId ? sql`+${sessions.vehicleId} = ${vehicleId}` : undefined,
     placeId ? eq(sessions.placeId, placeId) : undefined,
     type ? eq(sessions.type, type) : undefined,
+    onlyWork ? eq(sessions.isWork, true) : undefined,
+    onlyWithoutCost ? isNull(sessions.costCurrency) : undefined,
     from ? and(gte(sessions.month, monthOf(from)), gte(sessions.day, from)) : undefined,
     to ? and(lte(sessions.month, monthOf(to)), lte(sessions.day, to)) : undefined,
     ...searchWords(search).map(mentions),
@@ -107,4 +112,23 @@ export async function visitTotals(db: Db, filter: VisitFilter): Promise<Totals> 
     addToTotal((totals.months[group.month] ??= emptyTotal()), group.visits, priceOf(group));
   }
   return totals;
+}
+
+export async function hasPhotos(db: Db, filter: VisitFilter): Promise<boolean> {
+  const own = db.select({ id: photos.sessionId }).from(photos).where(eq(photos.sessionId, sessions.id));
+  const found = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(passes(filter), exists(own)));
+  return (await found.limit(1)).length > 0;
+}
+
+/** By visit, each in the order taken. */
+export async function photosOfVisits(db: Db, filter: VisitFilter): Promise<Map<string, Photo[]>> {
+  const ids = db.select({ id: sessions.id }).from(sessions).where(passes(filter));
+  const rows = await db.select().from(photos).where(inArray(photos.sessionId, ids)).orderBy(photos.takenAt);
+  const byVisit = new Map<string, Photo[]>();
+  for (const photo of await validated(db, "photos", rows))
+    byVisit.set(photo.sessionId, [...(byVisit.get(photo.sessionId) ?? []), photo]);
+  return byVisit;
 }

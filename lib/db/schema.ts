@@ -111,8 +111,18 @@ export const sessions = sqliteTable(
     uniqueIndex("one_active_per_vehicle")
       .on(table.vehicleId)
       .where(sql`status = 'active'`),
-    // The page order, then what a search reads, so that a search with few matches need not visit the rows.
-    index("sessions_by_time").on(table.status, table.month, table.startedAt, table.id, table.placeId, table.search),
+    // The page order, then what the filters read, so that one with few matches need not visit the rows.
+    index("sessions_by_time").on(
+      table.status,
+      table.month,
+      table.startedAt,
+      table.id,
+      table.isWork,
+      table.costCurrency,
+      table.type,
+      table.placeId,
+      table.search,
+    ),
     index("sessions_by_place").on(table.placeId, table.status, table.month, table.startedAt, table.id),
     index("sessions_by_vehicle").on(table.vehicleId, table.startedAt),
     // Holds all that a total reads, in the order that it groups by.
@@ -122,6 +132,7 @@ export const sessions = sqliteTable(
       table.vehicleId,
       table.costCurrency,
       table.costCents,
+      table.isWork,
       table.type,
       table.day,
       table.placeId,

@@ -5,6 +5,6 @@ export interface Picture {
 }
 
 export interface Images {
-  /** Encodes a capture as it is stored, and discards the capture. */
+  /** Encodes a capture or the picker's copy as it is stored, upright, and discards that file. */
   toJpeg(capture: Picture): Promise<{ bytes: Uint8Array; width: number; height: number }>;
 }

@@ -1,13 +1,16 @@
 export const photos = {
   "photo.title": "Photos",
   "photo.add": "Add photo",
+  "photo.pick": "Choose photo",
+  "photo.unreadable": "That file is not a picture that this device can read. Choose another, such as a JPEG or PNG.",
   "photo.open": "Photo {number}",
-  "photo.alt": "The parking spot",
+  "photo.alt": "The parking spot or its receipt",
   "photo.missing": "Photo missing",
   "photo.remove": "Remove photo",
   "photo.removed": "Photo removed.",
   "photo.limit": "A parking can have {max} photos at most.",
-  "photo.denied": "Camera permission is denied, so no photo can be taken. Your parking is saved.",
+  "photo.denied":
+    "Camera permission is denied, so no photo can be taken. Your parking is saved, and you can still choose a photo.",
 
   "camera.title": "Camera",
   "camera.shutter": "Take photo",

@@ -35,7 +35,7 @@ test("last March's spend for one car takes four taps, and exports as shown", asy
     await expect(figure).toContainText(`${march.length} visits`);
     await expect(figure).toContainText(euros(spent));
   }
-  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Export CSV")]);
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "CSV")]);
   expect(fs.readFileSync(await download.path(), "utf8").split("\r\n")).toHaveLength(march.length + 1);
 });
 

@@ -20,7 +20,7 @@ test("after Delete all data, a note is nowhere in the stored files", async ({ pa
   await park(page, { note: "Zanzibar level" });
   await tap(page, "End parking");
   await openTab(page, "history");
-  await Promise.all([page.waitForEvent("download"), tap(page, "Export CSV")]);
+  await Promise.all([page.waitForEvent("download"), tap(page, "CSV")]);
   expect(await isOnDisk(page, "zanzibar")).toBe(true);
   await openTab(page, "settings");
   await tap(page, "Delete all data");

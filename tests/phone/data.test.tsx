@@ -70,7 +70,7 @@ test("History is searched, edited with the system's picker, exported and reused"
   await tap("Garage", "End parking");
   await press("tab-history");
   await type("Search", "muller");
-  await tap("Dates", "Mar 2027", "Export CSV");
+  await tap("Dates", "Mar 2027", "CSV");
   expect(await sharedFile().text()).toMatch(/Garage;"3,50";EUR;Müller's garage/);
 
   await press("history-row");

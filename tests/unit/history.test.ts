@@ -2,7 +2,8 @@ import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
 
 import { editPlace } from "@/lib/actions/places";
-import { exportVisits, retimeVisit } from "@/lib/actions/visits";
+import { retimeVisit } from "@/lib/actions/stays";
+import { exportVisits } from "@/lib/actions/visits";
 import { replaceContents } from "@/lib/db/contents";
 import { visitPage, visitTotals } from "@/lib/db/history";
 import { monthRange } from "@/lib/rules/zoned-time";

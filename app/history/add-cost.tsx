@@ -1,0 +1,77 @@
+import { useEffect, type ReactElement } from "react";
+
+import { CostFields } from "@/components/parking/cost-fields";
+import { PhotoField } from "@/components/parking/photo-field";
+import { Screen } from "@/components/screen";
+import { Button } from "@/components/ui/button";
+import { Labelled } from "@/components/ui/field";
+import { WithSession } from "@/components/with-session";
+import type { Routes } from "@/constants/routes";
+import { routes } from "@/hooks/core/routes";
+import { useHindsight, usePriceCommands } from "@/hooks/history/use-leaving";
+import type { SessionDetails } from "@/hooks/parking/use-session";
+import { useDetailsForm } from "@/hooks/parking/use-session-form";
+import { dotted, parkingTitle, stayText } from "@/lib/format";
+import { paidText } from "@/lib/format/stays";
+import { priceOf, type Price } from "@/lib/rules/money";
+import { estimateOf } from "@/lib/rules/rates";
+import { t } from "@/lib/strings";
+
+interface Props extends SessionDetails {
+  endedAt: number;
+  isForReceipt?: boolean;
+}
+
+function AddCost({ session, place, nearName, photos, endedAt, isForReceipt }: Props): ReactElement {
+  const { id, startedAt } = session;
+  const [form, lastPaid] = [useDetailsForm(session), useHindsight(id)?.lastPaid];
+  const { take, finish } = usePriceCommands(id, photos.length > 0);
+  const save = async (): Promise<unknown> => (await form.submit()) && finish();
+  const [estimate, lastPrice] = [estimateOf(place, startedAt, endedAt), lastPaid && priceOf(lastPaid)];
+  const offer = (kind: "estimate" | "lastPrice", price: Price, from: number, to: number): ReactElement => (
+    <Button
+      kind="tinted"
+      label={t(`leaving.${kind}`, { price: paidText(price, from, to) })}
+      onPress={() => take(price)}
+      className="min-h-12"
+    />
+  );
+  return (
+    <Screen
+      title={t(isForReceipt ? "leaving.addReceipt" : "leaving.addCost")}
+      subtitle={dotted(stayText(startedAt, endedAt), parkingTitle(session, place, nearName))}
+      footer={<Button icon="check" label={t("action.save")} onPress={save} />}
+    >
+      <CostFields {...form} error={form.errors.cost} autoFocus={!isForReceipt} onSubmit={save} />
+      {!isForReceipt && estimate && offer("estimate", estimate, startedAt, endedAt)}
+      {!isForReceipt &&
+        !estimate &&
+        lastPaid &&
+        lastPrice &&
+        offer("lastPrice", lastPrice, lastPaid.startedAt, lastPaid.endedAt!)}
+      <Labelled label={t("leaving.receipt")}>
+        <PhotoField sessionId={id} photos={photos} />
+      </Labelled>
+    </Screen>
+  );
+}
+
+/** Undo can make the visit a parking again while this screen is open. */
+function BackToParking(): null {
+  useEffect(() => routes.home(), []);
+  return null;
+}
+
+export function AddCostScreen({ id, isForReceipt }: Routes["AddCost"]): ReactElement {
+  return (
+    <WithSession id={id} title={t("leaving.addCost")}>
+      {(details) =>
+        details.session.endedAt === null ? (
+          <BackToParking />
+        ) : (
+          <AddCost {...details} endedAt={details.session.endedAt} isForReceipt={isForReceipt} />
+        )
+      }
+    </WithSession>
+  );
+}

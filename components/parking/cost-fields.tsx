@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { Field, FieldError } from "@/components/ui/field";
+import { t } from "@/lib/strings";
+
+interface CostValues {
+  cost: string;
+  currency: string;
+  isWork: boolean;
+}
+
+interface Props {
+  values: CostValues;
+  error: string | undefined;
+  set(changes: Partial<CostValues>): void;
+  choose(changes: Partial<CostValues>): void;
+  autoFocus?: boolean;
+  onSubmit?(): void;
+}
+
+/** What was paid, and whether work pays it back. */
+export function CostFields({ values, error, set, choose, autoFocus, onSubmit }: Props): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-end gap-2">
+        <Field
+          label={t("cost.label")}
+          placeholder={t("cost.hint")}
+          inputMode="decimal"
+          autoFocus={autoFocus}
+          value={values.cost}
+          onChangeText={(cost) => set({ cost })}
+          onSubmitEditing={onSubmit}
+          className="grow-[3] basis-[6rem]"
+        />
+        <Field
+          label={t("cost.currencyLabel")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={values.currency}
+          onChangeText={(currency) => set({ currency })}
+          className="grow basis-[4.5rem]"
+        />
+        <Chip
+          icon="work-outline"
+          label={t("work.label")}
+          accessibilityHint={t("work.hint")}
+          isChosen={values.isWork}
+          onPress={() => choose({ isWork: !values.isWork })}
+          className="min-h-12"
+        />
+      </View>
+      <FieldError error={error} />
+    </View>
+  );
+}
