@@ -52,7 +52,7 @@ test("with no fix, the spot is marked and adjusted with taps alone", async ({ pa
   await page.clock.fastForward(15_000);
   await expect(text(page, /No position was found/)).toBeVisible();
   await expect(page.getByTestId("suggestion")).toHaveCount(1);
-  await tap(page, "Mark it by hand", "Move north", "Confirm spot");
+  await tap(page, "Mark on map", "Move north", "Confirm spot");
   await expect(coordinates(page)).toHaveText("60.17053, 24.94450");
   await tap(page, "Adjust pin", "Move east", "Move east", "Confirm spot");
   await expect(coordinates(page)).toHaveText("60.17053, 24.94463");
@@ -83,7 +83,8 @@ test("a bad cost is explained at its field, and nothing typed is lost on leaving
   await tap(page, "Save");
   await expect(text(page, /^“1,234” could be read two ways/)).toBeVisible();
   await page.goBack();
-  await page.getByTestId("active-card").click();
+  await expect(text(page, /^Not saved: “1,234”/)).toBeVisible();
+  await tap(page, "Edit");
   await expect(field(page, "Cost")).toHaveValue("1,234");
   await field(page, "Cost").fill(" 3,5 ");
   await tap(page, "Guide me");
@@ -185,7 +186,7 @@ test("a vehicle is edited, and deleted only after its parking ends, leaving its 
   await openTab(page, "history");
   await expect(page.getByTestId("history-row")).toContainText("Old van");
   await tap(page, /^Park again at/);
-  await expect(page.getByRole("heading", { name: "My car" })).toBeVisible();
+  await expect(text(page, /^My car · Parked/)).toBeVisible();
 });
 
 for (const [locale, distance, typed, price] of [

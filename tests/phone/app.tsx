@@ -52,6 +52,7 @@ beforeEach(() => {
     shown: new Map(),
     lastResponse: null,
   });
+  phone.link.last = null;
   connect(true);
 });
 
@@ -74,8 +75,8 @@ export async function wait(ms = 50) {
   await act(() => jest.advanceTimersByTimeAsync(5));
 }
 
-export async function launch() {
-  render(<Root instance={startInstance()} />);
+export async function launch(instance = startInstance()) {
+  render(<Root instance={instance} />);
   isRunning = true;
   await wait();
   await wait();

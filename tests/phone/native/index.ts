@@ -21,6 +21,7 @@ function writeCacheFile(folder, bytes) {
 export const JPEG = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
 const notifications = notificationModules();
 const sensors = sensorModules(nativeModule);
+const link = { last: null };
 const storage = { database: null };
 
 function imageManipulator() {
@@ -40,6 +41,7 @@ export const modules = {
     Object.entries({
       ...notifications.modules,
       ExpoSQLite: sqliteModule(storage),
+      ExpoLinking: { getLinkingURL: () => link.last, clearInitialURL: () => void (link.last = null) },
       ExpoCrypto: { randomUUID },
       ExpoHaptics: { impactAsync: jest.fn(async () => {}) },
       ExpoKeepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
@@ -59,6 +61,7 @@ export const modules = {
 
 export const phone = {
   storage,
+  link,
   notifications,
   sensors,
   location: modules.ExpoLocation,

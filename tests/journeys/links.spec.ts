@@ -1,0 +1,84 @@
+import { button, confirm, field, openTab, standAt, tap } from "@/scripts/drive";
+import { HELSINKI, shifted } from "@/scripts/sample/points";
+
+import { addAnotherVehicle, expect, launch, park, startTimer, test, text } from "../support/browser";
+import { stored } from "../support/stored";
+
+const parkings = (page) =>
+  stored(page, "select name, status from sessions join vehicles on vehicles.id = vehicle_id order by started_at");
+const openWarm = (page, hash) => page.evaluate((hash) => (location.hash = hash), hash);
+async function openCold(page, hash) {
+  await page.goto("about:blank");
+  await page.goto(`/${hash}`);
+}
+
+test("#park parks from a cold start, a reload does not repeat it, and a second one asks", async ({ page }) => {
+  await launch(page);
+  await openCold(page, "#park");
+  await expect(page.getByTestId("coordinates")).toHaveText("60.17050, 24.94450");
+  expect(page.url()).not.toContain("#");
+  await page.reload();
+  await expect(page.getByTestId("active-card")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await openTab(page, "settings");
+  await openWarm(page, "#park");
+  await expect(page.getByRole("dialog")).toContainText("My car is already parked");
+  await tap(page, "Cancel");
+  expect(await parkings(page)).toEqual([["My car", "active"]]);
+});
+
+test("a link names its vehicle, and one that is wrong does nothing but say so", async ({ page }) => {
+  await launch(page);
+  await addAnotherVehicle(page, "Van");
+  await openWarm(page, "#guide");
+  await expect(page.getByTestId("problem")).toContainText("Nothing is parked");
+  await openWarm(page, "#park?vehicle=<b>Bus</b>");
+  await expect(page.getByTestId("problem")).toContainText("No vehicle has the name or plate “<b>Bus</b>”");
+  await openWarm(page, "#park?vehicle=my%20CAR");
+  await expect(page.getByTestId("coordinates")).toBeVisible();
+  expect(await parkings(page)).toEqual([["My car", "active"]]);
+  await standAt(page, shifted(HELSINKI, 80));
+  await openCold(page, "#guide?vehicle=My%20car");
+  await expect(page.getByTestId("guide-distance")).toHaveText("80 m");
+  await tap(page, "Back");
+  await expect(page.getByTestId("active-card")).toBeVisible();
+});
+
+test("one person parks and shares, and the other sees the spot, agrees, and is guided there", async ({
+  page,
+  browser,
+}) => {
+  await page.addInitScript("navigator.share = async ({ text }) => (window.sharedText = text)");
+  await launch(page);
+  await tap(page, "Park here", "One level down");
+  await startTimer(page, 90, 10);
+  await field(page, "Cost").fill("9.87");
+  await field(page, "Note").fill("<i>Bay 41</i> & lift");
+  await tap(page, "Share spot");
+  const message = await (await page.waitForFunction("window.sharedText")).jsonValue();
+  expect(message).not.toContain("9.87");
+
+  const partner = await (await browser.newContext()).newPage();
+  await standAt(partner, shifted(HELSINKI, 700));
+  await partner.goto(message.split("In the app: ")[1]);
+  await expect(text(partner, "<i>Bay 41</i> & lift")).toBeVisible();
+  await tap(partner, "Add vehicle");
+  await field(partner, "Name").fill("Ours");
+  await tap(partner, "Save");
+  await expect(button(partner, "Park Ours here")).toBeVisible();
+  expect(await parkings(partner)).toEqual([]);
+  await confirm(partner);
+  await tap(partner, "Save");
+  await expect(partner.getByTestId("active-card")).toContainText(/700 m.*Level −1.*Bay 41.*1:2\d:\d\d left/);
+  await partner.context().close();
+});
+
+test("a shared spot replaces a parking only after the usual question", async ({ page }) => {
+  await launch(page);
+  await park(page);
+  await openWarm(page, "#spot?at=60.2,24.9");
+  await tap(page, "Park My car here");
+  await expect(page.getByRole("dialog")).toContainText("already parked");
+  await tap(page, "Cancel");
+  expect(await stored(page, "select lat, status from sessions")).toEqual([[HELSINKI.lat, "active"]]);
+});
