@@ -42,6 +42,16 @@ ALTER TABLE `places` ADD `is_work` integer DEFAULT false NOT NULL;--> statement-
 ALTER TABLE `places` ADD `hourly_cents` integer;--> statement-breakpoint
 ALTER TABLE `places` ADD `daily_max_cents` integer;--> statement-breakpoint
 ALTER TABLE `places` ADD `rate_currency` text;--> statement-breakpoint
+ALTER TABLE `places` ADD `other_names` text;--> statement-breakpoint
+ALTER TABLE `places` ADD `last_stay_ms` integer;--> statement-breakpoint
+ALTER TABLE `places` ADD `usual_price_stay_ms` integer;--> statement-breakpoint
+ALTER TABLE `places` ADD `paid_by_stay` text;--> statement-breakpoint
+ALTER TABLE `places` ADD `is_kept` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `places` ADD `hour_quote` integer;--> statement-breakpoint
+ALTER TABLE `places` ADD `hours_quote` integer;--> statement-breakpoint
+ALTER TABLE `places` ADD `day_quote` integer;--> statement-breakpoint
+ALTER TABLE `places` ADD `quote_currency` text;--> statement-breakpoint
+CREATE INDEX `places_named` ON `places` (`lat`) WHERE name is not null;--> statement-breakpoint
 ALTER TABLE `regions` ADD `gap_zooms` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `timers` ADD `duration_min` integer;--> statement-breakpoint
 ALTER TABLE `timers` ADD `walk_min` integer;--> statement-breakpoint

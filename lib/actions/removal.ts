@@ -1,8 +1,8 @@
-import { eq, inArray, or, type SQL } from "drizzle-orm";
+import { and, isNotNull, or, sql, type SQL } from "drizzle-orm";
 
-import { insertRows } from "@/lib/db/bulk";
-import { findPlace, refreshPlaces } from "@/lib/db/places";
-import { photos, places, sessions, timers } from "@/lib/db/schema";
+import { inBatches, insertRows, isAmong, stepOf, updateRows, type OnProgress } from "@/lib/db/bulk";
+import { refreshPlaces } from "@/lib/db/places";
+import { photos, places, sessions, timers, vehicles } from "@/lib/db/schema";
 import type { Db } from "@/lib/db/store";
 import { allVehicles } from "@/lib/db/vehicles";
 import { refuse } from "@/lib/rules/refusal";
@@ -14,55 +14,90 @@ export interface Removed {
   sessions: (typeof sessions.$inferSelect)[];
   photos: (typeof photos.$inferSelect)[];
   timers: (typeof timers.$inferSelect)[];
+  /** As they were before, whether they went or stayed. */
   places: (typeof places.$inferSelect)[];
+  /** Deleted vehicles, which go with their last visit. */
+  vehicles: (typeof vehicles.$inferSelect)[];
 }
 
-export const isOrWasMergedInto = (id: string): SQL => or(eq(places.id, id), eq(places.mergedIntoId, id))!;
+/** An undo that can take long enough to show its progress. */
+export interface LongUndoable extends Undoable {
+  undo(onProgress?: OnProgress): Promise<void>;
+}
+
+export const placesWithAnchors = (db: Db, ids: (string | null)[]): Promise<Removed["places"]> =>
+  db
+    .select()
+    .from(places)
+    .where(or(isAmong(places.id, ids), and(isNotNull(places.mergedIntoId), isAmong(places.mergedIntoId, ids))));
 
 /** Deletes sessions with their photos and timers, and returns all that it would take to put them back. */
-export async function removeSessions(db: Db, where: SQL): Promise<Removed> {
-  const ids = db.select({ id: sessions.id }).from(sessions).where(where);
-  const placeIds = db.select({ id: sessions.placeId }).from(sessions).where(where);
-  const removed = {
-    sessions: await db.select().from(sessions).where(where),
-    photos: await db.select().from(photos).where(inArray(photos.sessionId, ids)),
-    timers: await db.select().from(timers).where(inArray(timers.sessionId, ids)),
-    places: await db
-      .select()
-      .from(places)
-      .where(or(inArray(places.id, placeIds), inArray(places.mergedIntoId, placeIds))),
-  };
-  await db.delete(sessions).where(where);
-  await refreshPlaces(
-    db,
-    removed.sessions.map((session) => session.placeId),
+export async function removeSessions(db: Db, where: SQL, onProgress?: OnProgress): Promise<Removed> {
+  const removed: Removed = { sessions: [], photos: [], timers: [], places: [], vehicles: [] };
+  const doomed = await db.select({ id: sessions.id, placeId: sessions.placeId }).from(sessions).where(where);
+  const placeIds = [...new Set(doomed.flatMap(({ placeId }) => placeId ?? []))];
+  await inBatches(
+    doomed.map(({ id }) => id),
+    stepOf(onProgress, 0, 0.5),
+    async (ids) => {
+      removed.sessions.push(...(await db.select().from(sessions).where(isAmong(sessions.id, ids))));
+      removed.photos.push(...(await db.select().from(photos).where(isAmong(photos.sessionId, ids))));
+      removed.timers.push(...(await db.select().from(timers).where(isAmong(timers.sessionId, ids))));
+      await db.delete(sessions).where(isAmong(sessions.id, ids));
+    },
   );
+  await inBatches(placeIds, stepOf(onProgress, 0.5, 1), async (ids) => {
+    removed.places.push(...(await placesWithAnchors(db, ids)));
+    await refreshPlaces(db, ids);
+  });
+  const isUnused = and(
+    isNotNull(vehicles.archivedAt),
+    sql`not exists (select 1 from sessions where vehicle_id = vehicles.id)`,
+  );
+  removed.vehicles = await db.delete(vehicles).where(isUnused).returning();
   return removed;
 }
 
 async function checkVehicles(db: Db, removed: Removed): Promise<void> {
-  const vehicleIds = new Set((await allVehicles(db)).map((vehicle) => vehicle.id));
+  const vehicleIds = new Set([...(await allVehicles(db)), ...removed.vehicles].map((vehicle) => vehicle.id));
   if (removed.sessions.some((session) => !vehicleIds.has(session.vehicleId))) refuse("error.vehicleGone");
 }
 
-async function putBack(db: Db, removed: Removed): Promise<void> {
-  // In the meantime a place may have gone, stayed or been merged into another.
-  const currentIds = new Map<string | null, string>();
-  for (const place of removed.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
-    const current = await findPlace(db, place.id);
-    const anchors = removed.places.filter(({ mergedIntoId }) => mergedIntoId === place.id);
-    if (!current)
-      await db
-        .insert(places)
-        .values([place, ...anchors])
-        .onConflictDoNothing();
-    currentIds.set(place.id, current?.id ?? place.id);
-  }
+/** In the meantime a place may have gone, stayed or been merged into another. Returns what each is called now. */
+async function putPlacesBack(db: Db, before: Removed["places"]): Promise<Map<string | null, string>> {
+  const found = await db
+    .select()
+    .from(places)
+    .where(
+      isAmong(
+        places.id,
+        before.map(({ id }) => id),
+      ),
+    );
+  const stayed = new Map(found.map((place) => [place.id, place]));
+  const own = before.filter(({ mergedIntoId }) => !mergedIntoId);
+  const anchors = before.filter(({ mergedIntoId }) => mergedIntoId && !stayed.has(mergedIntoId));
+  await insertRows(
+    db,
+    places,
+    [...own, ...anchors].filter(({ id }) => !stayed.has(id)),
+  );
+  const moved = own.flatMap(({ id, lat, lng }) => {
+    const now = stayed.get(id);
+    return now && (now.lat !== lat || now.lng !== lng) ? { ...now, lat, lng } : [];
+  });
+  await updateRows(db, places, moved);
+  return new Map(own.map(({ id }) => [id, stayed.get(id)?.mergedIntoId ?? id]));
+}
+
+async function putBack(db: Db, removed: Removed, onProgress?: OnProgress): Promise<void> {
+  await insertRows(db, vehicles, removed.vehicles);
+  const currentIds = await putPlacesBack(db, removed.places);
   const visits = removed.sessions.map((session) => ({ ...session, placeId: currentIds.get(session.placeId) ?? null }));
-  await insertRows(db, sessions, visits);
+  await inBatches(visits, stepOf(onProgress, 0.2, 0.6), (batch) => insertRows(db, sessions, batch));
   await insertRows(db, photos, removed.photos);
   await insertRows(db, timers, removed.timers);
-  await refreshPlaces(db, [...currentIds.values()]);
+  await refreshPlaces(db, [...currentIds.values()], stepOf(onProgress, 0.6, 1));
 }
 
 /** The rows have gone by now, so a file that will not go is left for the next launch to sweep. */
@@ -70,11 +105,17 @@ export async function deletePhotoFiles({ files }: Context, removed: { fileUri: s
   for (const { fileUri } of removed) await files.remove(fileUri).catch(() => undefined);
 }
 
-/** The photo files stay until the chance to undo has passed. */
-export function undoableRemoval(context: Context, removed: Removed): Undoable {
-  return undoable(context, {
-    check: (db) => checkVehicles(db, removed),
-    revert: (db) => putBack(db, removed),
-    finish: () => deletePhotoFiles(context, removed.photos),
-  });
+/** The photo files stay until the chance to undo has passed. `andThen` takes back the rest of the same action. */
+export function undoableRemoval(
+  context: Context,
+  removed: Removed,
+  andThen?: (db: Db) => Promise<unknown>,
+): LongUndoable {
+  const reporting = (onProgress?: OnProgress): Undoable =>
+    undoable(context, {
+      check: (db) => checkVehicles(db, removed),
+      revert: (db) => putBack(db, removed, onProgress).then(() => andThen?.(db)),
+      finish: () => deletePhotoFiles(context, removed.photos),
+    });
+  return { ...reporting(), undo: (onProgress) => reporting(onProgress).undo() };
 }

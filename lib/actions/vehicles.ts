@@ -1,13 +1,15 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
+import type { OnProgress } from "@/lib/db/bulk";
 import { sessions, vehicles } from "@/lib/db/schema";
 import { activeSessionOf } from "@/lib/db/sessions";
 import { writeSettings } from "@/lib/db/settings";
+import { allVehicles, inUse } from "@/lib/db/vehicles";
 import { vehicleRecord, type Vehicle } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 
 import type { Context } from "./context";
-import { deletePhotoFiles, removeSessions } from "./removal";
+import { removeSessions, undoableRemoval, type LongUndoable } from "./removal";
 
 export type VehicleDetails = Pick<Vehicle, "name" | "plate" | "color">;
 
@@ -29,15 +31,18 @@ export async function editVehicle(context: Context, vehicle: Vehicle, details: P
 }
 
 /** A vehicle whose history stays is archived, so that its name still labels those visits. */
-export async function deleteVehicle(context: Context, id: string, history: "keep" | "delete"): Promise<void> {
-  const photos = await context.store.write(async (db) => {
+export async function deleteVehicle(
+  context: Context,
+  id: string,
+  history: "keep" | "delete",
+  onProgress?: OnProgress,
+): Promise<LongUndoable> {
+  const isIt = eq(vehicles.id, id);
+  const removed = await context.store.write(async (db) => {
     if (await activeSessionOf(db, id)) refuse("vehicle.endFirst");
-    const removed = history === "delete" ? await removeSessions(db, eq(sessions.vehicleId, id)) : null;
-    const visits = await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.vehicleId, id)).limit(1);
-    if (visits.length > 0)
-      await db.update(vehicles).set({ archivedAt: context.clock.now() }).where(eq(vehicles.id, id));
-    else await db.delete(vehicles).where(eq(vehicles.id, id));
-    return removed?.photos ?? [];
+    if (!inUse(await allVehicles(db)).some((vehicle) => vehicle.id === id)) refuse("error.vehicleGone");
+    await db.update(vehicles).set({ archivedAt: context.clock.now() }).where(isIt);
+    return removeSessions(db, history === "delete" ? eq(sessions.vehicleId, id) : sql`false`, onProgress);
   });
-  await deletePhotoFiles(context, photos);
+  return undoableRemoval(context, removed, (db) => db.update(vehicles).set({ archivedAt: null }).where(isIt));
 }

@@ -1,4 +1,4 @@
-import { getTableColumns, getTableName } from "drizzle-orm";
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { SqlValue } from "@/lib/device/sqlite.types";
@@ -36,4 +36,29 @@ export function updateRows<T extends SQLiteTable>(db: Db, table: T, rows: T["$in
     rows,
     ` on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`,
   );
+}
+
+/** As `inArray`, with one parameter however many ids there are, so that the statement stays prepared. */
+export const isAmong = (column: SQLWrapper, ids: (string | null)[]): SQL =>
+  sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
+
+export type OnProgress = (share: number) => void;
+
+/** The part of a job's progress that one of its steps makes. */
+export const stepOf =
+  (onProgress: OnProgress | undefined, from: number, to: number): OnProgress =>
+  (share) =>
+    onProgress?.(from + share * (to - from));
+
+const BATCH_SIZE = 1000;
+
+export async function inBatches<T>(
+  items: T[],
+  onProgress: OnProgress | undefined,
+  job: (batch: T[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await job(items.slice(start, start + BATCH_SIZE));
+    onProgress?.(Math.min(1, (start + BATCH_SIZE) / items.length));
+  }
 }

@@ -2,11 +2,11 @@
 import { notInArray } from "drizzle-orm";
 
 import { photoPathsOf, type Contents } from "@/lib/rules/backup-format";
-import { placeFiguresOf } from "@/lib/rules/places";
 import { placeRecord, portableSettings } from "@/lib/rules/records";
 
 import { insertRows } from "./bulk";
 import { placeRow, sessionRow } from "./derived";
+import { groupedBy, withFigures } from "./refresh-places";
 import { allRegions } from "./regions";
 import * as tables from "./schema";
 import { sessionsWhere } from "./sessions";
@@ -48,16 +48,16 @@ export async function replaceContents(db: Db, contents: Contents): Promise<void>
   const sessions = contents.sessions
     .map(sessionRow)
     .sort((a, b) => descending(a.month, b.month) || descending(a.startedAt, b.startedAt) || descending(a.id, b.id));
-  const visitsByPlace = new Map<string | null, typeof sessions>(contents.places.map((place) => [place.id, []]));
-  for (const session of sessions) if (session.status === "ended") visitsByPlace.get(session.placeId)?.push(session);
-  // A merged place must come after the place that it points at.
-  const inOrder = [...contents.places].sort(
-    (a, b) => Number(a.mergedIntoId !== null) - Number(b.mergedIntoId !== null),
+  const visitsAt = groupedBy(
+    sessions.filter(({ status }) => status === "ended"),
+    "placeId",
   );
-  const places = inOrder.map((place) => {
-    const visits = visitsByPlace.get(place.id)!;
-    return placeRow({ ...place, ...placeFiguresOf(visits, visits.length) });
-  });
+  const anchorsOf = groupedBy(contents.places, "mergedIntoId");
+  // A merged place must come after the place that it points at.
+  const inOrder = [...anchorsOf(null), ...contents.places.filter(({ mergedIntoId }) => mergedIntoId)];
+  const places = inOrder.map((place) =>
+    placeRow(withFigures(place, visitsAt(place.id), visitsAt(place.id).length, anchorsOf(place.id))),
+  );
 
   await clearContents(db, DEVICE_SETTINGS);
   await writeSettings(db, contents.settings);

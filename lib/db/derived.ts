@@ -1,4 +1,6 @@
 // The columns that exist only to make lists and searches quick. Backups leave them out.
+import { isKept } from "@/lib/rules/places";
+import { hasRate, quoteOf } from "@/lib/rules/rates";
 import type { KnownPlace, Session } from "@/lib/rules/records";
 import { fold } from "@/lib/rules/text";
 import { monthOf, wallTime } from "@/lib/rules/zoned-time";
@@ -13,5 +15,14 @@ export function sessionRow(session: Session): typeof sessions.$inferSelect {
 }
 
 export function placeRow(place: KnownPlace): typeof places.$inferSelect {
-  return { ...place, search: fold(place.name, place.note), addressSearch: fold(place.address) };
+  return {
+    ...place,
+    search: fold(place.name, place.otherNames, place.note),
+    addressSearch: fold(place.address),
+    isKept: isKept(place),
+    hourQuote: quoteOf(place, "hour")?.cents ?? null,
+    hoursQuote: quoteOf(place, "hours")?.cents ?? null,
+    dayQuote: quoteOf(place, "day")?.cents ?? null,
+    quoteCurrency: hasRate(place) ? place.rateCurrency : place.currency,
+  };
 }

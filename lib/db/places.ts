@@ -1,24 +1,24 @@
-import { and, asc, between, count, desc, eq, gt, gte, isNotNull, isNull, lte, or, sql, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, gt, gte, inArray, isNull, lte, or, sql, type SQL } from "drizzle-orm";
 
 import { boundsAround, distanceM, nearestFirst, RADIANS, type Bounds, type Point } from "@/lib/rules/geometry";
-import {
-  BLANK_PLACE,
-  isKept,
-  PLACE_RADIUS_M,
-  placeFiguresOf,
-  RECENT_VISITS,
-  type PlaceOrder,
-} from "@/lib/rules/places";
+import { BLANK_PLACE, PLACE_RADIUS_M, placeFiguresOf, RECENT_VISITS, type PlaceOrder } from "@/lib/rules/places";
+import type { StayName } from "@/lib/rules/rates";
 import type { KnownPlace, Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 import { anchorOf } from "@/lib/rules/spots";
 import { searchWords } from "@/lib/rules/text";
 
 import { placeRow } from "./derived";
+import { mentions } from "./history";
+import { withNearNames, type Near } from "./landmarks";
 import { places, sessions } from "./schema";
 import { isEnded, newestFirst } from "./sessions";
 import type { Db } from "./store";
 import { validated } from "./validation";
+
+export { refreshPlaces } from "./refresh-places";
+
+export type ShownPlace = KnownPlace & Near;
 
 export interface PlaceQuery {
   order: PlaceOrder;
@@ -27,15 +27,15 @@ export interface PlaceQuery {
   within?: Bounds | null;
   /** What "nearest" is near to. */
   origin?: Point | null;
+  /** What "cheapest" is cheapest for. */
+  stay?: StayName;
   /** Prices compare only within a currency, and this one is listed first. */
   currency?: string;
 }
 
 const SUGGESTIONS = 3;
-const isListed = and(
-  isNull(places.mergedIntoId),
-  or(gt(places.visitCount, 0), places.pinned, isNotNull(places.name), isNotNull(places.note)),
-);
+const QUOTES = { hour: places.hourQuote, hours: places.hoursQuote, day: places.dayQuote };
+const isListed = and(isNull(places.mergedIntoId), or(gt(places.visitCount, 0), places.isKept));
 
 function isWithin({ n, s, e, w }: Bounds): SQL | undefined {
   return and(between(places.lat, s, n), (w <= e ? and : or)(gte(places.lng, w), lte(places.lng, e)));
@@ -47,36 +47,46 @@ function flatDistanceFrom({ lat, lng }: Point): SQL {
   return sql`(${places.lat} - ${lat}) * (${places.lat} - ${lat}) + ${across} * ${across}`;
 }
 
-function orderOf({ order, origin, currency = "" }: PlaceQuery): SQL[] {
+function orderOf({ order, origin, stay = "hour", currency = "" }: PlaceQuery): SQL[] {
   if (order === "nearest" && origin) return [flatDistanceFrom(origin)];
   if (order === "recent") return [desc(places.lastVisitAt)];
   const mostUsed = [desc(places.pinned), desc(places.visitCount), desc(places.lastVisitAt)];
   if (order !== "cheapest") return mostUsed;
-  const group = sql`case when ${places.usualCents} is null then 2
-    when ${places.usualCents} = 0 or ${places.currency} = ${currency} then 0 else 1 end`;
-  const foreign = sql`case when ${places.usualCents} > 0 then ${places.currency} end`;
-  return [group, foreign, asc(places.usualCents), ...mostUsed];
+  const cents = QUOTES[stay];
+  const group = sql`case when ${cents} is null then 2
+    when ${cents} = 0 or ${places.quoteCurrency} = ${currency} then 0 else 1 end`;
+  const foreign = sql`case when ${cents} > 0 then ${places.quoteCurrency} end`;
+  return [group, foreign, sql`${cents}`, ...mostUsed];
 }
 
-export async function listPlaces(db: Db, query: PlaceQuery): Promise<KnownPlace[]> {
-  const words = searchWords(query.search ?? "").map(
-    (word) => sql`(instr(${places.search}, ${word}) or instr(${places.addressSearch}, ${word}))`,
-  );
+/** A place is found by its own texts, and by any one visit that the same words would find. */
+function matches(db: Db, search: string): SQL | undefined {
+  const words = searchWords(search);
+  if (words.length === 0) return undefined;
+  const own = words.map((word) => sql`(instr(${places.search}, ${word}) or instr(${places.addressSearch}, ${word}))`);
+  const visits = db
+    .select({ id: sessions.placeId })
+    .from(sessions)
+    .where(and(isEnded, ...words.map(mentions)));
+  return or(and(...own), inArray(places.id, visits));
+}
+
+export async function listPlaces(db: Db, query: PlaceQuery): Promise<ShownPlace[]> {
   const rows = await db
     .select()
     .from(places)
-    .where(and(isListed, query.within ? isWithin(query.within) : undefined, ...words))
+    .where(and(isListed, query.within ? isWithin(query.within) : undefined, matches(db, query.search ?? "")))
     .orderBy(...orderOf(query))
     .limit(query.limit);
-  const found = await validated(db, "places", rows);
+  const found = await withNearNames(db, await validated(db, "places", rows));
   return query.order === "nearest" && query.origin ? nearestFirst(found, query.origin) : found;
 }
 
 /** Places to reuse: the nearest, or with no position the pinned and the recently frequent. */
-export async function suggestPlaces(db: Db, origin: Point | null): Promise<KnownPlace[]> {
+export async function suggestPlaces(db: Db, origin: Point | null): Promise<ShownPlace[]> {
   if (origin) return listPlaces(db, { order: "nearest", origin, limit: SUGGESTIONS });
   const byHabit = db.select().from(places).where(isListed).orderBy(desc(places.pinned), desc(places.habit));
-  return validated(db, "places", await byHabit.limit(SUGGESTIONS));
+  return withNearNames(db, await validated(db, "places", await byHabit.limit(SUGGESTIONS)));
 }
 
 /** Follows a merge to the place that it made. */
@@ -96,7 +106,9 @@ export async function placeOfSession(db: Db, session: Session): Promise<KnownPla
   const nearby = await db
     .select()
     .from(places)
-    .where(isWithin(boundsAround(point, PLACE_RADIUS_M)));
+    .where(isWithin(boundsAround(point, PLACE_RADIUS_M)))
+    // A visit that was moved out after a merge has its new place exactly on the merged anchor.
+    .orderBy(desc(places.createdAt));
   const [anchor] = nearestFirst(await validated(db, "places", nearby), point);
   if (!anchor || distanceM(anchor, point) > PLACE_RADIUS_M) return null;
   return anchor.mergedIntoId ? findPlace(db, anchor.mergedIntoId) : anchor;
@@ -119,19 +131,4 @@ export async function recentVisitsAt(db: Db, placeId: string): Promise<Session[]
     .from(sessions)
     .where(and(eq(sessions.placeId, placeId), isEnded));
   return validated(db, "sessions", await visits.orderBy(...newestFirst).limit(RECENT_VISITS));
-}
-
-/** Brings places up to date with their visits, and removes those that nothing keeps. Call it after any such change. */
-export async function refreshPlaces(db: Db, ids: (string | null)[]): Promise<void> {
-  for (const id of new Set(ids)) {
-    const place = id && (await findPlace(db, id));
-    if (!place) continue;
-    const recent = await recentVisitsAt(db, place.id);
-    const [counts] = await db
-      .select({ all: count(), visits: count(sql`case when ${isEnded} then 1 end`) })
-      .from(sessions)
-      .where(eq(sessions.placeId, place.id));
-    if (counts!.all === 0 && !isKept(place)) await db.delete(places).where(eq(places.id, place.id));
-    else await updatePlace(db, { ...place, ...placeFiguresOf(recent, counts!.visits) });
-  }
 }

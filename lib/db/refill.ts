@@ -4,8 +4,8 @@ import { sessionRecord } from "@/lib/rules/records";
 
 import { updateRows } from "./bulk";
 import { sessionRow } from "./derived";
-import { refreshPlaces } from "./places";
-import { places, sessions } from "./schema";
+import { refillPlaces } from "./refresh-places";
+import { sessions } from "./schema";
 import type { Db } from "./store";
 
 const PAGE_SIZE = 2000;
@@ -31,9 +31,5 @@ export async function refillDerived(db: Db): Promise<void> {
     await updateRows(db, sessions, outdated);
     after = page[PAGE_SIZE - 1]?.id;
   }
-  const ids = await db.select({ id: places.id }).from(places);
-  await refreshPlaces(
-    db,
-    ids.map(({ id }) => id),
-  );
+  await refillPlaces(db);
 }

@@ -11,7 +11,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 
 import type { Bounds } from "@/lib/rules/geometry";
-import type { Entrance, ParkingType, Region, Session, Timer } from "@/lib/rules/records";
+import type { Entrance, ParkingType, PlaceFigures, Region, Session, Timer } from "@/lib/rules/records";
 
 // Drizzle's own JSON mode throws on damaged text, before validation could set the row aside.
 const json = customType<{ data: unknown; driverData: string }>({
@@ -65,10 +65,22 @@ export const places = sqliteTable(
     habit: real("habit").notNull(),
     search: text("search").notNull(),
     addressSearch: text("address_search").notNull(),
+    otherNames: text("other_names"),
+    lastStayMs: integer("last_stay_ms"),
+    usualPriceStayMs: integer("usual_price_stay_ms"),
+    paidByStay: json("paid_by_stay").$type<PlaceFigures["paidByStay"]>(),
+    isKept: flag("is_kept").default(false),
+    hourQuote: integer("hour_quote"),
+    hoursQuote: integer("hours_quote"),
+    dayQuote: integer("day_quote"),
+    quoteCurrency: text("quote_currency"),
   },
   (table) => [
     index("places_by_position").on(table.lat, table.lng),
     index("places_by_habit").on(table.pinned, table.habit),
+    index("places_named")
+      .on(table.lat)
+      .where(sql`name is not null`),
     index("places_merged")
       .on(table.mergedIntoId)
       .where(sql`merged_into_id is not null`),

@@ -1,8 +1,8 @@
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Vehicle } from "@/lib/rules/records";
 
-import { vehicles } from "./schema";
+import { sessions, vehicles } from "./schema";
 import type { Db } from "./store";
 import { validated } from "./validation";
 
@@ -18,3 +18,8 @@ export async function allVehicles(db: Db): Promise<Vehicle[]> {
 }
 
 export const inUse = (all: Vehicle[]): Vehicle[] => all.filter((vehicle) => vehicle.archivedAt === null);
+
+export async function hasHistory(db: Db, vehicleId: string): Promise<boolean> {
+  const found = await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.vehicleId, vehicleId)).limit(1);
+  return found.length > 0;
+}

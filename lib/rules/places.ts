@@ -1,6 +1,9 @@
 import type { Fix } from "./fix-choice";
 import { distanceM, type Point } from "./geometry";
-import type { Place, PlaceFigures, Session } from "./records";
+import { hasRate, STAYS, type StayName } from "./rates";
+import { MAX_LENGTH, type KnownPlace, type Place, type PlaceFigures, type Session } from "./records";
+import { refuse } from "./refusal";
+import { anchorOf } from "./spots";
 import { DAY_MS, stayMs } from "./zoned-time";
 
 export const PLACE_ORDERS = ["used", "recent", "nearest", "cheapest"] as const;
@@ -17,8 +20,9 @@ export const RECENT_VISITS = 20;
 const HABIT_HALF_LIFE_MS = 14 * DAY_MS;
 const FAR_FROM_REUSED_M = 200;
 
+const stayOf = (visit: Session): number => stayMs(visit.startedAt, visit.endedAt!);
 /** The lower median, so that the usual price is one that was really paid. */
-const median = (values: number[]): number | null => values.sort((a, b) => a - b)[(values.length - 1) >> 1] ?? null;
+const median = <T>(sorted: T[]): T | null => sorted[(sorted.length - 1) >> 1] ?? null;
 
 function commonest<T>(values: T[]): T | null {
   const count = (value: T): number => values.filter((other) => other === value).length;
@@ -36,10 +40,15 @@ function habitOf(newestFirst: Session[]): number {
   return latest / HABIT_HALF_LIFE_MS + Math.log2(weight);
 }
 
-export function placeFiguresOf(newestFirst: Session[], visitCount: number): PlaceFigures {
+export function placeFiguresOf(newestFirst: Session[], visitCount: number, otherNames: string[] = []): PlaceFigures {
   const recent = newestFirst.slice(0, RECENT_VISITS);
   const lastPaid = recent.find((visit) => visit.costCents !== null);
-  const comparable = recent.filter((visit) => lastPaid && visit.costCurrency === lastPaid.costCurrency);
+  const prices = recent
+    .filter((visit) => lastPaid && visit.costCurrency === lastPaid.costCurrency)
+    .map((visit) => ({ cents: visit.costCents!, stayMs: stayOf(visit) }))
+    .sort((a, b) => a.cents - b.cents || a.stayMs - b.stayMs);
+  const usualFor = (stay: StayName) =>
+    median(prices.filter((paid) => paid.stayMs >= STAYS[stay].shortestMs && paid.stayMs <= STAYS[stay].longestMs));
   return {
     address: commonest(recent.flatMap((visit) => visit.address ?? [])),
     visitCount,
@@ -47,11 +56,15 @@ export function placeFiguresOf(newestFirst: Session[], visitCount: number): Plac
     lastVisitZone: recent[0]?.timeZone ?? null,
     // "Other" is also what a hurried save leaves, so it says nothing about the place.
     usualType: commonest(recent.map((visit) => visit.type).filter((type) => type !== "other")),
-    usualStayMs: median(recent.map((visit) => stayMs(visit.startedAt, visit.endedAt!))),
+    usualStayMs: median(recent.map(stayOf).sort((a, b) => a - b)),
     lastCents: lastPaid?.costCents ?? null,
-    usualCents: median(comparable.map((visit) => visit.costCents!)),
+    lastStayMs: lastPaid ? stayOf(lastPaid) : null,
+    usualCents: median(prices)?.cents ?? null,
+    usualPriceStayMs: median(prices)?.stayMs ?? null,
+    paidByStay: lastPaid ? { hour: usualFor("hour"), hours: usualFor("hours"), day: usualFor("day") } : null,
     currency: lastPaid?.costCurrency ?? null,
     habit: habitOf(recent),
+    otherNames: [...new Set(otherNames)].sort().join("\n") || null,
   };
 }
 
@@ -59,4 +72,41 @@ export const isFarFromReused = (fix: Fix, spot: Point): boolean =>
   distanceM(fix, spot) > Math.max(FAR_FROM_REUSED_M, fix.accuracyM ?? Infinity);
 
 /** A place outlives its visits only if the user has put something of their own into it. */
-export const isKept = (place: Place): boolean => place.pinned || place.name !== null || place.note !== null;
+export const isKept = (place: KnownPlace): boolean =>
+  place.pinned || place.isPlacedByHand || hasRate(place) || (place.name ?? place.note ?? place.otherNames) !== null;
+
+/** Where an anchor goes once the visit that set it has left: to the most central of those in its reach, or else of all. */
+export function anchorAmong(visits: Session[], old: Point): Point | null {
+  const all = visits.flatMap((visit) => anchorOf(visit) ?? []);
+  const inReach = all.filter((point) => distanceM(point, old) <= PLACE_RADIUS_M);
+  const points = inReach.length > 0 ? inReach : all;
+  const spreads = points.map((point) => points.reduce((sum, other) => sum + distanceM(point, other), 0));
+  return points[spreads.indexOf(Math.min(...spreads))] ?? null;
+}
+
+/** What the kept place holds after a merge. Of two names or two rates, its own stays. */
+export function mergedWith(kept: KnownPlace, other: KnownPlace): KnownPlace {
+  const note = [...new Set([kept.note, other.note])].filter(Boolean).join("\n") || null;
+  if (note && note.length > MAX_LENGTH.note) refuse("place.notesTooLong", { max: MAX_LENGTH.note });
+  const { hourlyCents, dailyMaxCents, rateCurrency } = hasRate(kept) ? kept : other;
+  return {
+    ...kept,
+    ...{ note, name: kept.name ?? other.name, hourlyCents, dailyMaxCents, rateCurrency },
+    ...{ pinned: kept.pinned || other.pinned, isWork: kept.isWork || other.isWork },
+    // With no visit of its own, its anchor would leave for the other's.
+    isPlacedByHand: kept.isPlacedByHand || other.isPlacedByHand || kept.visitCount === 0,
+  };
+}
+
+/** Takes a merge back out of the kept place, and leaves what the user has changed since. */
+export function unmerged(before: KnownPlace, merged: KnownPlace, now: KnownPlace): KnownPlace {
+  const restored = (...keys: (keyof Place)[]): Partial<Place> =>
+    keys.every((key) => now[key] === merged[key]) ? Object.fromEntries(keys.map((key) => [key, before[key]])) : {};
+  const addedNote = merged.note?.slice(before.note?.length ?? 0) ?? "";
+  return {
+    ...now,
+    note: now.note === merged.note ? before.note : now.note?.replace(addedNote, "").trim() || null,
+    ...{ ...restored("name"), ...restored("pinned"), ...restored("isWork"), ...restored("isPlacedByHand") },
+    ...{ ...restored("lat", "lng"), ...restored("hourlyCents", "dailyMaxCents", "rateCurrency") },
+  };
+}

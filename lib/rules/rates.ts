@@ -1,6 +1,6 @@
 import { MAX_CENTS, type Price } from "./money";
-import type { Place } from "./records";
-import { DAY_MS, HOUR_MS, stayMs } from "./zoned-time";
+import type { KnownPlace, Place } from "./records";
+import { DAY_MS, HOUR_MS, MINUTE_MS, stayMs } from "./zoned-time";
 
 export type Rate = Pick<Place, "hourlyCents" | "dailyMaxCents" | "rateCurrency">;
 
@@ -18,4 +18,34 @@ export function estimateOf(rate: Rate | null, startedAt: number, until: number):
     hours && Math.min(hours * (rate.hourlyCents ?? Infinity), rate.dailyMaxCents ?? Infinity);
   const cents = Math.floor(ms / DAY_MS) * centsFor(24) + centsFor(Math.ceil((ms % DAY_MS) / HOUR_MS));
   return cents <= MAX_CENTS ? { cents, currency: rate.rateCurrency! } : null;
+}
+
+export const STAY_NAMES = ["hour", "hours", "day"] as const;
+export type StayName = (typeof STAY_NAMES)[number];
+
+/** The stays that prices are compared for, and the visits that count as about that long. A day is a working day. */
+export const STAYS: Record<StayName, { ms: number; shortestMs: number; longestMs: number }> = {
+  hour: { ms: HOUR_MS, shortestMs: 40 * MINUTE_MS, longestMs: 80 * MINUTE_MS },
+  hours: { ms: 3 * HOUR_MS, shortestMs: 2 * HOUR_MS, longestMs: 4 * HOUR_MS },
+  day: { ms: 10 * HOUR_MS, shortestMs: 7 * HOUR_MS, longestMs: DAY_MS },
+};
+
+/** A price means nothing without the stay that it is for. */
+export interface StayPrice extends Price {
+  stayMs: number;
+}
+
+function paid({ currency }: KnownPlace, cents: number | null, ms: number | null): StayPrice | null {
+  return currency === null || cents === null || ms === null ? null : { cents, currency, stayMs: ms };
+}
+export const lastPriceOf = (place: KnownPlace): StayPrice | null => paid(place, place.lastCents, place.lastStayMs);
+export const usualPriceOf = (place: KnownPlace): StayPrice | null =>
+  paid(place, place.usualCents, place.usualPriceStayMs);
+
+/** What a stay would cost there: by the rate, or else by the visits of about that length. */
+export function quoteOf(place: KnownPlace, stay: StayName): StayPrice | null {
+  const visit = place.paidByStay?.[stay];
+  if (!hasRate(place)) return visit ? paid(place, visit.cents, visit.stayMs) : null;
+  const estimate = estimateOf(place, 0, STAYS[stay].ms);
+  return estimate && { ...estimate, stayMs: STAYS[stay].ms };
 }

@@ -100,6 +100,8 @@ export const placeRecord = z.object({
   rateCurrency: nullable(currency),
 });
 
+const paidStay = nullable(z.object({ cents, stayMs: z.int() }));
+
 /** Worked out from a place's visits, and stored so that lists need not read them. */
 const placeFigures = z.object({
   address,
@@ -109,9 +111,16 @@ const placeFigures = z.object({
   usualType: nullable(parkingType),
   usualStayMs: nullable(z.int()),
   lastCents: nullable(cents),
+  /** How long the stay was that `lastCents` paid for. */
+  lastStayMs: nullable(z.int()),
   usualCents: nullable(cents),
+  usualPriceStayMs: nullable(z.int()),
+  /** The usual price of each length of stay that Cheapest asks about. */
+  paidByStay: nullable(z.object({ hour: paidStay, hours: paidStay, day: paidStay })),
   currency: nullable(currency),
   habit: z.number(),
+  /** Those of the places that were merged into this one, a line each. */
+  otherNames: nullable(z.string()),
 });
 export const knownPlaceRecord = z.extend(placeRecord, placeFigures.shape);
 

@@ -9,10 +9,12 @@ export const vehicles = {
   "vehicle.emptyBody": "Add one to start saving where it is parked.",
   "vehicle.delete": "Delete vehicle",
   "vehicle.deleteTitle": "Delete {name}?",
-  "vehicle.deleteBody":
-    "Its past parkings can stay in History under its name, or be deleted for good with their photos.",
+  "vehicle.deleteBody": "Its past parkings can stay in History under its name, or be deleted with their photos.",
   "vehicle.deleteKeep": "Delete, keep its history",
   "vehicle.deleteAll": "Delete with its history",
+  "vehicle.deleteUnusedBody": "It will no longer be offered when you park.",
+  "vehicle.deleting": "Deleting the vehicle…",
+  "vehicle.deleted": "Vehicle deleted.",
   "vehicle.endFirst": "End this vehicle's parking before deleting it.",
   "vehicle.recovered": "Recovered vehicle",
 

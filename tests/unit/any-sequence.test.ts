@@ -5,15 +5,14 @@ import { endParking, resumeParking } from "@/lib/actions/leaving";
 import { saveDetails, startParking } from "@/lib/actions/parking";
 import { addPhoto } from "@/lib/actions/photos";
 import { movePin } from "@/lib/actions/pin";
-import { editPlace, forgetPlace, mergePlaces } from "@/lib/actions/places";
 import { retimeVisit } from "@/lib/actions/stays";
+import { addPlace, editPlace, forgetPlace, mergePlaces, namePlaceOf } from "@/lib/actions/places";
 import { setTimer } from "@/lib/actions/timers";
 import { deleteVehicle } from "@/lib/actions/vehicles";
 import { deleteVisit, moveVisit } from "@/lib/actions/visits";
 import { visitTotals } from "@/lib/db/history";
 import { findPlace } from "@/lib/db/places";
 import { readBackupJson, SCHEMA_VERSION } from "@/lib/rules/backup-format";
-import { placeFiguresOf } from "@/lib/rules/places";
 import { Refusal } from "@/lib/rules/refusal";
 import { spotByHand } from "@/lib/rules/spots";
 import { wallTime } from "@/lib/rules/zoned-time";
@@ -38,6 +37,10 @@ const STEPS = {
   movePin: (w, { active, n }) => movePin(w.context, active, spot(n)),
   moveVisit: (w, { session, place, n }) => moveVisit(w.context, session, ["new", "none", { id: place }][n % 3]),
   name: (w, { place, n }) => editPlace(w.context, place, { name: n % 2 ? "Work" : null }),
+  rate: (w, { place, n }) =>
+    editPlace(w.context, place, { hourlyCents: n % 2 ? n : null, rateCurrency: n % 2 ? "EUR" : null }),
+  addPlace: (w, { n }) => addPlace(w.context, spot(n), "Gym"),
+  nameHere: (w, { active, n }) => namePlaceOf(w.context, active, `Gate ${n}`),
   merge: (w, { place, otherPlace }) => mergePlaces(w.context, place, otherPlace),
   photo: (w, { session }) => addPhoto(w.context, session, { bytes: Uint8Array.of(1) }),
   timer: (w, { active }) => setTimer(w.context, active, w.time.now + DAY, 5),
@@ -54,6 +57,38 @@ function totalOf(visits) {
   return { visits: visits.length, withoutCost: visits.filter(({ costCents }) => costCents === null).length, spend };
 }
 
+/** The figures again, from the manual's words: the last 20 visits, and the middle value or the one below it. */
+function expectFigures(place, visits) {
+  const minutesOf = (visit) => Math.floor(visit.endedAt / MINUTE) - Math.floor(visit.startedAt / MINUTE);
+  const middleOf = (values) =>
+    values.find((value) => {
+      const [below, upTo] = [values.filter((other) => other < value), values.filter((other) => other <= value)];
+      return below.length < values.length / 2 && upTo.length >= values.length / 2;
+    }) ?? null;
+  const recent = visits.slice(0, 20);
+  const [last] = recent.filter(({ costCurrency }) => costCurrency);
+  const paid = recent.filter(({ costCurrency }) => costCurrency && costCurrency === last.costCurrency);
+  expect(place).toMatchObject({
+    visitCount: visits.length,
+    lastVisitAt: visits.length ? Math.max(...visits.map(({ startedAt }) => startedAt)) : null,
+    usualStayMs: middleOf(recent.map((visit) => minutesOf(visit) * MINUTE)),
+    lastCents: last?.costCents ?? null,
+    lastStayMs: last ? minutesOf(last) * MINUTE : null,
+    currency: last?.costCurrency ?? null,
+    usualCents: middleOf(paid.map(({ costCents }) => costCents)),
+  });
+  const stays = paid.map((visit) => [visit.costCents, minutesOf(visit) * MINUTE]);
+  if (last) expect(stays).toContainEqual([place.usualCents, place.usualPriceStayMs]);
+  for (const [stay, from, to] of [
+    ["hour", 40, 80],
+    ["hours", 120, 240],
+    ["day", 420, 1440],
+  ]) {
+    const alike = paid.filter((visit) => minutesOf(visit) >= from && minutesOf(visit) <= to);
+    expect(place.paidByStay?.[stay]?.cents ?? null).toBe(middleOf(alike.map(({ costCents }) => costCents)));
+  }
+}
+
 async function expectSound(world) {
   const all = await world.contents();
   // A backup's checks cover broken references and two active sessions for a vehicle.
@@ -68,11 +103,26 @@ async function expectSound(world) {
       totalOf(visits.filter((visit) => wallTime(visit.startedAt, visit.timeZone).date.startsWith(month))),
     );
   }
-  for (const { id, name } of all.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
-    const own = visits.filter(({ placeId }) => placeId === id);
-    expect(await world.read((db) => findPlace(db, id))).toMatchObject(placeFiguresOf(own, own.length));
-    expect(name !== null || all.sessions.some(({ placeId }) => placeId === id), "something keeps the place").toBe(true);
+  for (const place of all.places.filter(({ mergedIntoId }) => !mergedIntoId)) {
+    const own = visits.filter(({ placeId }) => placeId === place.id);
+    const known = await world.read((db) => findPlace(db, place.id));
+    expectFigures(known, own);
+    const there = all.sessions.filter(({ placeId }) => placeId === place.id);
+    const mergedIn = all.places.filter(({ mergedIntoId, name }) => mergedIntoId === place.id && name);
+    expect(new Set(known.otherNames?.split("\n"))).toEqual(new Set(mergedIn.map(({ name }) => name)));
+    const reasons = [place.name, place.rateCurrency, place.isPlacedByHand, ...mergedIn, ...there];
+    expect(reasons.some(Boolean), "something keeps the place").toBe(true);
+    if (own.length > 0 && !place.isPlacedByHand)
+      expect(
+        there.map(({ lat }) => lat),
+        "a visit stands on the anchor",
+      ).toContain(place.lat);
   }
+  for (const { id } of all.vehicles.filter(({ archivedAt }) => archivedAt))
+    expect(
+      visits.map(({ vehicleId }) => vehicleId),
+      "a deleted vehicle has a visit",
+    ).toContain(id);
   const activeIds = all.sessions.filter(({ status }) => status === "active").map(({ id }) => id);
   expect(activeIds).toEqual(
     expect.arrayContaining([...world.context.reminders.all.values()].map(({ sessionId }) => sessionId)),
@@ -111,6 +161,6 @@ test("no sequence of actions parks a vehicle twice, orphans a row or puts a tota
       all = await expectSound(world);
     }
   });
-  await fc.assert(property, { seed: Number(process.env.SEED ?? 11), numRuns: 30 });
+  await fc.assert(property, { seed: Number(process.env.SEED ?? 11), numRuns: 30, endOnFailure: true });
   expect([...succeeded].sort()).toEqual(Object.keys(STEPS).sort());
 });

@@ -194,7 +194,7 @@ describe("deleting a vehicle", () => {
   test("can take its visits, places and photos with it", async () => {
     const { context, visit, car, contents } = await makeWorld();
     await addPhoto(context, (await visit()).id, { bytes: Uint8Array.of(1) });
-    await deleteVehicle(context, car.id, "delete");
+    await (await deleteVehicle(context, car.id, "delete")).finish();
     expect(await contents()).toMatchObject({ vehicles: [], sessions: [], places: [], photos: [] });
     expect(await context.files.list("photos")).toEqual([]);
   });

@@ -1,0 +1,96 @@
+// Works out what places know from their visits, in a few statements for each thousand places.
+import { and, eq, isNotNull, not, sql, type SQL } from "drizzle-orm";
+
+import { anchorAmong, placeFiguresOf, RECENT_VISITS } from "@/lib/rules/places";
+import type { KnownPlace, Place, Session } from "@/lib/rules/records";
+
+import { inBatches, isAmong, updateRows, type OnProgress } from "./bulk";
+import { placeRow } from "./derived";
+import { places, sessions } from "./schema";
+import { newestFirst } from "./sessions";
+import type { Db } from "./store";
+import { validated } from "./validation";
+
+export function groupedBy<T, K extends keyof T>(rows: T[], key: K): (value: T[K]) => T[] {
+  const groups = new Map<T[K], T[]>();
+  for (const row of rows) if (!groups.get(row[key])?.push(row)) groups.set(row[key], [row]);
+  return (value) => groups.get(value) ?? [];
+}
+
+export function withFigures(
+  place: Place,
+  newest: Session[],
+  count: number,
+  mergedIn: Pick<Place, "name">[],
+): KnownPlace {
+  const otherNames = mergedIn.flatMap(({ name }) => name ?? []);
+  return { ...place, ...placeFiguresOf(newest, count, otherNames) };
+}
+
+// About a centimetre: an entrance is stored as text, and may not read back to the last digit.
+const standsOnAnchor = (lat: string, lng: string): SQL =>
+  sql.raw(`(abs(${lat} - places.lat) < 1e-7 and abs(${lng} - places.lng) < 1e-7)`);
+const entrance = (field: string): string => `iif(json_valid(s.entrance), json_extract(s.entrance, '$.${field}'), null)`;
+const anchorIsHeld = sql<number>`places.is_placed_by_hand or exists (select 1 from sessions s where s.place_id = places.id
+  and (${standsOnAnchor("s.lat", "s.lng")} or ${standsOnAnchor(entrance("lat"), entrance("lng"))}))`;
+const visitCount = sql<number>`(select count(*) from sessions s where s.place_id = places.id and s.status = 'ended')`;
+
+async function refigure(db: Db, which: SQL, movesAnchors: boolean): Promise<void> {
+  const found = await db.select({ place: places, visitCount, anchorIsHeld }).from(places).where(which);
+  if (found.length === 0) return;
+  const facts = new Map(found.map((row) => [row.place.id, row]));
+  const ids = [...facts.keys()];
+  const isRecent = sql`sessions.rowid in (select s.rowid from json_each(${JSON.stringify(ids)}) cross join sessions s
+    where s.rowid in (select rowid from sessions where place_id = value and status = 'ended'
+      order by month desc, started_at desc, id desc limit ${RECENT_VISITS}))`;
+  const recent = await db
+    .select()
+    .from(sessions)
+    .where(isRecent)
+    .orderBy(...newestFirst);
+  const [storedAt, soundAt] = [
+    groupedBy(recent, "placeId"),
+    groupedBy(await validated(db, "sessions", recent), "placeId"),
+  ];
+  const anchors = await db
+    .select({ name: places.name, into: places.mergedIntoId })
+    .from(places)
+    .where(and(isNotNull(places.mergedIntoId), isAmong(places.mergedIntoId, ids)));
+  const anchorsOf = groupedBy(anchors, "into");
+
+  const sound = await validated(
+    db,
+    "places",
+    found.map(({ place }) => place),
+  );
+  const rows = sound.map((place) => {
+    const [known, visits] = [facts.get(place.id)!, soundAt(place.id)];
+    const justSetAside = storedAt(place.id).length - visits.length;
+    const anchor = movesAnchors && !known.anchorIsHeld ? anchorAmong(visits, place) : null;
+    return placeRow(withFigures({ ...place, ...anchor }, visits, known.visitCount - justSetAside, anchorsOf(place.id)));
+  });
+  await updateRows(db, places, rows);
+}
+
+/**
+ * Brings places up to date with their visits: an anchor that no visit stands on any more moves to those that remain,
+ * and a place that nothing keeps goes. Call it after any such change.
+ */
+export async function refreshPlaces(db: Db, ids: (string | null)[], onProgress?: OnProgress): Promise<void> {
+  await inBatches([...new Set(ids)].filter(Boolean), onProgress, async (batch) => {
+    const which = sql`places.id in (select coalesce(p.merged_into_id, p.id) from places p where ${isAmong(sql`p.id`, batch)})`;
+    const isVisited = sql`exists (select 1 from sessions where place_id = places.id)`;
+    await db.delete(places).where(and(which, eq(places.isKept, false), not(isVisited)));
+    await refigure(db, which, true);
+  });
+}
+
+/** Works out every place's figures again, and changes nothing that a backup holds. */
+export async function refillPlaces(db: Db): Promise<void> {
+  const all = await db.select({ id: places.id }).from(places);
+  await inBatches(
+    all.map(({ id }) => id),
+    undefined,
+    (batch) => refigure(db, isAmong(places.id, batch), false),
+  );
+}
