@@ -42,7 +42,7 @@ export function WaitPanel({ wait }: { wait: Wait }): ReactElement {
       <Suggestions vehicleId={vehicleId} />
       <ButtonRow>
         <Button kind="secondary" icon="edit-location-alt" label={t("home.mark")} onPress={mark} className="grow" />
-        {pin && <Button kind="secondary" label={t("home.saveNow")} onPress={wait.saveNow} className="grow" />}
+        {pin && <Button label={t("home.saveNow")} onPress={wait.saveNow} className="grow" />}
         {!pin && !isSearching && (
           <Button kind="secondary" label={t("action.retry")} onPress={() => here(vehicleId)} className="grow" />
         )}

@@ -48,7 +48,7 @@ export function LevelField({
         </View>
       </View>
       {offered.length > 0 && (
-        <View role="group" aria-label={t("level.used")} className="flex-row flex-wrap justify-end gap-2">
+        <View role="group" aria-label={t("level.used")} className="flex-row flex-wrap gap-2">
           {offered.map(levelText).map((level) => (
             <Chip
               key={level}
@@ -56,7 +56,7 @@ export function LevelField({
               aria-label={t("level.named", { level })}
               isChosen={level === levelText(values.level)}
               onPress={() => choose({ level: level === levelText(values.level) ? "" : level })}
-              className="min-w-12 grow"
+              className="min-w-12"
             />
           ))}
         </View>

@@ -34,7 +34,7 @@ export function Scroller({ revealOn, children, ...rest }: ScrollViewProps & { re
       ref={scroller}
       innerViewRef={content as RefObject<View>}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={32}
+      scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => (window.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {
         window.current.height = nativeEvent.layout.height;

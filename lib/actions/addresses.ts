@@ -9,6 +9,7 @@ import { distanceM, type Point } from "@/lib/rules/geometry";
 import { createQueue } from "@/lib/rules/queue";
 import type { Session } from "@/lib/rules/records";
 import { destinationOf } from "@/lib/rules/spots";
+import { storableText } from "@/lib/rules/text";
 
 import type { Resources } from "./context";
 
@@ -45,7 +46,7 @@ export function createAddresses({ store, geocoder, network }: Resources): Addres
     if (!(await network.isOnline()) || !(await geocoder.isReady())) return;
     const asked = await store.read((db) => pendingPoint(db, id));
     if (!asked) return;
-    const address = (await ask(asked.point))?.trim().slice(0, MAX_ADDRESS_LENGTH) || null;
+    const address = storableText((await ask(asked.point))?.slice(0, MAX_ADDRESS_LENGTH) ?? "").trim() || null;
     if (!address && !isLastTry) return;
     await store.write(async (db) => {
       // A move, an undo or a restore can have put the pin elsewhere while the lookup ran.

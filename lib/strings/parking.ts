@@ -25,7 +25,7 @@ export const parking = {
   "home.waitingUnrated": "The accuracy is unknown so far.",
   "home.saveNow": "Save now",
   "home.noFix": "No position was found for {name}",
-  "home.noFixBody": "A level and a photo will still lead you back.",
+  "home.noFixBody": "A level and a photo will do.",
   "home.setAside":
     "{count} damaged record was set aside. It is kept, and goes into your backups.|{count} damaged records were set aside. They are kept, and go into your backups.",
 

@@ -1,6 +1,6 @@
 export const timer = {
   "timer.title": "Timer",
-  "timer.none": "Get a reminder before your time runs out",
+  "timer.none": "Get a reminder in time",
   "timer.left": "{time} left",
   "timer.over": "Time ran out {span} ago",
   "timer.ends": "Ends at {time}",

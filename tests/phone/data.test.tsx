@@ -50,7 +50,7 @@ test("a photo is a small JPEG at quality 0.7 under a relative path, and leaves n
   await quit();
   new File(Paths.document, path).delete();
   await launch();
-  await press("active-card");
+  await press("open-parking");
   expect(screen.getByText("Photo missing")).toBeVisible();
   await tap("Photo 1", "Remove photo");
   expect(stored("select * from photos")).toEqual([]);
