@@ -4,21 +4,33 @@ import type { ReactElement } from "react";
 import { useNow } from "@/hooks/core/use-now";
 import { useUnits } from "@/hooks/core/use-overview";
 import { freshFix, usePosition } from "@/hooks/map/use-position";
-import { distanceText, spanText } from "@/lib/format";
-import { distanceM, type Point } from "@/lib/rules/geometry";
+import { howFarText, spanText } from "@/lib/format";
+import { distanceTo, type Target } from "@/lib/rules/guidance";
 import { MINUTE_MS, stayMs } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
 import { Text } from "./ui/text";
 
-export function LiveDistance({ to, testID }: { to: Point; testID?: string }): ReactElement | null {
+interface DistanceProps {
+  to: Target;
+  testID?: string;
+  className?: string;
+}
+
+export function LiveDistance({ to, ...rest }: DistanceProps): ReactElement | null {
   const units = useUnits();
-  const text = usePosition((now) => freshFix(now) && distanceText(distanceM(now.fix!, to), units));
-  return text ? (
-    <Text isLive variant="heading" testID={testID}>
-      {text}
-    </Text>
-  ) : null;
+  const shown = usePosition((now) => {
+    const fix = freshFix(now);
+    const distance = fix && distanceTo(fix, to);
+    return distance && { text: howFarText(distance, units), isExact: distance.sureness === "exact" };
+  });
+  return (
+    shown && (
+      <Text isLive variant={shown.isExact ? "heading" : "control"} tone={shown.isExact ? "ink" : "caution"} {...rest}>
+        {shown.text}
+      </Text>
+    )
+  );
 }
 
 export function TimeParked({ since }: { since: number }): string {

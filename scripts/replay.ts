@@ -7,8 +7,9 @@ import { geodesy } from "./replays/geodesy";
 import { compass, motion } from "./replays/heading";
 import type { Row } from "./replays/row";
 import { save } from "./replays/save";
+import { walk } from "./replays/walk";
 
-const replays: Record<string, (rows: Row[]) => unknown> = { geodesy, save, compass, motion };
+const replays: Record<string, (rows: Row[]) => unknown> = { geodesy, save, walk, compass, motion };
 
 async function main([kind = "", ...files]: string[]): Promise<void> {
   const replay = replays[kind];

@@ -1,20 +1,26 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { LocationNotice } from "@/components/location-notice";
-import { MapPanel } from "@/components/map/map-panel";
-import { Screen, UnderMap } from "@/components/screen";
-import { Button, IconButton } from "@/components/ui/button";
-import { Text } from "@/components/ui/text";
+import { MapPanel, type MapHandle } from "@/components/map/map-panel";
+import { Crosshair, CrosshairCaption } from "@/components/mark/crosshair";
+import { useLandmarks } from "@/components/mark/landmarks";
+import { Screen } from "@/components/screen";
+import { Button, ButtonRow, IconButton } from "@/components/ui/button";
+import { FieldError, Input } from "@/components/ui/field";
+import { Scroller } from "@/components/ui/scroller";
 import type { Routes } from "@/constants/routes";
 import { routes } from "@/hooks/core/routes";
 import { useParking } from "@/hooks/core/use-overview";
-import type { MapCamera } from "@/hooks/map/use-map-camera";
+import { useCrosshair } from "@/hooks/parking/use-crosshair";
 import { usePark } from "@/hooks/parking/use-park";
 import { useSessionCommands } from "@/hooks/parking/use-session";
+import { useSpotText } from "@/hooks/parking/use-spot-text";
 import { coordinatesText } from "@/lib/format";
-import { pointAt, ZOOM, type MapView } from "@/lib/rules/map-view";
-import { destinationOf, spotOnMap } from "@/lib/rules/spots";
+import { spotAtCrosshair } from "@/lib/rules/crosshair";
+import { pointOf } from "@/lib/rules/geometry";
+import { pointAt, ZOOM } from "@/lib/rules/map-view";
+import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 const STEP_PT = 12;
@@ -25,66 +31,86 @@ const NUDGES = [
   { way: "east", x: STEP_PT, y: 0 },
 ] as const;
 
-function Crosshair(): ReactElement {
-  return (
-    <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
-      <View className="absolute h-0.5 w-14 bg-ink" />
-      <View className="absolute h-14 w-0.5 bg-ink" />
-      <View className="h-9 w-9 rounded-full border-4 border-fill" />
-    </View>
-  );
-}
-
 export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
-  const map = useRef<Pick<MapCamera, "moveTo">>(null);
-  const [spot, setSpot] = useState<MapView | null>(null);
-  const parking = useParking(id);
-  const park = usePark();
-  const destination = parking && destinationOf(parking.session);
-  const { movePinTo } = useSessionCommands(id ?? "");
+  const map = useRef<MapHandle>(null);
+  const [parking, park, { movePinTo }] = [useParking(id), usePark(), useSessionCommands(id ?? "")];
+  const pin = parking && destinationOf(parking.session);
+  const { aim, openingZoom, follow } = useCrosshair(pin);
+  const [typed, landmarks] = [useSpotText(map, aim), useLandmarks(aim)];
+  const spot = aim && !typed.isUnread ? spotAtCrosshair(aim.view, aim.opening, typed.point) : null;
+  const accuracyM = spot && spot !== "unchanged" ? spot.accuracyM : null;
+
+  function confirm(): void {
+    if (spot === "unchanged") routes.back();
+    else if (spot && id) movePinTo(spot, routes.back);
+    else if (spot) void park.at(spot, { vehicleId });
+  }
+  function goToLandmark(placeId: string): void {
+    const place = landmarks.find((each) => each.id === placeId);
+    if (place) map.current?.moveTo(({ zoom }) => ({ ...pointOf(place), zoom: Math.max(zoom, ZOOM.closeUp) }));
+  }
 
   const footer = (
-    <>
-      <View className="flex-row gap-2">
-        {NUDGES.map(({ way, ...step }) => (
-          <IconButton
-            key={way}
-            repeats
-            icon={way}
-            label={t(`map.${way}`)}
-            onPress={() => map.current?.moveTo((view) => ({ ...view, ...pointAt(step, view) }))}
-            className="flex-1"
-          />
-        ))}
-      </View>
-      <Button
-        icon="check"
-        label={t("mark.confirm")}
-        disabled={!spot}
-        onPress={() =>
-          id ? movePinTo(spotOnMap(spot!, spot!), routes.back) : park.at(spotOnMap(spot!, spot!), { vehicleId })
-        }
-      />
-    </>
+    <ButtonRow>
+      {!id && (
+        <Button
+          kind="secondary"
+          label={t("park.withoutPosition")}
+          onPress={() => park.withoutPosition(vehicleId)}
+          className="shrink grow px-2"
+        />
+      )}
+      <Button label={t("mark.confirm")} disabled={!spot} onPress={confirm} className="grow px-2" />
+    </ButtonRow>
   );
   return (
-    <Screen isFilled title={t("mark.title")} subtitle={spot && coordinatesText(spot)} footer={footer}>
+    <Screen isFilled title={t("mark.title")} subtitle={spot && coordinatesText(aim!.view)} footer={footer}>
       <MapPanel
         ref={map}
-        className="flex-1"
-        focus={destination ? [destination] : []}
-        maxZoom={ZOOM.closeUp}
-        onViewChange={setSpot}
+        className="min-h-[45%] grow"
+        pins={landmarks}
+        focus={pin ? [pin] : []}
+        maxZoom={openingZoom}
+        onViewChange={follow}
         onTap={(point) => map.current?.moveTo((view) => ({ ...view, ...point }))}
+        onPinPress={goToLandmark}
       >
         <Crosshair />
+        <CrosshairCaption
+          hint={typed.isUnread ? t("mark.unread") : !spot || aim!.isFollowing ? t("mark.hint") : null}
+          at={spot && aim!.view}
+          rough={accuracyM ? { accuracyM, cause: accuracyM === aim!.opening.errorM ? "roughPosition" : "wide" } : null}
+        />
       </MapPanel>
-      <UnderMap>
-        {!id && <LocationNotice />}
-        <Text variant="secondary" tone="quiet">
-          {t("mark.hint")}
-        </Text>
-      </UnderMap>
+      <Scroller className="shrink grow-0 border-t border-line" contentContainerClassName="gap-2 px-4 py-2.5">
+        <View className="flex-row gap-2">
+          {NUDGES.map(({ way, ...step }) => (
+            <IconButton
+              key={way}
+              repeats
+              icon={way}
+              label={t(`map.${way}`)}
+              onPress={() => map.current?.moveTo((view) => ({ ...view, ...pointAt(step, view) }))}
+              className="flex-1"
+            />
+          ))}
+        </View>
+        <View onBlur={typed.finish}>
+          <Input
+            aria-label={t("mark.text")}
+            placeholder={t("mark.text")}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={typed.text}
+            onChangeText={typed.change}
+            onSubmitEditing={typed.finish}
+            className={typed.error && "border-danger"}
+          />
+        </View>
+        <FieldError error={typed.error} />
+        {!id && <LocationNotice isBrief />}
+      </Scroller>
     </Screen>
   );
 }

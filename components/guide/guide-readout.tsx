@@ -1,92 +1,144 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AlertText } from "@/components/ui/alert";
+import { classes } from "@/components/ui/classes";
 import { IconTile } from "@/components/ui/icon";
-import { Notice } from "@/components/ui/notice";
+import { Spinner } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/core/use-now";
 import { useUnits } from "@/hooks/core/use-overview";
 import { usePosition } from "@/hooks/map/use-position";
-import { hasHeading, useCompass } from "@/hooks/parking/use-compass";
-import { useGuidance } from "@/hooks/parking/use-guidance";
-import { distanceText, spanText } from "@/lib/format";
-import type { Point } from "@/lib/rules/geometry";
-import { walkingMs, windOf } from "@/lib/rules/guidance";
-import type { Session } from "@/lib/rules/records";
+import { hasHeading, type CompassStatus, type HeadingFeed } from "@/hooks/parking/use-compass";
+import { useGuidance, type Guidance } from "@/hooks/parking/use-guidance";
+import { distanceText, howFarText, spanText } from "@/lib/format";
+import { windOf, type Doubt, type Stage } from "@/lib/rules/guidance";
+import type { Destination } from "@/lib/rules/spots";
 import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
-import { CompassDial, CompassHint } from "./compass-dial";
+import { LevelHeadline } from "./clues";
+import { CompassDial } from "./compass-dial";
 import { SpokenGuidance } from "./spoken-guidance";
 
-function StaleNotice({ since }: { since: number }): ReactElement {
+const DIAL_PT = { blind: 56, walking: 104, arrived: 72 };
+const LARGE_DIAL_SHARE = 0.27;
+
+function Locating(): ReactElement | null {
+  const canLocate = usePosition(({ access }) => access !== "denied" && access !== "off" && access !== "unasked");
+  return canLocate ? (
+    <View className="flex-row items-center gap-2.5">
+      <Spinner />
+      <Text tone="quiet" className="shrink">
+        {t("guide.locating")}
+      </Text>
+    </View>
+  ) : null;
+}
+
+function StaleLine({ since }: { since: number }): ReactElement {
   const age = useNow(10_000) - since;
   return (
-    <Notice
-      tone="caution"
-      icon="gps-off"
-      text={t("guide.stale", { span: age < MINUTE_MS ? t("guide.justNow") : spanText(age) })}
-    />
+    <Text variant="secondary" tone="caution">
+      {t("guide.stale", { span: age < MINUTE_MS ? t("guide.justNow") : spanText(age) })}
+    </Text>
   );
 }
 
-export function GuideReadout({ session }: { session: Session & Point }): ReactElement {
+function DoubtLine({ doubt: { end, accuracyM }, className }: { doubt: Doubt; className?: string }): ReactElement {
   const units = useUnits();
-  const guidance = useGuidance(session);
-  const { status, headings } = useCompass();
-  const canLocate = usePosition(({ access }) => access !== "denied" && access !== "off" && access !== "unasked");
-  if (!guidance) {
-    return (
-      <Text variant="heading" tone="quiet">
-        {t(canLocate ? "guide.locating" : "guide.noPosition")}
-      </Text>
-    );
-  }
-
-  const { metres, bearing, isArrived, staleSince, rough } = guidance;
-  const distance = distanceText(metres, units);
-  const arrivedText = t(session.status === "active" ? "guide.arrived" : "guide.arrivedAtSpot");
   return (
-    <View testID="guide-readout" className="gap-3">
-      <View className="flex-row items-center gap-4">
-        {hasHeading(status) ? (
-          <CompassDial bearing={bearing} headings={headings} status={status} />
-        ) : (
-          isArrived && <IconTile name="check" tone="good" size="large" />
-        )}
-        <View className="flex-1">
-          <Text
-            isLive
-            testID="guide-distance"
-            variant="huge"
-            tone={staleSince === null ? "ink" : "quiet"}
-            maxFontSizeMultiplier={1.3}
-            numberOfLines={1}
-            adjustsFontSizeToFit
+    <Text variant="secondary" tone="caution" className={className}>
+      {accuracyM === null
+        ? t(`guide.unrated.${end}`)
+        : t(`guide.rough.${end}`, { accuracy: distanceText(accuracyM, units) })}
+    </Text>
+  );
+}
+
+/** The less it can be relied on, the smaller it stands. */
+function DistanceFigure({
+  guidance: { distance, staleSince },
+  stage,
+}: {
+  guidance: Guidance;
+  stage: Stage;
+}): ReactElement {
+  const size = stage !== "walking" ? "heading" : distance.sureness === "exact" ? "huge" : "title";
+  return (
+    <Text
+      isLive
+      testID="guide-distance"
+      variant={size}
+      tone={staleSince === null && stage !== "arrived" ? "ink" : "quiet"}
+      {...(size === "huge" && { maxFontSizeMultiplier: 1.3, numberOfLines: 1, adjustsFontSizeToFit: true })}
+    >
+      {howFarText(distance, useUnits())}
+    </Text>
+  );
+}
+
+interface Props {
+  to: Destination;
+  stage: Stage;
+  /** What arrival says, and the level that is then the headline. */
+  arrival: { text: string; level: string | null };
+  compass: { status: CompassStatus; headings: HeadingFeed };
+  /** Takes the room that a map without streets cannot use. */
+  isLarge: boolean;
+}
+
+export function GuideReadout({ to, stage, arrival, compass, isLarge }: Props): ReactElement | null {
+  const guidance = useGuidance(to);
+  const { height } = useWindowDimensions();
+  if (!guidance) return <Locating />;
+
+  const { bearing, walkMs, doubt, staleSince } = guidance;
+  const isArrived = stage === "arrived";
+  const align = isLarge ? "text-center" : "";
+  const dialPt = isLarge ? Math.round(height * LARGE_DIAL_SHARE) : DIAL_PT[stage];
+  return (
+    <View
+      testID="guide-readout"
+      className={classes("items-center gap-x-4 gap-y-1", isLarge ? "grow justify-center" : "flex-row flex-wrap")}
+    >
+      {bearing !== null && hasHeading(compass.status) ? (
+        <CompassDial bearing={bearing} size={dialPt} {...compass} />
+      ) : isArrived && to.kind !== "rough" ? (
+        <IconTile name={to.kind === "entrance" ? "door-front" : "check"} tone="good" size="large" />
+      ) : (
+        stage === "blind" && <IconTile name={staleSince === null ? "gps-not-fixed" : "gps-off"} tone="caution" />
+      )}
+      <View className={isLarge ? "items-center self-stretch" : "shrink grow basis-[11rem]"}>
+        {isArrived && arrival.level && <LevelHeadline level={arrival.level} />}
+        {isArrived && (
+          <AlertText
+            variant={arrival.level ? "heading" : "title"}
+            tone={to.kind === "rough" ? "ink" : "good"}
+            className={align}
           >
-            {distance}
+            {arrival.text}
+          </AlertText>
+        )}
+        {!isArrived && to.kind === "entrance" && (
+          <Text variant="label" tone="brand">
+            {t("guide.toEntrance")}
           </Text>
-          {isArrived ? (
-            <AlertText variant="heading" tone="good">
-              {arrivedText}
-            </AlertText>
-          ) : (
-            <>
-              <Text variant="heading">{t("guide.direction", { distance, wind: t(`wind.${windOf(bearing)}`) })}</Text>
-              <Text tone="quiet">{t("guide.walk", { span: spanText(walkingMs(metres)) })}</Text>
-            </>
-          )}
-          {rough && (
-            <Text variant="secondary" tone="caution">
-              {t(`guide.rough.${rough.end}`, { accuracy: distanceText(rough.accuracyM, units) })}
-            </Text>
-          )}
-        </View>
+        )}
+        <DistanceFigure guidance={guidance} stage={stage} />
+        {stage === "walking" && bearing !== null && (
+          <View className={isLarge ? "flex-row flex-wrap items-baseline justify-center gap-x-2" : ""}>
+            <Text variant="heading">{t("guide.head", { wind: t(`wind.${windOf(bearing)}`) })}</Text>
+            {walkMs !== null && <Text tone="quiet">{t("guide.walk", { span: spanText(walkMs) })}</Text>}
+          </View>
+        )}
+        {staleSince !== null ? (
+          <StaleLine since={staleSince} />
+        ) : (
+          doubt && <DoubtLine doubt={doubt} className={align} />
+        )}
       </View>
-      {staleSince !== null && <StaleNotice since={staleSince} />}
-      <CompassHint status={status} />
-      <SpokenGuidance guidance={guidance} headings={headings} />
+      {!isArrived && <SpokenGuidance key={`${stage} ${staleSince}`} guidance={guidance} headings={compass.headings} />}
     </View>
   );
 }

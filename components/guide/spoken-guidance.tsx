@@ -5,29 +5,34 @@ import { Text } from "@/components/ui/text";
 import { useUnits } from "@/hooks/core/use-overview";
 import type { HeadingFeed } from "@/hooks/parking/use-compass";
 import type { Guidance } from "@/hooks/parking/use-guidance";
-import { distanceText } from "@/lib/format";
+import { howFarText } from "@/lib/format";
 import { arrowDeg, clockHourOf, windOf } from "@/lib/rules/guidance";
+import type { Units } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 const FIRST_WORDS_MS = 1000;
 const EVERY_MS = 8000;
 
-interface Props {
-  guidance: Guidance;
-  headings: HeadingFeed;
+function wordsFor({ distance: howFar, bearing, staleSince }: Guidance, heading: number | null, units: Units): string {
+  if (staleSince !== null) return t("guide.noSignal");
+  const distance = howFarText(howFar, units, "spoken");
+  if (bearing === null) return distance;
+  return heading === null
+    ? t("guide.spoken.wind", { distance, wind: t(`wind.${windOf(bearing)}`) })
+    : t("guide.spoken.hour", { distance, hour: clockHourOf(arrowDeg(bearing, heading)) });
 }
 
-/** What a screen reader hears on the way, seldom enough to be followed. */
-export function SpokenGuidance({ guidance, headings }: Props): ReactElement {
+/** What a screen reader hears on the way, seldom enough to be followed. Mount it anew when its words no longer hold. */
+export function SpokenGuidance({
+  guidance,
+  headings,
+}: {
+  guidance: Guidance;
+  headings: HeadingFeed;
+}): ReactElement | null {
   const units = useUnits();
-  const [onTheWay, setOnTheWay] = useState("");
-  const describe = useEffectEvent(() => {
-    const { metres, bearing, staleSince } = guidance;
-    const [distance, heading] = [distanceText(metres, units, "spoken"), headings.getState()];
-    if (staleSince !== null) setOnTheWay(t("guide.noPosition"));
-    else if (heading === null) setOnTheWay(t("guide.direction", { distance, wind: t(`wind.${windOf(bearing)}`) }));
-    else setOnTheWay(t("guide.spoken", { distance, hour: clockHourOf(arrowDeg(bearing, heading)) }));
-  });
+  const [words, setWords] = useState("");
+  const describe = useEffectEvent(() => setWords(wordsFor(guidance, headings.getState(), units)));
   useEffect(() => {
     const [first, later] = [setTimeout(() => describe(), FIRST_WORDS_MS), setInterval(() => describe(), EVERY_MS)];
     return () => {
@@ -35,8 +40,6 @@ export function SpokenGuidance({ guidance, headings }: Props): ReactElement {
       clearInterval(later);
     };
   }, []);
-
-  const words = guidance.isArrived ? "" : onTheWay;
   useEffect(() => {
     if (words) AccessibilityInfo.announceForAccessibility(words);
   }, [words]);
@@ -45,7 +48,5 @@ export function SpokenGuidance({ guidance, headings }: Props): ReactElement {
     <Text testID="guide-spoken" aria-live="polite" className="sr-only">
       {words}
     </Text>
-  ) : (
-    <></>
-  );
+  ) : null;
 }

@@ -17,7 +17,8 @@ import { classes } from "@/components/ui/classes";
 import { routes } from "@/hooks/core/routes";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
 import { useMapCamera, type MapCamera } from "@/hooks/map/use-map-camera";
-import { usePosition } from "@/hooks/map/use-position";
+import { freshestFix, usePosition } from "@/hooks/map/use-position";
+import type { HeadingFeed } from "@/hooks/parking/use-compass";
 import type { Point } from "@/lib/rules/geometry";
 import { isInReach, ZOOM, zoomedBy, type Framing, type MapView, type Size } from "@/lib/rules/map-view";
 import { spotOnMap, type Spot } from "@/lib/rules/spots";
@@ -33,8 +34,17 @@ export interface PanelEvents extends Pick<MapEvents, "onTap" | "onPinPress"> {
   onPinDrop?(spot: Spot & Point): void;
 }
 
+export type MapHandle = Pick<MapCamera, "moveTo" | "follow">;
+
+// A short map has no room for a column of buttons, and a strip has none for zooming.
+const HEIGHT_FOR = { column: 200, zoom: 140 };
+const ZOOM_STEPS = [
+  { icon: "add", label: "map.zoomIn", by: 1 },
+  { icon: "remove", label: "map.zoomOut", by: -1 },
+] as const;
+
 interface Props extends PanelEvents, Partial<Omit<Framing, "size">> {
-  ref?: Ref<Pick<MapCamera, "moveTo">>;
+  ref?: Ref<MapHandle>;
   pins?: MapPin[];
   /** Kept in frame until the user moves the map. With none, the map opens on the user or somewhere familiar. */
   focus?: Point[];
@@ -45,12 +55,14 @@ interface Props extends PanelEvents, Partial<Omit<Framing, "size">> {
   /** Keeps the user in frame too. */
   followsUser?: boolean;
   lineTo?: Point;
+  /** With these, the user's dot shows which way they face. */
+  headings?: HeadingFeed;
   isFixed?: boolean;
   /** Says how to get streets on a map that has none. */
   offersSource?: boolean;
   /** Draws the map source even while Settings keeps maps to the downloaded areas. */
   showsSource?: boolean;
-  onViewChange?(view: MapView, size: Size): void;
+  onViewChange?(view: MapView, size: Size, isFollowing: boolean): void;
   className?: string;
   /** Drawn over the map. */
   children?: ReactNode;
@@ -79,10 +91,14 @@ function SizedMap({
   } = rest;
   const { tileSource, offlineMapOnly } = useSettings();
   const familiarPoint = useOverview((all) => all.familiarPoint);
-  const { fix, isStale, lastKnown } = usePosition(({ fix, isStale, lastKnown }) => ({ fix, isStale, lastKnown }));
+  const { fix, isStale, freshest } = usePosition((now) => ({
+    fix: now.fix,
+    isStale: now.isStale,
+    freshest: freshestFix(now),
+  }));
 
   const framed = followsUser && fix ? [...focus, fix] : focus;
-  const fallback = fix ?? lastKnown ?? familiarPoint;
+  const fallback = freshest ?? familiarPoint;
   const camera = useMapCamera(
     framed.length === 0 && fallback ? [fallback] : framed,
     { size, maxZoom, coveredTop },
@@ -90,8 +106,8 @@ function SizedMap({
     rest.initialView,
   );
   useImperativeHandle(ref, () => camera, [camera]);
-  const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size));
-  useEffect(() => reportView(), [camera.shown, size]);
+  const reportView = useEffectEvent(() => onViewChange?.(camera.shown, size, camera.isFollowing));
+  useEffect(() => reportView(), [camera.shown, size, camera.isFollowing]);
 
   // Android does work for every area at every tile, so only those in reach of the view are drawn.
   const regions = useOverview((all) =>
@@ -106,6 +122,7 @@ function SizedMap({
         onLongPress={onLongPress && ((point) => onLongPress(spotOnMap(point, camera.shown)))}
         onPinDrop={onPinDrop && ((point) => onPinDrop(spotOnMap(point, camera.shown)))}
         view={camera.target}
+        headings={rest.headings}
         user={fix && { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, isStale }}
         line={fix && lineTo ? [fix, lineTo] : null}
         onUserMove={camera.stopFollowing}
@@ -115,21 +132,23 @@ function SizedMap({
       {!isFixed && (
         <View
           pointerEvents="box-none"
-          className={classes("absolute right-3 z-10 gap-1.5", drawing === "platform" ? "bottom-14" : "bottom-8")}
+          className={classes(
+            "absolute right-3 z-10 gap-1.5",
+            size.height < HEIGHT_FOR.column && "flex-row",
+            drawing === "platform" ? "bottom-14" : "bottom-8",
+          )}
         >
           {!camera.isFollowing && <IconButton icon="my-location" label={t("map.recentre")} onPress={camera.follow} />}
-          <IconButton
-            repeats
-            icon="add"
-            label={t("map.zoomIn")}
-            onPress={() => camera.moveTo((view) => zoomedBy(view, 1))}
-          />
-          <IconButton
-            repeats
-            icon="remove"
-            label={t("map.zoomOut")}
-            onPress={() => camera.moveTo((view) => zoomedBy(view, -1))}
-          />
+          {size.height >= HEIGHT_FOR.zoom &&
+            ZOOM_STEPS.map(({ icon, label, by }) => (
+              <IconButton
+                key={icon}
+                repeats
+                icon={icon}
+                label={t(label)}
+                onPress={() => camera.moveTo((view) => zoomedBy(view, by))}
+              />
+            ))}
         </View>
       )}
       {offersSource && lacksStreets && (

@@ -1,3 +1,4 @@
+import type { HeadingFeed } from "@/hooks/parking/use-compass";
 import type { Point } from "@/lib/rules/geometry";
 import type { MapView, Size } from "@/lib/rules/map-view";
 import type { Region } from "@/lib/rules/records";
@@ -35,6 +36,8 @@ export interface MapSurfaceProps extends MapEvents {
   size: Size;
   pins: MapPin[];
   user: (Point & { accuracyM: number | null; isStale: boolean }) | null;
+  /** With these, the user's dot shows which way they face. */
+  headings?: HeadingFeed;
   line: [Point, Point] | null;
   layers: MapLayers;
   /** The map stays put, so that the page around it can scroll. */

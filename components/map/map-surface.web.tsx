@@ -10,7 +10,7 @@ import { pointOf, shortTurn, type Point } from "@/lib/rules/geometry";
 import { ZOOM } from "@/lib/rules/map-view";
 import { t } from "@/lib/strings";
 
-import { pinIcon, userIcon } from "./leaflet-icons";
+import { pinIcon, userMarker } from "./leaflet-icons";
 import { tileLayers } from "./leaflet-layers";
 import { LONG_PRESS_MS, type Drawing, type MapSurfaceProps } from "./map-surface.types";
 
@@ -105,7 +105,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       }).addTo(group);
     if (line)
       L.polyline(line.map(inView), { ...quiet, color: palette.fill, weight: 4, className: "map-line" }).addTo(group);
-    if (user) L.marker(inView(user), { ...quiet, icon: userIcon(user.isStale), zIndexOffset: -1000 }).addTo(group);
+    if (user) userMarker(inView(user), user.isStale, props.headings).addTo(group);
     return group;
   });
   useLayer(map, [pins, worldCopy(pins)], () => {

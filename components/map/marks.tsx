@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
+import { usePalette } from "@/components/ui/palette";
 import { inkOn } from "@/lib/rules/colour";
 
 import type { MapPin } from "./map-surface.types";
@@ -32,6 +34,21 @@ export function PinMark({ pin }: { pin: MapPin }): ReactElement {
   );
 }
 
-export function UserMark({ isStale }: { isStale: boolean }): ReactElement {
-  return <View className={`${MARK_CLASSES.user} ${isStale ? "bg-quiet" : "bg-info"}`} />;
+/** The beam from the user's dot, facing north in a square with the dot at its middle. */
+export const BEAM = { size: 72, path: "M36 36 L17 5.4 A36 36 0 0 1 55 5.4 Z", opacity: 0.35 };
+
+export function UserMark({ isStale, facing }: { isStale: boolean; facing: number | null }): ReactElement {
+  const palette = usePalette();
+  const dot = <View className={`${MARK_CLASSES.user} ${isStale ? "bg-quiet" : "bg-info"}`} />;
+  if (facing === null) return dot;
+  return (
+    <View collapsable={false} className="items-center justify-center" style={{ width: BEAM.size, height: BEAM.size }}>
+      <View testID="user-beam" className="absolute" style={{ transform: [{ rotate: `${facing}deg` }] }}>
+        <Svg width={BEAM.size} height={BEAM.size}>
+          <Path d={BEAM.path} fill={palette[isStale ? "quiet" : "info"]} fillOpacity={BEAM.opacity} />
+        </Svg>
+      </View>
+      {dot}
+    </View>
+  );
 }

@@ -5,17 +5,18 @@ import Svg, { Circle, Line, Path } from "react-native-svg";
 
 import { followsTap } from "@/components/ui/double-tap";
 import { usePalette } from "@/components/ui/palette";
+import { useFacing } from "@/hooks/map/use-facing";
+import type { HeadingFeed } from "@/hooks/parking/use-compass";
 import type { Point } from "@/lib/rules/geometry";
 import { GRID_PT } from "@/lib/rules/grid-png";
 import { metresPerPt, offsetOf, pointAt, zoomedBy, type MapView, type Pixel, type Size } from "@/lib/rules/map-view";
 
 import { LONG_PRESS_MS, PIN_HEIGHT, type MapPin, type MapSurfaceProps } from "./map-surface.types";
-import { PinMark, UserMark } from "./marks";
+import { BEAM, PinMark, UserMark } from "./marks";
 import { PlanTiles } from "./plan-tiles";
 
 const PIN_BOX_PT = 120;
 const PIN_REACH_PT = 26;
-const USER_RADIUS_PT = 9;
 
 /** Lines that are fixed to the ground, so that the plan is seen to move. */
 function gridLines(view: MapView, { width, height }: Size): string {
@@ -30,6 +31,15 @@ function gridLines(view: MapView, { width, height }: Size): string {
     ...along(width, origin.x).map((x) => `M${x} 0V${height}`),
     ...along(height, origin.y).map((y) => `M0 ${y}H${width}`),
   ].join("");
+}
+
+function UserDot({ at, isStale, headings }: { at: Pixel; isStale: boolean; headings?: HeadingFeed }): ReactElement {
+  const box = { left: at.x - BEAM.size / 2, top: at.y - BEAM.size / 2, width: BEAM.size, height: BEAM.size };
+  return (
+    <View className="absolute items-center justify-center" style={box}>
+      <UserMark isStale={isStale} facing={useFacing(headings)} />
+    </View>
+  );
 }
 
 /** The map of an Android build without a Maps key: a grid, downloaded tiles, pins and the line. */
@@ -106,11 +116,7 @@ export function PlanMap(props: MapSurfaceProps): ReactElement {
           ) : null}
           {from && to && <Line x1={from.x} y1={from.y} x2={to.x} y2={to.y} stroke={palette.fill} strokeWidth={4} />}
         </Svg>
-        {here && (
-          <View className="absolute" style={{ left: here.x - USER_RADIUS_PT, top: here.y - USER_RADIUS_PT }}>
-            <UserMark isStale={user.isStale} />
-          </View>
-        )}
+        {here && <UserDot at={here} isStale={user.isStale} headings={props.headings} />}
         {pins.map((pin) => (
           <View
             key={pin.id}

@@ -14,6 +14,7 @@ import NativeMap, {
 import { followsTap } from "@/components/ui/double-tap";
 import { usePalette, useScheme } from "@/components/ui/palette";
 import { useIsShowing } from "@/hooks/core/use-app";
+import { useFacing } from "@/hooks/map/use-facing";
 import { regionTilesPath, useGridTile } from "@/hooks/map/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
 import { boundsOf, degreesAcross, TILE_PT, ZOOM, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
@@ -41,6 +42,27 @@ function DrawnMarker(props: MapMarkerProps): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return <Marker tracksViewChanges={!isDrawn} {...props} />;
+}
+
+/** Google's map draws a marker once and turns the picture. Apple's cannot turn a marker, but shows its view live. */
+function UserMarker({
+  user,
+  headings,
+}: Pick<MapSurfaceProps, "headings"> & { user: Point & { isStale: boolean } }): ReactElement {
+  const facing = useFacing(headings);
+  const turnsPicture = Platform.OS === "android" && facing !== null;
+  return (
+    <DrawnMarker
+      key={`${user.isStale} ${facing === null}`}
+      testID="user-marker"
+      coordinate={toLatLng(user)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      rotation={turnsPicture ? facing : 0}
+      zIndex={LAYER.user}
+    >
+      <UserMark isStale={user.isStale} facing={turnsPicture ? 0 : facing} />
+    </DrawnMarker>
+  );
 }
 
 function MountedMap(props: MapSurfaceProps): ReactElement {
@@ -121,16 +143,7 @@ function MountedMap(props: MapSurfaceProps): ReactElement {
           zIndex={LAYER.line}
         />
       )}
-      {user && (
-        <DrawnMarker
-          key={`user ${user.isStale}`}
-          coordinate={toLatLng(user)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          zIndex={LAYER.user}
-        >
-          <UserMark isStale={user.isStale} />
-        </DrawnMarker>
-      )}
+      {user && <UserMarker user={user} headings={props.headings} />}
       {pins.map((pin) => (
         <DrawnMarker
           key={`${pin.id} ${pin.text} ${pin.color}`}

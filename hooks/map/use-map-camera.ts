@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useIsShowing } from "@/hooks/core/use-app";
 import type { Point } from "@/lib/rules/geometry";
-import { frame, type Framing, type MapView } from "@/lib/rules/map-view";
+import { frame, settledView, type Framing, type MapView } from "@/lib/rules/map-view";
 
 export interface MapCamera {
   /** Where the map is told to go. */
@@ -22,10 +22,16 @@ const aimedAt = (view: MapView, isFollowing: boolean) => ({ target: view, shown:
 export function useMapCamera(points: Point[], framing: Framing, subject?: string, initialView?: MapView): MapCamera {
   const [state, setState] = useState(() => aimedAt(initialView ?? frame(points, framing, null), !initialView));
   const [framedSubject, setFramedSubject] = useState(subject);
+  const [size, setSize] = useState(framing.size);
   const framed = state.isFollowing ? frame(points, framing, state.target) : state.target;
   if (framed !== state.target) setState(aimedAt(framed, true));
   // A hidden map may be taken down, and is to come back where it was left.
   if (!useIsShowing() && state.shown !== state.target) setState(aimedAt(state.shown, false));
+  // A map that is resized, as by the keyboard, need not keep its centre by itself.
+  if (size !== framing.size) {
+    setSize(framing.size);
+    setState((last) => aimedAt({ ...last.shown }, last.isFollowing));
+  }
   if (subject !== framedSubject) {
     setFramedSubject(subject);
     setState(aimedAt(frame(points, framing, null), true));
@@ -35,7 +41,8 @@ export function useMapCamera(points: Point[], framing: Framing, subject?: string
     follow: () => setState(aimedAt(frame(points, framing, null), true)),
     stopFollowing: () => setState((last) => (last.isFollowing ? { ...last, isFollowing: false } : last)),
     moveTo: (change) => setState((last) => aimedAt(change(last.shown), false)),
-    // While following, the map only echoes the target, rounded to its pixels.
-    settleAt: (shown) => setState((last) => (last.isFollowing ? last : { ...last, shown })),
+    // While following, the map only echoes the target.
+    settleAt: (view) =>
+      setState((last) => (last.isFollowing ? last : { ...last, shown: settledView(view, last.target) })),
   };
 }

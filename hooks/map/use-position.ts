@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
@@ -8,6 +8,7 @@ import { useOtherApps } from "@/hooks/core/use-other-apps";
 import type { Whereabouts } from "@/lib/actions/locator";
 import type { LocationAccess } from "@/lib/device/location.types";
 import type { Fix } from "@/lib/rules/fix-choice";
+import { newerOf } from "@/lib/rules/fix-weighing";
 import type { Point } from "@/lib/rules/geometry";
 
 /** Keeps the position watch running while the screen shows. Only a change in what `select` picks re-renders. */
@@ -20,6 +21,9 @@ export function usePosition<T>(select: (whereabouts: Whereabouts) => T, isWanted
 }
 
 export const freshFix = ({ fix, isStale }: Whereabouts): Fix | null => (isStale ? null : fix);
+
+/** The best guess of where the user is, however old. */
+export const freshestFix = (now: Whereabouts): Fix | null => freshFix(now) ?? newerOf(now.fix, now.lastKnown);
 
 const USABLE_ACCURACY_M = 250;
 // About 10 m: fine enough to rank places, and coarse enough not to query on every fix.
@@ -44,4 +48,16 @@ export function useLocationAccess(): { access: LocationAccess | null; resolve():
     else openSetting(access === "off" ? "locationServices" : "app");
   }
   return { access, resolve };
+}
+
+/** For a screen that is no use without a position. It asks once, so that a dismissed question does not come back. */
+export function useAskForLocation(): void {
+  const { locator } = useApp();
+  const isUnasked = usePosition(({ access }) => access === "unasked");
+  const hasAsked = useRef(false);
+  useEffect(() => {
+    if (!isUnasked || hasAsked.current) return;
+    hasAsked.current = true;
+    locator.request().catch(showError);
+  }, [isUnasked, locator]);
 }

@@ -1,33 +1,29 @@
 import { useEffect, useState } from "react";
 
-import { usePosition } from "@/hooks/map/use-position";
+import { freshFix, usePosition } from "@/hooks/map/use-position";
 import { lightTap } from "@/lib/device/haptics";
-import { bearingDeg, distanceM, type Point } from "@/lib/rules/geometry";
-import { hasArrived, roughEnd } from "@/lib/rules/guidance";
-import type { Session } from "@/lib/rules/records";
+import type { Point } from "@/lib/rules/geometry";
+import { stageOf, wayTo, type Stage, type Way } from "@/lib/rules/guidance";
+import type { Destination } from "@/lib/rules/spots";
 
-export interface Guidance {
-  metres: number;
-  bearing: number;
-  isArrived: boolean;
-  /** When the position was last known, if that is too long ago to trust. */
-  staleSince: number | null;
-  rough: ReturnType<typeof roughEnd>;
+/** Changes a few times in a walk, so a whole screen can go by it. Arrival is felt. */
+export function useStage(to: Point): Stage {
+  const [last, setLast] = useState<Stage>("blind");
+  const stage = usePosition((now) => stageOf(freshFix(now), to, last));
+  if (stage !== last) setLast(stage);
+  useEffect(() => {
+    if (stage === "arrived") lightTap();
+  }, [stage]);
+  return stage;
 }
 
-/** Null until there is a position. */
-export function useGuidance(car: Session & Point): Guidance | null {
-  const { fix, isStale } = usePosition(({ fix, isStale }) => ({ fix, isStale }));
-  const [hadArrived, setHadArrived] = useState(false);
-  const metres = fix ? distanceM(fix, car) : Infinity;
-  // A stale fix is often the very one that saved the spot, so it cannot begin an arrival.
-  const isArrived = isStale ? hadArrived : hasArrived(metres, hadArrived);
-  if (isArrived !== hadArrived) setHadArrived(isArrived);
-  useEffect(() => {
-    if (isArrived) lightTap();
-  }, [isArrived]);
+export interface Guidance extends Way {
+  /** When the position was last known, if that is too long ago to trust. */
+  staleSince: number | null;
+}
 
-  if (!fix) return null;
-  const rough = roughEnd(metres, fix.accuracyM, car.accuracyM);
-  return { metres, isArrived, rough, bearing: bearingDeg(fix, car), staleSince: isStale ? fix.at : null };
+/** Changes at each fix. Null until there is one. */
+export function useGuidance(to: Destination): Guidance | null {
+  const { fix, isStale } = usePosition(({ fix, isStale }) => ({ fix, isStale }));
+  return fix && { ...wayTo(fix, to), staleSince: isStale ? fix.at : null };
 }

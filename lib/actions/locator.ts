@@ -3,16 +3,17 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { LocationAccess } from "@/lib/device/location.types";
 import type { Devices } from "@/lib/device/types";
 import type { Fix } from "@/lib/rules/fix-choice";
+import { outweighs } from "@/lib/rules/fix-weighing";
 
 export interface Whereabouts {
   /** Null until the system has answered. */
   access: LocationAccess | null;
-  /** What the screens go by. */
+  /** What the screens go by: the last fix that outweighed the one before it. */
   fix: Fix | null;
   /** The last fix as it came, which a save judges for itself. */
   latest: Fix | null;
   isStale: boolean;
-  /** From the system's cache, of any age. It only says where to open a map. */
+  /** From the system's cache, of any age. */
   lastKnown: Fix | null;
   isForeground: boolean;
 }
@@ -51,11 +52,26 @@ export function createLocator({ location, clock }: Pick<Devices, "location" | "c
     const keepsPace = previous && sinceLast >= 500 && Math.abs(fix.at - previous.stampedAt - sinceLast) < sinceLast / 4;
     previous = { stampedAt: fix.at, receivedAt: now };
     const at = keepsPace ? now : Math.min(fix.at, now);
-    const freshForMs = at + STALE_AFTER_MS - now;
+    const latest = { ...fix, at };
+    const shown = state.getState().fix;
+    // A fix from before the clock was set back would outweigh all that follow.
+    if (outweighs(latest, shown && shown.at <= now ? shown : null)) show(latest, { latest });
+    else state.setState({ latest });
+  }
+
+  function show(fix: Fix, others: Partial<Whereabouts>): void {
+    const freshForMs = fix.at + STALE_AFTER_MS - clock.now();
     clearTimeout(staleTimer);
     staleTimer = setTimeout(() => state.setState({ isStale: true }), Math.max(0, freshForMs));
-    const latest = { ...fix, at };
-    state.setState({ fix: latest, latest, isStale: freshForMs <= 0 });
+    state.setState({ ...others, fix, isStale: freshForMs <= 0 });
+  }
+
+  /** While the app was away, the system can have learnt of a newer position. */
+  function recall(lastKnown: Fix | null): void {
+    const { fix, isStale } = state.getState();
+    const isNews = lastKnown && fix && isStale && lastKnown.at > fix.at && lastKnown.at <= clock.now();
+    if (isNews) show(lastKnown, { lastKnown });
+    else state.setState({ lastKnown });
   }
 
   function stopWatch(): void {
@@ -71,10 +87,7 @@ export function createLocator({ location, clock }: Pick<Devices, "location" | "c
       if (watch === started) stopWatch();
     };
     watch = started;
-    location.lastKnown().then(
-      (lastKnown) => state.setState({ lastKnown }),
-      () => undefined,
-    );
+    location.lastKnown().then(recall, () => undefined);
   }
 
   function reconcile(): void {

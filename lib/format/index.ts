@@ -3,3 +3,4 @@ export * from "./measures";
 export * from "./money";
 export * from "./time";
 export * from "./titles";
+export * from "./ways";

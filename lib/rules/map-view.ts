@@ -107,6 +107,14 @@ export function frame(points: Point[], { size, maxZoom, coveredTop = 0 }: Framin
   return viewAt(zoom);
 }
 
+const ECHO_PT = 2;
+
+/** A map gives back the centre that it was sent to only to its nearest pixel, and that is no move. */
+export function settledView(reported: MapView, target: MapView): MapView {
+  const { x, y } = offsetOf(target, reported);
+  return Math.hypot(x, y) < ECHO_PT ? { ...target, zoom: reported.zoom } : reported;
+}
+
 /** Leaves out each point whose mark would cover an earlier one's. Zooming in brings it back. */
 export function spreadOut<T extends Point>(points: T[], view: MapView, room: Size): T[] {
   const taken: Pixel[] = [];

@@ -1,6 +1,6 @@
 import type { Fix } from "./fix-choice";
 import { distanceM, type Point } from "./geometry";
-import { walkingMs } from "./guidance";
+import { LONGEST_WALK_MIN, walkingMs } from "./guidance";
 import type { Timer } from "./records";
 import { refuse } from "./refusal";
 import { addDays, DAY_MS, instantsAt, MINUTE_MS, wallTime } from "./zoned-time";
@@ -63,9 +63,8 @@ export function timerStateAt(timer: Timer, now: number): Timer["state"] {
   return now >= warningAt(timer) ? "warned" : "scheduled";
 }
 
-// Nearer than this there is no walk to plan, and beyond the other nobody walks.
+// Nearer than this there is no walk to plan.
 const SHORTEST_WALK_M = 120;
-const LONGEST_WALK_MIN = 120;
 
 /** The walk back in minutes, or null when the position does not show that there is one. */
 export function walkBackMin(from: Fix, to: Point): number | null {

@@ -5,35 +5,19 @@ import { install } from "@sinonjs/fake-timers";
 import { park } from "@/lib/actions/park";
 import { addVehicle } from "@/lib/actions/vehicles";
 import { activeParkings } from "@/lib/db/sessions";
-import type { LocationDevice } from "@/lib/device/location.types";
-import { knownAccuracy, knownCourse, knownSpeed, SAVE_WINDOW_MS, type Fix } from "@/lib/rules/fix-choice";
+import { SAVE_WINDOW_MS } from "@/lib/rules/fix-choice";
 import { hasPosition } from "@/lib/rules/spots";
 import { nodeContext } from "@/scripts/node/context";
 import { vehiclePaints } from "@/theme.config";
 
+import { recordedFix, recordedLocation, START as TAP_AT } from "./recorded-location";
 import type { Row } from "./row";
-
-const TAP_AT = Date.UTC(2027, 0);
-
-function fixOf({ t_ms, lat, lng, accuracy_m = null, speed_mps = null, course_deg = null }: Row): Fix {
-  const quality = {
-    accuracyM: knownAccuracy(accuracy_m),
-    speedMps: knownSpeed(speed_mps),
-    courseDeg: knownCourse(course_deg),
-  };
-  return { at: TAP_AT + t_ms!, lat: lat!, lng: lng!, ...quality };
-}
 
 /** Taps Park here in the app's own action, on a real database and a clock that follows the recording. */
 export async function save(
   rows: Row[],
 ): Promise<{ lat: number; lng: number; accuracyM: number | null; savedAtMs: number } | null> {
-  let send: ((fix: Fix) => void) | null = null;
-  const granted = async () => "granted" as const;
-  const location: LocationDevice = {
-    ...{ access: granted, request: granted, lastKnown: async () => null },
-    watch: async (onFix) => ((send = onFix), () => (send = null)),
-  };
+  const { location, send } = recordedLocation();
   const context = await nodeContext(os.tmpdir(), { location });
   await addVehicle(context, { name: "Replay", plate: null, color: vehiclePaints.orange });
 
@@ -43,9 +27,9 @@ export async function save(
   });
   try {
     void park(context, { kind: "here" }, { agree: async () => true });
-    for (const fix of rows.map(fixOf).filter(({ at }) => at <= TAP_AT + SAVE_WINDOW_MS)) {
+    for (const fix of rows.map(recordedFix).filter(({ at }) => at <= TAP_AT + SAVE_WINDOW_MS)) {
       await clock.tickAsync(Math.max(0, fix.at - clock.now));
-      (send as ((fix: Fix) => void) | null)?.(fix);
+      send(fix);
       await clock.tickAsync(0);
     }
     await clock.tickAsync(SAVE_WINDOW_MS);

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { distanceText } from "@/lib/format";
+import { distanceText, howFarText } from "@/lib/format";
 import { contrast, inkOn } from "@/lib/rules/colour";
 import { bearingDeg, distanceM } from "@/lib/rules/geometry";
-import { arrowDeg, clockHourOf, hasArrived, roughEnd, windOf } from "@/lib/rules/guidance";
+import { arrowDeg, clockHourOf, distanceTo, stageOf, wayTo, windOf } from "@/lib/rules/guidance";
 import { frame, offsetOf, pointAt } from "@/lib/rules/map-view";
 import { areaHasTile, tilesOf } from "@/lib/rules/tiles";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
@@ -31,22 +31,56 @@ test("the arrow is the bearing less the heading, also said as a wind and an hour
   expect([0, 60, 350].map(clockHourOf)).toEqual([12, 2, 12]);
 });
 
-test("arrival begins at 15 m and lasts to 20 m", () => {
-  let arrived = false;
-  expect([16, 15, 19, 20, 21, 16].map((metres) => (arrived = hasArrived(metres, arrived)))).toEqual([
-    false,
-    true,
-    true,
-    true,
-    false,
-    false,
-  ]);
+const from = (southM, accuracyM = 5) => ({ ...shifted(HELSINKI, -southM), accuracyM });
+const pin = (accuracyM = 5, kind = "exact") => ({ ...HELSINKI, accuracyM, kind });
+
+describe("arrival", () => {
+  test("begins at 15 m and lasts to 20 m", () => {
+    let stage = "blind";
+    const stages = [16, 14.9, 19, 19.9, 21, 16].map((metres) => (stage = stageOf(from(metres), HELSINKI, stage)));
+    expect(stages).toEqual(["walking", "arrived", "arrived", "arrived", "walking", "walking"]);
+  });
+
+  test.each([
+    [from(3, 50), "arrived"],
+    [from(3, 51), "blind"],
+    [from(3, 900), "blind"],
+    [from(3, null), "blind"],
+    [from(400, 100), "walking"],
+    [null, "blind"],
+  ])("takes a fresh fix good to 50 m, also to last: %o is %s", (fix, stage) => {
+    expect([stageOf(fix, HELSINKI, "walking"), stageOf(fix, HELSINKI, "arrived")]).toEqual([stage, stage]);
+  });
 });
 
-test("the rougher end is named only when its error exceeds the distance", () => {
-  expect(roughEnd(30, 10, 80)).toEqual({ end: "pin", accuracyM: 80 });
-  expect(roughEnd(30, 45, null)).toEqual({ end: "fix", accuracyM: 45 });
-  expect(roughEnd(100, 45, 80)).toBeNull();
+test.each([
+  [from(3, 8), pin(8), null],
+  [from(30, 45), pin(null), { end: "fix", accuracyM: 45 }],
+  [from(100, 45), pin(40), null],
+  [from(300, 10), pin(80, "rough"), { end: "pin", accuracyM: 80 }],
+  [from(300, 10), pin(null, "rough"), { end: "pin", accuracyM: null }],
+  [from(3000, 65), pin(), { end: "fix", accuracyM: 65 }],
+  [from(300, null), pin(), { end: "fix", accuracyM: null }],
+])("only an error that matters is named: %o to %o", (fix, to, doubt) => expect(wayTo(fix, to).doubt).toEqual(doubt));
+
+test.each([
+  [from(203), pin(), "metric", "203 m"],
+  [from(437, 65), pin(), "metric", "about 440 m"],
+  [from(1437, 500), pin(), "metric", "about 1.4 km"],
+  [from(437, 65), pin(), "imperial", "about 0.3 mi"],
+  [from(100, 65), pin(), "imperial", "about 320 ft"],
+  [from(380, 500), pin(), "metric", "within 900 m"],
+  [from(83), pin(120, "rough"), "metric", "about 80 m"],
+  [from(0), pin(120, "rough"), "metric", "within 120 m"],
+  [from(203, null), pin(), "metric", "about 200 m"],
+])("a rough distance reads as rough: %o to %o in %s is %s", (fix, to, units, text) =>
+  expect(howFarText(distanceTo(fix, to), units)).toBe(text),
+);
+
+test("a direction and a walking time are given only where they mean something", () => {
+  expect(wayTo(from(400), pin())).toMatchObject({ bearing: 0, walkMs: 5 * 60_000 });
+  expect(wayTo(from(400, 500), pin())).toMatchObject({ bearing: null, walkMs: null });
+  expect(wayTo(from(30_000), pin())).toMatchObject({ bearing: 0, walkMs: null });
 });
 
 test.each([

@@ -1,0 +1,69 @@
+import { useRef, useState, type RefObject } from "react";
+
+import type { MapCamera } from "@/hooks/map/use-map-camera";
+import { isSamePoint } from "@/lib/rules/crosshair";
+import type { Point } from "@/lib/rules/geometry";
+import { ZOOM } from "@/lib/rules/map-view";
+import { check, type Checked } from "@/lib/rules/refusal";
+import { readSpotText } from "@/lib/rules/spot-text";
+
+import type { Aim } from "./use-crosshair";
+
+// More than this at once was pasted, and there is no more to wait for.
+const KEYSTROKE_LENGTH = 3;
+
+function addedLength(before: string, after: string): number {
+  let [head, tail] = [0, 0];
+  const shortest = Math.min(before.length, after.length);
+  while (head < shortest && before[head] === after[head]) head += 1;
+  while (head + tail < shortest && before.at(-1 - tail) === after.at(-1 - tail)) tail += 1;
+  return after.length - head - tail;
+}
+
+export interface SpotText {
+  text: string;
+  point: Point | null;
+  /** The text names no spot, so the crosshair may stand on half of one. */
+  isUnread: boolean;
+  /** Held back while the user may still be typing. */
+  error: string | undefined;
+  change(text: string): void;
+  finish(): void;
+}
+
+interface Typing {
+  text: string;
+  reading: Checked<Point> | null;
+  isFinished: boolean;
+  /** Where this text left the crosshair. A move from there is the user's, and overrules the text. */
+  leftAt: Point | null;
+}
+
+/** Sends the crosshair to typed or pasted coordinates, and back again when they are wiped. */
+export function useSpotText(map: RefObject<Pick<MapCamera, "moveTo" | "follow"> | null>, aim: Aim | null): SpotText {
+  const [typing, setTyping] = useState<Typing>({ text: "", reading: null, isFinished: false, leftAt: null });
+  const before = useRef<Aim>(null);
+  const isOverruled = aim !== null && !aim.isFollowing && !isSamePoint(aim.view, typing.leftAt);
+
+  function change(text: string): void {
+    const reading = text.trim() ? check(() => readSpotText(text)) : null;
+    const point = reading?.value;
+    if (!typing.reading || isOverruled) before.current = aim;
+    const earlier = before.current;
+    if (point) map.current?.moveTo(() => ({ ...point, zoom: ZOOM.closeUp }));
+    else if (!reading && earlier?.isFollowing) map.current?.follow();
+    else if (!reading && earlier) map.current?.moveTo(() => earlier.view);
+    const isFinished = addedLength(typing.text, text) > KEYSTROKE_LENGTH;
+    setTyping({ text, reading, isFinished, leftAt: point ?? aim?.view ?? null });
+  }
+
+  const error = isOverruled ? undefined : typing.reading?.error;
+  return {
+    text: typing.text,
+    point: typing.reading?.value ?? null,
+    isUnread: error !== undefined,
+    error: typing.isFinished ? error : undefined,
+    change,
+    finish: () => setTyping((last) => ({ ...last, isFinished: true })),
+  };
+}
