@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { Routes } from "@/constants/routes";
 
 import { AddCostScreen } from "./history/add-cost";
+import { AddPlaceScreen } from "./history/add-place";
 import { EditVisitScreen } from "./history/edit-visit";
 import { MissedVisitScreen } from "./history/missed-visit";
 import { PlaceScreen } from "./history/place";
@@ -39,6 +40,7 @@ export const SCREENS: {
   AddCost: () => AddCostScreen,
   MissedVisit: () => MissedVisitScreen,
   Place: () => PlaceScreen,
+  AddPlace: () => AddPlaceScreen,
   Vehicle: () => VehicleScreen,
   Areas: () => AreasScreen,
   AddArea: () => AddAreaScreen,

@@ -17,6 +17,8 @@ export type Routes = {
   AddCost: { id: string; isForReceipt?: boolean };
   MissedVisit: { placeId: string };
   Place: { id: string };
+  /** `view` is the map that the user came from. */
+  AddPlace: { view?: { lat: number; lng: number; zoom: number } };
   Vehicle: { id: string | null };
   Areas: undefined;
   AddArea: undefined;

@@ -5,6 +5,7 @@ import { DetailsFields } from "@/components/parking/details-fields";
 import { LevelField } from "@/components/parking/level-field";
 import { PhotoField } from "@/components/parking/photo-field";
 import { PlaceOffers } from "@/components/parking/place-offers";
+import { PlaceRow } from "@/components/parking/place-row";
 import { SpotCard } from "@/components/parking/spot-card";
 import { EntranceOffer, FarFromSpotNotice, RoughSpotNotice } from "@/components/parking/spot-notices";
 import { StartRow } from "@/components/parking/start-row";
@@ -56,6 +57,7 @@ function Details({ parking, reused, form }: Props & { form: DetailsForm }): Reac
       {timer && <RemindersDeniedNotice />}
       <DetailsFields session={session} form={form} />
       <RowGroup>
+        {(place || destination) && <PlaceRow parking={parking} />}
         <StartRow session={session} />
         {destination && (
           <Row icon="directions-walk" title={t("parking.mapApp")} onPress={() => openMapApp(destination)} />

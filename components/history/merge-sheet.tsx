@@ -4,16 +4,17 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { usePlaceCommands } from "@/hooks/history/use-places";
+import type { ShownPlace } from "@/lib/db/places";
 import { placeText } from "@/lib/format";
-import type { KnownPlace } from "@/lib/rules/records";
+import { hasRate } from "@/lib/rules/rates";
 import { t } from "@/lib/strings";
 
 import { PlaceChooser } from "./place-chooser";
 
-export function MergeSheet({ place, onClose }: { place: KnownPlace; onClose(): void }): ReactElement {
-  const [other, setOther] = useState<KnownPlace | null>(null);
+export function MergeSheet({ place, onClose }: { place: ShownPlace; onClose(): void }): ReactElement {
+  const [other, setOther] = useState<ShownPlace | null>(null);
   const { merge } = usePlaceCommands(place);
-  function confirm(chosen: KnownPlace): void {
+  function confirm(chosen: ShownPlace): void {
     onClose();
     merge(chosen.id);
   }
@@ -26,7 +27,10 @@ export function MergeSheet({ place, onClose }: { place: KnownPlace; onClose(): v
   return (
     <Sheet title={t("place.mergeTitle")} onClose={onClose} footer={footer}>
       {other ? (
-        <Text>{t("place.mergeBody", { other: placeText(other), kept: placeText(place) })}</Text>
+        <Text>
+          {t("place.mergeBody", { other: placeText(other), kept: placeText(place) })}
+          {hasRate(place) && hasRate(other) && ` ${t("place.mergeRate", { kept: placeText(place) })}`}
+        </Text>
       ) : (
         <PlaceChooser near={place} exceptId={place.id} onChoose={setOther} />
       )}

@@ -7,34 +7,51 @@ import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
 import { routes } from "@/hooks/core/routes";
 import { useUnits } from "@/hooks/core/use-overview";
-import { dateText, distanceText, dotted, placePriceText, placeText } from "@/lib/format";
+import type { ShownPlace } from "@/lib/db/places";
+import { dateText, distanceText, dotted, placeSubtitle, placeText } from "@/lib/format";
+import { placePriceText, quoteText } from "@/lib/format/place-prices";
 import { distanceM, type Point } from "@/lib/rules/geometry";
+import type { StayName } from "@/lib/rules/rates";
 import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 export const lastVisitText = ({ lastVisitAt, lastVisitZone }: KnownPlace): string | null =>
   lastVisitAt === null ? null : dateText(lastVisitAt, lastVisitZone ?? "UTC");
 
-export function PlaceCard({ place, origin }: { place: KnownPlace; origin: Point | null }): ReactElement {
+interface Props {
+  place: ShownPlace;
+  origin: Point | null;
+  /** The stay that the list compares prices for, if it does. */
+  stay: StayName | null;
+}
+
+export function PlaceCard({ place, origin, stay }: Props): ReactElement {
   const units = useUnits();
-  const price = placePriceText(place, place.usualCents);
-  const lastVisit = lastVisitText(place);
+  const [lastVisit, price] = [lastVisitText(place), stay ? quoteText(place, stay) : placePriceText(place)];
+  const details = dotted(placeSubtitle(place), lastVisit && t("place.last", { date: lastVisit }));
   return (
-    <Card className="mb-2.5">
-      <Touch testID="place-row" onPress={() => routes.open("Place", { id: place.id })} className="gap-2 px-4 py-3.5">
+    <Card className="mb-1.5">
+      <Touch testID="place-row" onPress={() => routes.open("Place", { id: place.id })} className="gap-1 px-3 py-2.5">
         <CardHead
           tile={<IconTile name={place.pinned ? "push-pin" : TYPE_ICONS[place.usualType ?? "other"]} />}
-          label={dotted(place.pinned && t("place.pinned"), t("history.count", { count: place.visitCount }))}
-          title={placeText(place)}
-          aside={price && <Badge label={price} tone="ink" />}
-        />
-        <Text variant="secondary" tone="quiet" numberOfLines={3}>
-          {place.name && place.address && `${place.address}\n`}
-          {dotted(
-            origin && distanceText(distanceM(origin, place), units),
-            lastVisit && t("place.last", { date: lastVisit }),
+          label={dotted(
+            place.pinned && t("place.pinned"),
+            place.visitCount ? t("history.count", { count: place.visitCount }) : t("place.unvisited"),
           )}
-        </Text>
+          title={placeText(place)}
+          aside={origin && <Badge label={distanceText(distanceM(origin, place), units)} tone="ink" />}
+        />
+        {price && <Text variant="control">{price}</Text>}
+        {!price && stay && (
+          <Text variant="secondary" tone="caution">
+            {t(`price.none.${stay}`)}
+          </Text>
+        )}
+        {details !== "" && (
+          <Text variant="secondary" tone="quiet" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
       </Touch>
     </Card>
   );

@@ -5,9 +5,9 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useUnits } from "@/hooks/core/use-overview";
 import { usePlaces } from "@/hooks/history/use-places";
+import type { ShownPlace } from "@/lib/db/places";
 import { distanceText, dotted, placeText } from "@/lib/format";
 import { distanceM, pointOf, type Point } from "@/lib/rules/geometry";
-import type { KnownPlace } from "@/lib/rules/records";
 import { t } from "@/lib/strings";
 
 const SHOWN = 12;
@@ -16,7 +16,7 @@ interface Props {
   /** With none, the most used come first. */
   near: Point | null;
   exceptId: string | null;
-  onChoose(place: KnownPlace): void;
+  onChoose(place: ShownPlace): void;
 }
 
 /** The nearest places, and a search for the rest. */

@@ -1,32 +1,52 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { Pending } from "@/components/load-states";
 import { MapPanel } from "@/components/map/map-panel";
 import { placePin } from "@/components/map/pins";
 import { Button, ButtonRow } from "@/components/ui/button";
 import { routes } from "@/hooks/core/routes";
-import { usePlaces } from "@/hooks/history/use-places";
-import type { Bounds } from "@/lib/rules/geometry";
+import { usePlaces, useSteadyPosition } from "@/hooks/history/use-places";
+import type { Bounds, Point } from "@/lib/rules/geometry";
 import { boundsOf, spreadOut, ZOOM, type MapView, type Size } from "@/lib/rules/map-view";
+import { aroundFirst } from "@/lib/rules/places";
+import type { StayName } from "@/lib/rules/rates";
 import { t } from "@/lib/strings";
 
 const MOST_PINS = 100;
-const PIN_ROOM = { width: 64, height: 36 };
+const MOST_FRAMED = 8;
+const PIN_ROOM = { width: 108, height: 36 };
 
-export function PlacesMap({ search, onList }: { search: string; onList(cheapestWithin?: Bounds): void }): ReactElement {
+interface Props {
+  search: string;
+  stay: StayName;
+  /** Where the map was left, if it has been open. */
+  lastView: MapView | undefined;
+  onViewChange(view: MapView): void;
+  onList(cheapestWithin?: Bounds): void;
+}
+
+export function PlacesMap({ search, stay, lastView, onViewChange, onList }: Props): ReactElement {
   const [seen, setSeen] = useState<{ view: MapView; size: Size } | null>(null);
   const within = seen && boundsOf(seen.view, seen.size);
   const places = usePlaces({ order: "used", search, within, limit: MOST_PINS }).data ?? [];
-  const [favourite] = usePlaces({ order: "used", search, limit: 1 }).data ?? [];
+  // The map opens on the places nearest to the user, however far those are. It does not then trail the user.
+  const [position, [origin, setOrigin]] = [useSteadyPosition(true), useState<Point | null>(null)];
+  if (position && !origin) setOrigin(position);
+  const nearest = usePlaces({ order: "nearest", origin, search, limit: MOST_FRAMED });
+  const [framedSearch, setFramedSearch] = useState(search);
+  if (framedSearch !== search && nearest.data?.length && !nearest.isPlaceholderData) setFramedSearch(search);
+  if (!nearest.data) return <Pending error={nearest.error} refetch={nearest.refetch} />;
   return (
     <>
       <MapPanel
         className="flex-1"
-        // A search frames its best match. Otherwise the map opens where the user is.
-        focus={search && favourite ? [favourite] : []}
+        initialView={lastView}
+        focus={aroundFirst(nearest.data)}
+        subject={framedSearch}
         maxZoom={ZOOM.district}
-        pins={seen ? spreadOut(places, seen.view, PIN_ROOM).map(placePin) : []}
-        onViewChange={(view, size) => setSeen({ view, size })}
+        pins={seen ? spreadOut(places, seen.view, PIN_ROOM).map((place) => placePin(place, stay)) : []}
+        onViewChange={(view, size) => (setSeen({ view, size }), onViewChange(view))}
         onPinPress={(id) => routes.open("Place", { id })}
       />
       <View className="border-t border-line px-4 py-2.5">

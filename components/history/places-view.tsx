@@ -2,14 +2,17 @@ import { useState, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 
 import { Pending } from "@/components/load-states";
+import { Button, IconButton } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SearchField } from "@/components/ui/field";
 import { Notice } from "@/components/ui/notice";
 import { EmptyState } from "@/components/ui/states";
-import { usePlaces } from "@/hooks/history/use-places";
-import { useRoughPosition } from "@/hooks/map/use-position";
+import { routes } from "@/hooks/core/routes";
+import { usePlaces, useSteadyPosition } from "@/hooks/history/use-places";
 import type { Bounds } from "@/lib/rules/geometry";
+import type { MapView } from "@/lib/rules/map-view";
 import { PLACE_ORDERS, type PlaceOrder } from "@/lib/rules/places";
+import { STAY_NAMES, type StayName } from "@/lib/rules/rates";
 import { t } from "@/lib/strings";
 
 import { PlaceCard } from "./place-card";
@@ -20,11 +23,16 @@ const PAGE_SIZE = 40;
 export function PlacesView(): ReactElement {
   const [search, setSearch] = useState("");
   const [order, setOrder] = useState<PlaceOrder>("used");
+  const [stay, setStay] = useState<StayName>("hour");
   const [within, setWithin] = useState<Bounds | null>(null);
   const [isMap, setIsMap] = useState(false);
+  // A view belongs to the search that it was left on: another search frames its own matches.
+  const [left, setLeft] = useState<{ view: MapView; search: string } | null>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const origin = useRoughPosition(order === "nearest");
-  const { data: places, error, refetch } = usePlaces({ order, search, within, origin, limit });
+  const origin = useSteadyPosition(order === "nearest");
+  const { data: places, error, refetch } = usePlaces({ order, stay, search, within, origin, limit });
+  const lastView = left?.search === search ? left.view : undefined;
+  const add = (): void => routes.open("AddPlace", { view: isMap ? left?.view : undefined });
 
   function showList(cheapestWithin?: Bounds): void {
     setIsMap(false);
@@ -35,41 +43,64 @@ export function PlacesView(): ReactElement {
     search || within ? (
       <EmptyState icon="search-off" title={t("history.noMatchTitle")} body={t("history.noMatchBody")} />
     ) : (
-      <EmptyState icon="place" title={t("places.emptyTitle")} body={t("places.emptyBody")} />
+      <EmptyState icon="place" title={t("places.emptyTitle")} body={t("places.emptyBody")}>
+        <Button label={t("places.addFirst")} onPress={add} />
+      </EmptyState>
     );
+  const header = (
+    <View className="gap-2 pb-2.5">
+      <ChipGroup>
+        {PLACE_ORDERS.map((each) => (
+          <Chip
+            key={each}
+            label={t(`places.${each}`)}
+            isChosen={each === order}
+            onPress={() => setOrder(each)}
+            className="grow px-1"
+          />
+        ))}
+        {within && <Chip isChosen icon="close" label={t("places.inArea")} onPress={() => setWithin(null)} />}
+      </ChipGroup>
+      {order === "cheapest" && (
+        <ChipGroup label={t("stay.question")}>
+          {STAY_NAMES.map((each) => (
+            <Chip
+              key={each}
+              label={t(`stay.${each}`)}
+              isChosen={each === stay}
+              onPress={() => setStay(each)}
+              className="grow"
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {order === "nearest" && !origin && <Notice text={t("places.noPosition")} />}
+    </View>
+  );
   return (
     <>
-      <View className="gap-3 px-4 pb-3">
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <SearchField value={search} onChange={setSearch} />
-          </View>
-          {!isMap && <Chip icon="map" label={t("places.map")} onPress={() => setIsMap(true)} />}
+      <View className="flex-row gap-2 px-4 pb-2">
+        <View className="flex-1">
+          <SearchField value={search} onChange={setSearch} />
         </View>
-        {!isMap && (
-          <ChipGroup>
-            {PLACE_ORDERS.map((each) => (
-              <Chip
-                key={each}
-                label={t(`places.${each}`)}
-                isChosen={each === order}
-                onPress={() => setOrder(each)}
-                className="grow px-1"
-              />
-            ))}
-            {within && <Chip isChosen icon="close" label={t("places.inArea")} onPress={() => setWithin(null)} />}
-          </ChipGroup>
-        )}
-        {!isMap && order === "nearest" && !origin && <Notice text={t("places.noPosition")} />}
+        {!isMap && <IconButton icon="map" label={t("places.map")} onPress={() => setIsMap(true)} />}
+        <IconButton icon="add-location-alt" label={t("places.add")} onPress={add} />
       </View>
       {isMap ? (
-        <PlacesMap search={search} onList={showList} />
+        <PlacesMap
+          {...{ search, stay, lastView }}
+          onViewChange={(view) => setLeft({ view, search })}
+          onList={showList}
+        />
       ) : (
         <FlatList
-          key={order}
+          testID="place-list"
           data={places}
           keyExtractor={(place) => place.id}
-          renderItem={({ item }) => <PlaceCard place={item} origin={origin} />}
+          renderItem={({ item }) => (
+            <PlaceCard place={item} origin={origin} stay={order === "cheapest" ? stay : null} />
+          )}
+          ListHeaderComponent={header}
           ListEmptyComponent={places ? empty : <Pending error={error} refetch={refetch} />}
           onEndReached={() => places?.length === limit && setLimit(limit * 2)}
           windowSize={7}

@@ -8,10 +8,11 @@ import { t } from "@/lib/strings";
 interface Props {
   /** The vehicle that parked here. If it has been deleted, the one chosen on Home parks instead. */
   originalId: string | undefined;
+  isFirstTime?: boolean;
   onReuse(vehicleId: string | undefined): void;
 }
 
-export function ReuseBar({ originalId, onReuse }: Props): ReactElement {
+export function ReuseBar({ originalId, isFirstTime, onReuse }: Props): ReactElement {
   const [vehicles, chosen] = [useVehicles(), useChosenVehicle()];
   const [pickedId, setPickedId] = useState<string>();
   const vehicleId = (vehicles.find(({ id }) => id === (pickedId ?? originalId)) ?? chosen)?.id;
@@ -30,7 +31,11 @@ export function ReuseBar({ originalId, onReuse }: Props): ReactElement {
           ))}
         </ChipStrip>
       )}
-      <Button icon="local-parking" label={t("visit.reuse")} onPress={() => onReuse(vehicleId)} />
+      <Button
+        icon="local-parking"
+        label={t(isFirstTime ? "place.park" : "visit.reuse")}
+        onPress={() => onReuse(vehicleId)}
+      />
     </>
   );
 }

@@ -18,6 +18,8 @@ import { levelText } from "@/lib/rules/levels";
 import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
+import { CostSoFar } from "./cost-so-far";
+
 /** Answers "where is the car?" without another tap. */
 export function ParkingCard({ parking, isMain }: { parking: ShownParking; isMain: boolean }): ReactElement {
   const { session, vehicle, place, photos } = parking;
@@ -60,6 +62,7 @@ export function ParkingCard({ parking, isMain }: { parking: ShownParking; isMain
           </View>
         </Touch>
         <TimerStatus parking={parking} className="mx-4 border-t border-line" />
+        <CostSoFar parking={parking} />
       </View>
       <CardFoot>
         <Button kind="quiet" label={t("parking.end")} onPress={end} className="-ml-2" />

@@ -1,5 +1,7 @@
-import { dotted, placePriceText, placeText } from "@/lib/format";
+import { dotted, placeText } from "@/lib/format";
+import { briefPriceText, stayPriceText } from "@/lib/format/place-prices";
 import type { Point } from "@/lib/rules/geometry";
+import { quoteOf, usualPriceOf, type StayName } from "@/lib/rules/rates";
 import type { KnownPlace, Session, Vehicle } from "@/lib/rules/records";
 import { destinationOf } from "@/lib/rules/spots";
 import { palettes } from "@/theme.config";
@@ -25,15 +27,16 @@ export function parkingPin(session: Session, vehicle: Vehicle | undefined): MapP
   return destination && vehiclePin({ ...destination, id: session.id }, vehicle);
 }
 
-export function placePin(place: KnownPlace): MapPin {
+/** Given a stay, the pin shows its price there, or else the usual one. */
+export function placePin(place: KnownPlace, stay?: StayName): MapPin {
   const { id, lat, lng } = place;
-  const price = placePriceText(place, place.usualCents);
+  const price = stay && (quoteOf(place, stay) ?? usualPriceOf(place));
   return {
     id,
     lat,
     lng,
-    label: dotted(placeText(place), price),
-    text: price ?? PARKING_SIGN,
+    label: dotted(placeText(place), price && stayPriceText(price)),
+    text: price ? briefPriceText(price) : PARKING_SIGN,
     color: palettes.light.fill,
   };
 }

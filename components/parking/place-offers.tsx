@@ -11,7 +11,9 @@ import type { DetailsForm } from "@/hooks/parking/use-session-form";
 import { useTimerCommands } from "@/hooks/parking/use-timer";
 import type { Habits } from "@/lib/db/habits";
 import type { Parking } from "@/lib/db/sessions";
-import { amountText, dayText, placePriceText, placeText, spanText } from "@/lib/format";
+import { amountText, dayText, placeText, spanText } from "@/lib/format";
+import { stayPriceText } from "@/lib/format/place-prices";
+import { lastPriceOf } from "@/lib/rules/rates";
 import type { KnownPlace } from "@/lib/rules/records";
 import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
@@ -33,12 +35,8 @@ interface PlaceOffer {
 export function PlaceOffers({ parking, place, habits, form: { values, choose } }: Props): ReactElement {
   const [{ decimalMark }, { defaultLeadMin }] = [useApp().regional, useSettings()];
   const { start } = useTimerCommands(parking.session.id);
-  const { usualType, lastCents, currency } = place;
-  const [timerMs, noted, price] = [
-    (habits?.timerMin ?? 0) * MINUTE_MS,
-    habits?.noted,
-    placePriceText(place, lastCents),
-  ];
+  const { usualType } = place;
+  const [timerMs, noted, price] = [(habits?.timerMin ?? 0) * MINUTE_MS, habits?.noted, lastPriceOf(place)];
 
   const offers: PlaceOffer[] = [];
   if (timerMs > MINUTE_MS && !parking.timer) {
@@ -58,8 +56,8 @@ export function PlaceOffers({ parking, place, habits, form: { values, choose } }
   if (price && !values.cost) {
     offers.push({
       icon: "payments",
-      label: t("parking.fillPrice", { price }),
-      onPress: () => choose({ cost: amountText(lastCents, decimalMark, currency), currency: currency! }),
+      label: t("parking.fillPrice", { price: stayPriceText(price) }),
+      onPress: () => choose({ cost: amountText(price.cents, decimalMark, price.currency), currency: price.currency }),
     });
   }
   if (noted && !values.note) {

@@ -1,18 +1,28 @@
 import type { SystemSetting } from "@/lib/device/other-apps.types";
 import { coordinatesText } from "@/lib/format";
+import type { Travel } from "@/lib/rules/directions";
 import type { Point } from "@/lib/rules/geometry";
 import { t } from "@/lib/strings";
 
 import { showProblem } from "./feedback";
 import { useApp } from "./use-app";
 
-export function useOtherApps(): { openMapApp(to: Point): void; openSetting(setting: SystemSetting): void } {
+interface OtherAppCommands {
+  /** On foot, to a parked vehicle. */
+  openMapApp(to: Point): void;
+  driveTo(to: Point): void;
+  openSetting(setting: SystemSetting): void;
+}
+
+export function useOtherApps(): OtherAppCommands {
   const { otherApps } = useApp();
+  async function openDirections(to: Point, travel: Travel): Promise<void> {
+    if (await otherApps.openDirections(to, travel)) return;
+    showProblem(t("error.noMapApp", { coordinates: coordinatesText(to) }));
+  }
   return {
-    async openMapApp(to) {
-      if (await otherApps.openWalkingDirections(to)) return;
-      showProblem(t("error.noMapApp", { coordinates: coordinatesText(to) }));
-    },
+    openMapApp: (to) => openDirections(to, "walking"),
+    driveTo: (to) => openDirections(to, "driving"),
     async openSetting(setting) {
       if (!(await otherApps.openSetting(setting))) showProblem(t("error.noSettings"));
     },

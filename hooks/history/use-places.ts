@@ -1,46 +1,71 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
 
-import { ask, offerUndo } from "@/hooks/core/feedback";
-import { routes } from "@/hooks/core/routes";
+import { ask, offerUndo, withProgress } from "@/hooks/core/feedback";
+import { navigation, routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
-import { discardOpenForms, useForm, type Form } from "@/hooks/core/use-form";
+import { discardOpenForms } from "@/hooks/core/use-form";
 import { ONE_RECORD, useStored } from "@/hooks/core/use-stored";
 import { useRoughPosition } from "@/hooks/map/use-position";
 import { editPlace, forgetPlace, mergePlaces } from "@/lib/actions/places";
-import { findPlace, listPlaces, suggestPlaces, type PlaceQuery } from "@/lib/db/places";
+import type { LongUndoable } from "@/lib/actions/removal";
+import type { OnProgress } from "@/lib/db/bulk";
+import { withNearNames } from "@/lib/db/landmarks";
+import { findPlace, listPlaces, suggestPlaces, type PlaceQuery, type ShownPlace } from "@/lib/db/places";
+import type { Db } from "@/lib/db/store";
 import { placeText } from "@/lib/format";
-import { readName, readNote } from "@/lib/rules/forms";
-import type { KnownPlace } from "@/lib/rules/records";
-import { t } from "@/lib/strings";
+import type { Point } from "@/lib/rules/geometry";
+import { t, type StringKey } from "@/lib/strings";
 
-export function usePlaces(query: PlaceQuery): UseQueryResult<KnownPlace[]> {
+export function usePlaces(query: PlaceQuery): UseQueryResult<ShownPlace[]> {
   const { currency } = useApp().regional;
   return useStored(["places", query], (db) => listPlaces(db, { currency, ...query }));
 }
 
-export function useSuggestedPlaces(): KnownPlace[] {
+export function useSuggestedPlaces(): ShownPlace[] {
   const origin = useRoughPosition();
   return useStored(["suggestions", origin], (db) => suggestPlaces(db, origin)).data ?? [];
 }
 
-export const usePlace = (id: string): UseQueryResult<KnownPlace | null> =>
-  useStored(["place", id], (db) => findPlace(db, id), ONE_RECORD);
-
-export function usePlaceForm(place: KnownPlace): Form<{ name: string; note: string }, "name" | "note"> {
-  const context = useApp();
-  return useForm("place", {
-    record: place,
-    show: ({ name, note }) => ({ name: name ?? "", note: note ?? "" }),
-    parts: {
-      name: { fields: ["name"], read: ({ name }) => ({ name: readName(name) }) },
-      note: { fields: ["note"], read: ({ note }) => ({ note: readNote(note) }) },
-    },
-    write: (changes) => editPlace(context, place.id, changes),
-  });
+/** The position outlasts the watch, which stops while the screen is hidden, so that a list comes back in its order. */
+export function useSteadyPosition(isWanted: boolean): Point | null {
+  const live = useRoughPosition(isWanted);
+  const [last, setLast] = useState(live);
+  if (live && (live.lat !== last?.lat || live.lng !== last.lng)) setLast(live);
+  return isWanted ? (live ?? last) : null;
 }
 
-export function usePlaceCommands(place: KnownPlace): {
+async function readPlace(db: Db, id: string): Promise<ShownPlace | null> {
+  const place = await findPlace(db, id);
+  return place && (await withNearNames(db, [place]))[0]!;
+}
+
+export const usePlace = (id: string): UseQueryResult<ShownPlace | null> =>
+  useStored(["place", id], (db) => readPlace(db, id), ONE_RECORD);
+
+/** Runs a change that can touch a whole history, and offers its Undo. Each shows its progress once it proves slow. */
+export async function changeMany(
+  doing: StringKey,
+  done: StringKey,
+  change: (onProgress: OnProgress) => Promise<LongUndoable | null>,
+): Promise<void> {
+  const quick = { isUsuallyQuick: true };
+  const changed = await withProgress(doing, change, quick);
+  if (changed) offerUndo(t(done), { ...changed, undo: () => withProgress("place.undoing", changed.undo, quick) });
+}
+
+const ABOUT_A_PLACE = ["Place", "Visit", "EditVisit", "AddCost", "MissedVisit"];
+
+/** The screens that led here showed this place or its visits, and go with it. */
+function leavePlace(): void {
+  const { history = [], routes: all } = navigation.getRootState()!;
+  const names = (history as { key: string }[]).map(({ key }) => all.find((route) => route.key === key)!.name);
+  do routes.back();
+  while (names.pop() && ABOUT_A_PLACE.includes(names.at(-1)!));
+}
+
+export function usePlaceCommands(place: ShownPlace): {
   togglePin(): void;
   merge(otherId: string): void;
   forget(): void;
@@ -48,15 +73,19 @@ export function usePlaceCommands(place: KnownPlace): {
   const run = useCommand();
   return {
     togglePin: () => run((context) => editPlace(context, place.id, { pinned: !place.pinned })),
-    merge: (otherId) => run((context) => mergePlaces(context, place.id, otherId)),
+    merge: (otherId) =>
+      run((context) => changeMany("place.merging", "place.merged", () => mergePlaces(context, place.id, otherId))),
     forget: () =>
       run(async (context) => {
-        const title = t("place.forgetTitle", { name: placeText(place) });
-        const body = t("place.forgetBody", { count: place.visitCount });
+        const current = (await context.store.read((db) => readPlace(db, place.id))) ?? place;
+        const title = t("place.forgetTitle", { name: placeText(current) });
+        const body = t(current.visitCount ? "place.forgetBody" : "place.forgetEmptyBody", {
+          count: current.visitCount,
+        });
         if (!(await ask({ title, body, confirm: t("place.forget"), isDestructive: true }))) return;
         discardOpenForms();
-        routes.back();
-        offerUndo(t("place.forgotten"), await forgetPlace(context, place.id));
+        leavePlace();
+        await changeMany("place.forgetting", "place.forgotten", (report) => forgetPlace(context, place.id, report));
       }),
   };
 }

@@ -5,7 +5,9 @@ import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
 import { discardOpenForms, useFields, useForm, type Form } from "@/hooks/core/use-form";
 import { useParkings, useVehicles } from "@/hooks/core/use-overview";
+import { changeMany } from "@/hooks/history/use-places";
 import { addVehicle, deleteVehicle, editVehicle } from "@/lib/actions/vehicles";
+import { hasHistory } from "@/lib/db/vehicles";
 import { readPlate, readVehicleName } from "@/lib/rules/forms";
 import type { Vehicle } from "@/lib/rules/records";
 import { check, refuse } from "@/lib/rules/refusal";
@@ -62,15 +64,15 @@ export function useVehicleEditor(
 
   async function confirmAndDelete(): Promise<boolean> {
     if (isParked) refuse("vehicle.endFirst");
-    const answer = await ask({
-      title: t("vehicle.deleteTitle", { name: vehicle.name }),
-      body: t("vehicle.deleteBody"),
-      confirm: t("vehicle.deleteKeep"),
-      alternative: t("vehicle.deleteAll"),
-    });
+    const choice = (await context.store.read((db) => hasHistory(db, vehicle.id)))
+      ? { body: t("vehicle.deleteBody"), confirm: t("vehicle.deleteKeep"), alternative: t("vehicle.deleteAll") }
+      : { body: t("vehicle.deleteUnusedBody"), confirm: t("vehicle.delete"), isDestructive: true };
+    const answer = await ask({ title: t("vehicle.deleteTitle", { name: vehicle.name }), ...choice });
     if (!answer) return false;
     discardOpenForms();
-    await deleteVehicle(context, vehicle.id, answer === "confirm" ? "keep" : "delete");
+    await changeMany("vehicle.deleting", "vehicle.deleted", (report) =>
+      deleteVehicle(context, vehicle.id, answer === "confirm" ? "keep" : "delete", report),
+    );
     return true;
   }
   return {

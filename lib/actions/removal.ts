@@ -64,7 +64,7 @@ async function checkVehicles(db: Db, removed: Removed): Promise<void> {
 }
 
 /** In the meantime a place may have gone, stayed or been merged into another. Returns what each is called now. */
-async function putPlacesBack(db: Db, before: Removed["places"]): Promise<Map<string | null, string>> {
+export async function putPlacesBack(db: Db, before: Removed["places"]): Promise<Map<string | null, string>> {
   const found = await db
     .select()
     .from(places)

@@ -2,7 +2,7 @@ import { and, eq } from "drizzle-orm";
 
 import { visitPage, type Visit, type VisitFilter, type VisitKey } from "@/lib/db/history";
 import { findPlace, insertPlace, refreshPlaces, requirePlace } from "@/lib/db/places";
-import { places, sessions } from "@/lib/db/schema";
+import { sessions } from "@/lib/db/schema";
 import { isEnded, requireSession, updateSession } from "@/lib/db/sessions";
 import type { Db } from "@/lib/db/store";
 import { allVehicles } from "@/lib/db/vehicles";
@@ -15,7 +15,7 @@ import { wallTime } from "@/lib/rules/zoned-time";
 
 import type { Context } from "./context";
 import { rememberWork } from "./leaving";
-import { isOrWasMergedInto, removeSessions, undoableRemoval } from "./removal";
+import { placesWithAnchors, putPlacesBack, removeSessions, undoableRemoval } from "./removal";
 import { undoable, type Undoable } from "./undoable";
 
 const EXPORT_PAGE_SIZE = 1000;
@@ -39,7 +39,7 @@ export async function moveVisit(context: Context, id: string, to: MoveTo): Promi
   const { before, moved, anchors } = await context.store.write(async (db) => {
     const before = await requireSession(db, id);
     // The old place can go with its last visit.
-    const anchors = before.placeId ? await db.select().from(places).where(isOrWasMergedInto(before.placeId)) : [];
+    const anchors = await placesWithAnchors(db, [before.placeId]);
     const moved = await filedUnder(context, db, before, to);
     await updateSession(db, moved);
     await refreshPlaces(db, [before.placeId, moved.placeId]);
@@ -51,7 +51,7 @@ export async function moveVisit(context: Context, id: string, to: MoveTo): Promi
       return visit.placeId === moved.placeId && visit.endedAt !== null ? visit : refuse("error.changedSince");
     },
     async revert(db, visit) {
-      if (anchors.length > 0) await db.insert(places).values(anchors).onConflictDoNothing();
+      await putPlacesBack(db, anchors);
       const { lat, lng, source, accuracyM } = before;
       const placeId = before.placeId && (await findPlace(db, before.placeId))!.id;
       const address = destinationOf(before) ? visit.address : before.address;

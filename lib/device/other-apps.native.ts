@@ -1,7 +1,7 @@
 import * as Linking from "expo-linking";
 import { Platform } from "react-native";
 
-import { walkingLinks } from "@/lib/rules/directions";
+import { directionsLinks } from "@/lib/rules/directions";
 
 import type { OtherApps } from "./other-apps.types";
 
@@ -19,8 +19,8 @@ const opens = (opening: Promise<unknown>): Promise<boolean> =>
 
 export const otherApps: OtherApps = {
   // canOpenURL says no to schemes that the manifest does not list, so each link is simply tried.
-  async openWalkingDirections(to) {
-    for (const link of walkingLinks(to, Platform.OS)) if (await opens(Linking.openURL(link))) return true;
+  async openDirections(to, travel) {
+    for (const link of directionsLinks(to, travel, Platform.OS)) if (await opens(Linking.openURL(link))) return true;
     return false;
   },
   async openSetting(setting) {

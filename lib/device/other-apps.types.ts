@@ -1,10 +1,11 @@
+import type { Travel } from "@/lib/rules/directions";
 import type { Point } from "@/lib/rules/geometry";
 
 export type SystemSetting = "app" | "locationServices" | "exactAlarms";
 
 export interface OtherApps {
   /** False when nothing on the device would open. */
-  openWalkingDirections(to: Point): Promise<boolean>;
+  openDirections(to: Point, travel: Travel): Promise<boolean>;
   /** False where there is no such screen to open, as in a browser. */
   openSetting(setting: SystemSetting): Promise<boolean>;
 }

@@ -1,11 +1,11 @@
-import { walkingLinks } from "@/lib/rules/directions";
+import { directionsLinks } from "@/lib/rules/directions";
 
 import type { OtherApps } from "./other-apps.types";
 
 export const otherApps: OtherApps = {
-  async openWalkingDirections(to) {
+  async openDirections(to, travel) {
     // With "noopener" a blocked window and an opened one would both give null.
-    const tab = window.open(walkingLinks(to, "web")[0], "_blank");
+    const tab = window.open(directionsLinks(to, travel, "web")[0], "_blank");
     if (tab) tab.opener = null;
     return tab !== null;
   },

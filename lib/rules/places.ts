@@ -18,6 +18,7 @@ export const PLACE_RADIUS_M = 50;
 /** "Usual" looks this many visits back, so that it follows a price rise. */
 export const RECENT_VISITS = 20;
 const HABIT_HALF_LIFE_MS = 14 * DAY_MS;
+const SAME_DISTRICT_M = 2000;
 const FAR_FROM_REUSED_M = 200;
 
 const stayOf = (visit: Session): number => stayMs(visit.startedAt, visit.endedAt!);
@@ -70,6 +71,10 @@ export function placeFiguresOf(newestFirst: Session[], visitCount: number, other
 
 export const isFarFromReused = (fix: Fix, spot: Point): boolean =>
   distanceM(fix, spot) > Math.max(FAR_FROM_REUSED_M, fix.accuracyM ?? Infinity);
+
+/** What a map can frame together with the first of the places, and still tell apart. */
+export const aroundFirst = (places: Point[]): Point[] =>
+  places.filter((place) => distanceM(place, places[0]!) <= SAME_DISTRICT_M);
 
 /** A place outlives its visits only if the user has put something of their own into it. */
 export const isKept = (place: KnownPlace): boolean =>

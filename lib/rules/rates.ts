@@ -1,5 +1,6 @@
+import { readCost } from "./forms";
 import { MAX_CENTS, type Price } from "./money";
-import type { KnownPlace, Place } from "./records";
+import type { KnownPlace, Place, Session } from "./records";
 import { DAY_MS, HOUR_MS, MINUTE_MS, stayMs } from "./zoned-time";
 
 export type Rate = Pick<Place, "hourlyCents" | "dailyMaxCents" | "rateCurrency">;
@@ -18,6 +19,23 @@ export function estimateOf(rate: Rate | null, startedAt: number, until: number):
     hours && Math.min(hours * (rate.hourlyCents ?? Infinity), rate.dailyMaxCents ?? Infinity);
   const cents = Math.floor(ms / DAY_MS) * centsFor(24) + centsFor(Math.ceil((ms % DAY_MS) / HOUR_MS));
   return cents <= MAX_CENTS ? { cents, currency: rate.rateCurrency! } : null;
+}
+
+/** The estimate for a parking, until the user has stored a cost that covers it. */
+export function costSoFar(session: Session, rate: Rate | null, now: number): Price | null {
+  const estimate = estimateOf(rate, session.startedAt, now);
+  if (!estimate || session.costCents === null) return estimate;
+  return session.costCurrency === estimate.currency && session.costCents < estimate.cents ? estimate : null;
+}
+
+/** Either amount can be blank. With both blank there is no rate. */
+export function readRate(hourly: string, dailyMax: string, currency: string): Rate {
+  const [hour, day] = [readCost(hourly, currency), readCost(dailyMax, currency)];
+  return {
+    hourlyCents: hour.costCents,
+    dailyMaxCents: day.costCents,
+    rateCurrency: hour.costCurrency ?? day.costCurrency,
+  };
 }
 
 export const STAY_NAMES = ["hour", "hours", "day"] as const;

@@ -35,7 +35,7 @@ export async function nodeContext(
     },
     documents: { share: absent, pick: absent },
     images: { toJpeg: absent },
-    otherApps: { openWalkingDirections: async () => false, openSetting: async () => false },
+    otherApps: { openDirections: async () => false, openSetting: async () => false },
     links: { linkTo: (path) => path, onOpen: never, shareText: absent },
     ...devices,
   });

@@ -1,0 +1,23 @@
+import { offerUndo } from "@/hooks/core/feedback";
+import { useCommand } from "@/hooks/core/use-command";
+import { useNow } from "@/hooks/core/use-now";
+import { takeEstimate } from "@/lib/actions/estimates";
+import type { ShownParking } from "@/lib/actions/overview";
+import { priceText } from "@/lib/format";
+import type { Price } from "@/lib/rules/money";
+import { costSoFar } from "@/lib/rules/rates";
+import { t } from "@/lib/strings";
+
+export function useCostSoFar({ session, place }: ShownParking): { estimate: Price | null; take(): void } {
+  const [estimate, run] = [costSoFar(session, place, useNow(10_000)), useCommand()];
+  return {
+    estimate,
+    take: () =>
+      run(async (context) =>
+        offerUndo(
+          t("estimate.taken", { price: priceText(estimate!) }),
+          await takeEstimate(context, session.id, estimate!),
+        ),
+      ),
+  };
+}
