@@ -11,6 +11,9 @@ import { AlertText } from "./ui/alert";
 import { Button, IconButton } from "./ui/button";
 import { Icon } from "./ui/icon";
 
+// A longer text keeps its width, and sends the buttons to a line of their own.
+const SHORT_TEXT = 40;
+
 function MessageRow({
   text,
   offers = [],
@@ -23,7 +26,9 @@ function MessageRow({
       className="flex-row items-start border-t border-line bg-raised pl-4 pr-1"
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-end">
-        <View className="min-h-11 shrink grow basis-[7rem] flex-row items-center gap-2">
+        <View
+          className={`min-h-11 shrink grow flex-row items-center gap-2 ${text.length > SHORT_TEXT ? "basis-[13rem]" : "basis-[7rem]"}`}
+        >
           <Icon
             name={isProblem ? "error-outline" : "check-circle-outline"}
             tone={isProblem ? "danger" : "good"}

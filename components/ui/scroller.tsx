@@ -13,15 +13,14 @@ const MARGIN_PT = 12;
 
 /** A scroll view that brings its errors and its focused field into view. Errors come again when `revealOn` is set anew. */
 export function Scroller({ revealOn, children, ...rest }: ScrollViewProps & { revealOn?: unknown }): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
+  const scroller = useRef<ScrollView & { getInnerViewRef(): View }>(null);
   const kept = useRef<View>(null);
   const window = useRef({ top: 0, height: 0 });
   const revealer = useMemo<Revealer>(
     () => ({
       keep: (view) => void (kept.current = view),
       reveal: (view) =>
-        view?.measureLayout(content.current!, (_x, y, _width, height) => {
+        view?.measureLayout(scroller.current!.getInnerViewRef(), (_x, y, _width, height) => {
           const seen = window.current;
           const top = Math.max(Math.min(seen.top, y - MARGIN_PT), y + height + MARGIN_PT - seen.height, 0);
           if (seen.height > 0 && top !== seen.top) scroller.current?.scrollTo({ y: top, animated: false });
@@ -32,7 +31,6 @@ export function Scroller({ revealOn, children, ...rest }: ScrollViewProps & { re
   return (
     <ScrollView
       ref={scroller}
-      innerViewRef={content as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => (window.current.top = nativeEvent.contentOffset.y)}

@@ -38,7 +38,7 @@ export const parking = {
   "park.withoutPosition": "Save without position",
   "park.replace": "End it and park",
   "park.saved": "Your spot is saved.",
-  "park.replaced": "The earlier parking has ended. Undo drops the new one, with anything added to it.",
+  "park.replaced": "Earlier parking ended. Undo drops the new one and anything added to it.",
 
   "parking.title": "Parking",
   "parking.saved": "Spot saved",

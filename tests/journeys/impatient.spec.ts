@@ -90,9 +90,9 @@ test("an impatient user stores nothing refused, loses nothing unasked, and meets
   allowedErrors.push(/net::ERR_(ABORTED|FILE_NOT_FOUND)/);
   const [random, server] = [seededRandom(SEED), await startTileServer()];
   await page.addInitScript("window.open = () => ({}); navigator.share = async () => {}");
-  page.on("filechooser", (chooser) => chooser.element().dispatchEvent("cancel"));
   await launchWith(page, sampleHistory({ seed: SEED, visits: 12, years: 0.1 }));
   await setMapSource(page, server.source.url, server.source.credit);
+  page.on("filechooser", (chooser) => chooser.element().dispatchEvent("cancel"));
 
   const [tried, screens, story] = [new Map(), new Set(), []];
   /** Favours what has been tried least, so that the walk gets everywhere. */

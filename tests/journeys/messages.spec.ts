@@ -59,7 +59,7 @@ test("replacing names the running timer, and its Undo says what it drops", async
   await tap(page, "Save", "Park here");
   await expect(page.getByRole("dialog")).toContainText(/Its timer, which runs until 13:0\d, will be cancelled/);
   await confirm(page);
-  await expect(text(page, /Undo drops the new one, with anything added to it/)).toBeVisible();
+  await expect(text(page, /Undo drops the new one and anything added to it/)).toBeVisible();
 });
 
 test("a running timer takes a new warning and keeps its end, and then says that it has ended", async ({ page }) => {

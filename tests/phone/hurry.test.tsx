@@ -78,7 +78,7 @@ test("End parking reports its success, and a reminder that would not go as such"
 test("the note being typed is scrolled above the keyboard", async () => {
   await launchAndPark();
   jest.spyOn(View.prototype, "measureLayout").mockImplementation((_, report) => report(0, 500, 328, 80));
-  const scroller = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => props.innerViewRef);
+  const scroller = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => props.scrollEventThrottle === 1);
   const shrinkTo = (height) => act(() => scroller.props.onLayout({ nativeEvent: { layout: { height } } }));
   shrinkTo(640);
   fireEvent(screen.getByLabelText("Note"), "focus");
