@@ -92,7 +92,7 @@ test("the note being typed is scrolled above the keyboard", async () => {
 describe("a link", () => {
   async function receive(url) {
     phone.link.last = url;
-    act(() => Linking.addEventListener.mock.lastCall[1]({ url }));
+    act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
     await wait();
   }
 
