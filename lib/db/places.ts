@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, gte, inArray, isNull, lte, or, sql, type SQL } from "drizzle-orm";
+import { and, between, desc, eq, gt, gte, inArray, isNotNull, isNull, lte, or, sql, type SQL } from "drizzle-orm";
 
 import { boundsAround, distanceM, nearestFirst, RADIANS, type Bounds, type Point } from "@/lib/rules/geometry";
 import { BLANK_PLACE, PLACE_RADIUS_M, placeFiguresOf, RECENT_VISITS, type PlaceOrder } from "@/lib/rules/places";
@@ -108,7 +108,7 @@ export async function placeOfSession(db: Db, session: Session): Promise<KnownPla
     .from(places)
     .where(isWithin(boundsAround(point, PLACE_RADIUS_M)))
     // A visit that was moved out after a merge has its new place exactly on the merged anchor.
-    .orderBy(desc(places.createdAt));
+    .orderBy(isNotNull(places.mergedIntoId));
   const [anchor] = nearestFirst(await validated(db, "places", nearby), point);
   if (!anchor || distanceM(anchor, point) > PLACE_RADIUS_M) return null;
   return anchor.mergedIntoId ? findPlace(db, anchor.mergedIntoId) : anchor;

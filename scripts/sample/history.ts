@@ -22,6 +22,8 @@ export interface HistoryOptions {
   until?: number;
   /** Real spots for the regular places. Without them, all are made up. */
   spots?: KnownSpot[];
+  /** How many of the visits are at a place of their own. */
+  oneOffShare?: number;
 }
 
 const CITIES = [
@@ -41,11 +43,15 @@ const STREETS = [
 const NOTES = ["by the lift", "near the pay machine", "blue section", "behind the café", "next to the stairs"];
 const REGULAR_PLACES = 40;
 const ONE_OFF_SHARE = 0.12;
+const HOURS_CHARGED_A_DAY = 6;
 
 interface Site extends KnownSpot {
   id: string;
   city: (typeof CITIES)[number];
   hourlyCents: number;
+  /** Whether the user has entered the rate. */
+  hasRate: boolean;
+  isWork: boolean;
 }
 
 const scatter = (random: Random, around: Point, reachM: number): Point =>
@@ -59,26 +65,34 @@ function makeSite(random: Random, city: Site["city"], reachM: number, known?: Kn
     type: random.pick(["street", "street", "garage", "lot", "other"] as const),
   };
   const hourly = spot.type === "garage" ? random.pick([250, 300, 400, 450]) : random.pick([0, 100, 150, 200, 300]);
-  return { ...spot, id: random.id(), city, hourlyCents: hourly * city.rate };
+  return { ...spot, id: random.id(), city, hourlyCents: hourly * city.rate, hasRate: false, isWork: false };
 }
 
 function makeVisit(random: Random, site: Site, vehicleId: string, startedAt: number, longestMs: number): Session {
   const stayMs = Math.floor(Math.min(longestMs, random.between(0.3, random.share() < 0.3 ? 9 : 3) * HOUR_MS));
   const isPriced = random.share() < 0.85;
-  const bay = `Level ${Math.ceil(random.between(0, 4))}, bay ${Math.ceil(random.between(0, 120))}`;
+  const [level, bay] = [Math.ceil(random.between(0, 4)), `Bay ${Math.ceil(random.between(0, 120))}`];
   return {
     ...{ id: random.id(), vehicleId, placeId: site.id, ...scatter(random, site, 15) },
     ...{ accuracyM: Math.round(random.between(3, 25)), source: "gps", address: site.address, addressPending: false },
-    ...{ type: site.type, typeChosen: site.type !== "other", isWork: false, entrance: null, level: null },
-    costCents: isPriced ? site.hourlyCents * Math.ceil(stayMs / HOUR_MS) : null,
+    ...{ type: site.type, typeChosen: site.type !== "other", isWork: site.isWork, entrance: null },
+    level: site.type === "garage" ? String(level) : null,
+    costCents: isPriced ? site.hourlyCents * Math.min(HOURS_CHARGED_A_DAY, Math.ceil(stayMs / HOUR_MS)) : null,
     costCurrency: isPriced ? site.city.currency : null,
     note: site.type === "garage" ? `${bay}, ${random.pick(NOTES)}` : random.share() < 0.1 ? random.pick(NOTES) : null,
     ...{ noteFrom: null, status: "ended", startedAt, endedAt: startedAt + stayMs, timeZone: site.city.zone },
   };
 }
 
+function placeOf({ id, name, isWork, hasRate, hourlyCents, city }: Site, firstVisit: Session): Place {
+  const rate = { hourlyCents, dailyMaxCents: hourlyCents * HOURS_CHARGED_A_DAY, rateCurrency: city.currency };
+  const anchor = { lat: firstVisit.lat!, lng: firstVisit.lng! };
+  return { ...BLANK_PLACE, ...anchor, ...(hasRate && rate), id, name, isWork, createdAt: firstVisit.startedAt };
+}
+
 /** A household's parking: a few places take most visits, with one-off stops around town and some trips abroad. */
-export function sampleHistory({ seed, visits, years = 10, until = Date.now(), spots = [] }: HistoryOptions): Contents {
+export function sampleHistory(options: HistoryOptions): Contents {
+  const { seed, visits, years = 10, until = Date.now(), spots = [], oneOffShare = ONE_OFF_SHARE } = options;
   const random = seededRandom(seed);
   const since = Math.floor(until - years * 365 * DAY_MS);
   const vehicles: Vehicle[] = [
@@ -92,21 +106,23 @@ export function sampleHistory({ seed, visits, years = 10, until = Date.now(), sp
     },
     { id: random.id(), name: "Van", plate: null, color: vehiclePaints.blue, createdAt: since + 1, archivedAt: null },
   ];
-  const regulars = Array.from({ length: Math.max(REGULAR_PLACES, spots.length) }, (_, rank) =>
-    makeSite(random, CITIES[0], 2000, spots[rank]),
-  );
+  const regulars = Array.from({ length: Math.max(REGULAR_PLACES, spots.length) }, (_, rank) => ({
+    ...makeSite(random, CITIES[0], 2000, spots[rank]),
+    hasRate: rank % 3 === 0,
+    isWork: rank % 8 === 1,
+  }));
   const places = new Map<string, Place>();
   const slotMs = (until - since) / visits;
   const sessions = Array.from({ length: visits }, (_, index) => {
-    const isOneOff = random.share() < ONE_OFF_SHARE;
+    const isOneOff = random.share() < oneOffShare;
     const city = random.share() < 0.85 ? CITIES[0] : random.pick(CITIES.slice(1));
     const site = isOneOff
       ? makeSite(random, city, 20_000)
       : regulars[Math.floor(random.share() ** 4 * regulars.length)]!;
     const startedAt = Math.floor(since + (index + random.share() / 4) * slotMs);
-    const { id, lat, lng, name } = site;
-    if (!places.has(id)) places.set(id, { ...BLANK_PLACE, id, lat, lng, name, createdAt: startedAt });
-    return makeVisit(random, site, vehicles[random.share() < 0.75 ? 0 : 1]!.id, startedAt, slotMs * 0.75);
+    const visit = makeVisit(random, site, vehicles[random.share() < 0.75 ? 0 : 1]!.id, startedAt, slotMs * 0.75);
+    if (!places.has(site.id)) places.set(site.id, placeOf(site, visit));
+    return visit;
   });
   return {
     settings: {},

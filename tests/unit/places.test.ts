@@ -114,7 +114,7 @@ describe("lists", () => {
     expect(await list({ order: "used" })).toEqual([often, unpriced, cheap, foreign]);
     expect(await list({ order: "recent" })).toEqual([unpriced, cheap, foreign, often]);
     expect(await list({ order: "nearest", origin: north(800) })).toEqual([cheap, foreign, unpriced, often]);
-    expect(await list({ order: "cheapest" })).toEqual([cheap, often, foreign, unpriced]);
+    expect(await list({ order: "cheapest", stay: "hour" })).toEqual([cheap, often, foreign, unpriced]);
     expect(await list({ order: "cheapest", within: boundsAround(north(2100), 500) })).toEqual([often]);
   });
 

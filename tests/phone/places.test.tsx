@@ -1,0 +1,45 @@
+import { screen } from "@testing-library/react-native";
+import * as Linking from "expo-linking";
+
+import { isAndroid, launchAndPark, press, tap, type, wait } from "./app";
+
+test("a place is named, given a rate and driven to, and forgetting it leaves Undo", async () => {
+  Linking.openURL.mockResolvedValue(true);
+  await launchAndPark();
+  await tap("Name this place");
+  await type("Name", "Eliel");
+  await tap("Save name", /^Place\s*Eliel/, "Drive there");
+  expect(Linking.openURL.mock.calls.flat()).toEqual([
+    isAndroid
+      ? "google.navigation:q=60.170500,24.944500&mode=d"
+      : "https://maps.apple.com/?daddr=60.170500,24.944500&dirflg=d",
+  ]);
+  await tap(/^Rate/);
+  await type("Per hour", "3");
+  await tap("Save");
+  await press("tab-home");
+  expect(screen.getByTestId("cost-so-far")).toHaveTextContent(/Estimate: €3.00 so far/);
+
+  await press("open-parking");
+  await tap(/^Place\s*Eliel/);
+  await type("Name", "Elielinaukio");
+  await tap("Forget place");
+  await press("confirm");
+  await wait(1000);
+  expect(screen.queryByTestId("problem")).toBeNull();
+  expect(screen.getByRole("button", { name: "Name this place" })).toBeVisible();
+  await tap("Undo");
+  expect(screen.getByRole("button", { name: /^Place\s*Elielinaukio/ })).toBeVisible();
+});
+
+test("a place is added on the map", async () => {
+  await launchAndPark();
+  await press("tab-history");
+  await tap("Places", "Add place");
+  await type("Name", "Clinic");
+  await tap("Save");
+  await wait();
+  expect(screen.getByRole("button", { name: "Park at this place" })).toBeVisible();
+  await tap("Back");
+  expect(screen.getByTestId("place-row")).toHaveTextContent(/Clinic.*60.17050, 24.94450/);
+});
