@@ -109,7 +109,7 @@ export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
           />
         </View>
         <FieldError error={typed.error} />
-        {!id && <LocationNotice isBrief />}
+        {!pin && <LocationNotice isBrief />}
       </Scroller>
     </Screen>
   );

@@ -27,6 +27,7 @@ test("a timer is extended from Guide in two taps, with no scrolling", async ({ p
   await startTimer(page, 20, 10);
   await tap(page, "Guide me");
   await standAt(page, shifted(HELSINKI, -400));
+  await expect(page.getByTestId("guide-distance")).toHaveText("400 m");
   await face(page, 0);
   await expect(page.getByTestId("guide-arrow")).toBeVisible();
   await expect(shown(page, "timer-status")).toContainText(/Ends at.*Leave by/);
@@ -44,6 +45,7 @@ test("with no street map the arrow is large, and with no fix the photo is", asyn
   await addPhotos(page, 1);
   await tap(page, "Guide me");
   await standAt(page, shifted(HELSINKI, -200));
+  await expect(page.getByTestId("guide-distance")).toHaveText("200 m");
   await face(page, 90);
   await expect.poll(() => widthOf(page.getByTestId("guide-dial"))).toBe(200);
   await expect(shown(page, "user-beam")).toHaveAttribute("style", /rotate\(90deg\)/);
