@@ -1,15 +1,25 @@
 import type { ExpoConfig } from "expo/config";
+import { require as requireTs } from "tsx/cjs/api";
 
 import { LINK_SCHEME } from "./constants/links";
+import type * as TileSourceRules from "./lib/rules/tile-source";
 import { version } from "./package.json";
 import { palettes } from "./theme.config";
 
 const APP_ID = process.env.APP_ID ?? "app.carparkingfinder";
 const mapsKey = process.env.ANDROID_MAPS_KEY || undefined;
-const tileUrl = process.env.EXPO_PUBLIC_TILE_URL;
-if (tileUrl && !/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/i.test(tileUrl)) {
-  throw new Error("EXPO_PUBLIC_TILE_URL must hold {z}, {x} and {y}.");
+
+/** Reads the build's map source as Settings would. Expo compiles this file alone, so tsx loads the app's rules. */
+function checkTileSource(url: string, credit: string): void {
+  const rules = requireTs("./lib/rules/tile-source.ts", __filename) as typeof TileSourceRules;
+  try {
+    rules.checkAllowsDownloads(rules.readTileSource(url, credit));
+  } catch (error) {
+    throw new Error(`EXPO_PUBLIC_TILE_URL or EXPO_PUBLIC_TILE_CREDIT is refused. ${(error as Error).message}`);
+  }
 }
+const tileUrl = process.env.EXPO_PUBLIC_TILE_URL;
+if (tileUrl) checkTileSource(tileUrl, process.env.EXPO_PUBLIC_TILE_CREDIT ?? "");
 
 // What Expo's template and the libraries would add, for push, icon badges and step counting.
 const UNWANTED_PERMISSIONS = Object.entries({

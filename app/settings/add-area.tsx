@@ -1,36 +1,56 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { MapPanel } from "@/components/map/map-panel";
+import { PlaceChooser } from "@/components/history/place-chooser";
+import type { MapHandle } from "@/components/map/map-panel";
 import { GoneScreen, Screen, UnderMap } from "@/components/screen";
+import { AreaFrame } from "@/components/settings/area-frame";
 import { Button } from "@/components/ui/button";
 import { Field, Labelled } from "@/components/ui/field";
 import { Notice, NoticeAction } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { routes } from "@/hooks/core/routes";
-import { useFields } from "@/hooks/core/use-form";
 import { useOverview, useSettings } from "@/hooks/core/use-overview";
+import { usePlaces } from "@/hooks/history/use-places";
 import { useAreaCommands, useAreaEstimate } from "@/hooks/settings/use-areas";
 import { sizeText } from "@/lib/format";
 import { readAreaName } from "@/lib/rules/forms";
-import type { Bounds } from "@/lib/rules/geometry";
-import { boundsOf, ZOOM, type MapView, type Size } from "@/lib/rules/map-view";
+import { pointOf, type Bounds } from "@/lib/rules/geometry";
+import { ZOOM } from "@/lib/rules/map-view";
+import type { KnownPlace, Region } from "@/lib/rules/records";
 import { check } from "@/lib/rules/refusal";
 import type { TileSource } from "@/lib/rules/tile-source";
 import { t } from "@/lib/strings";
 
-const FRAME_INSET_PT = 28;
+function unusedName(regions: Region[], number: number = regions.length + 1): string {
+  const name = t("area.defaultName", { number });
+  return regions.some((region) => region.name === name) ? unusedName(regions, number + 1) : name;
+}
 
 function AddArea({ source }: { source: TileSource }): ReactElement {
-  const number = useOverview((all) => all.regions.length + 1);
-  const draft = useFields({ name: t("area.defaultName", { number }) });
-  const name = check(() => readAreaName(draft.values.name));
+  const [numberedName] = useState(useOverview((all) => unusedName(all.regions)));
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const [place, setPlace] = useState<KnownPlace | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
   const [bounds, setBounds] = useState<Bounds | null>(null);
+  const camera = useRef<MapHandle>(null);
+  const hasPlaces = Boolean(usePlaces({ order: "nearest", origin: null, search: "", limit: 1 }).data?.length);
   const estimate = useAreaEstimate(source, bounds);
   const { add } = useAreaCommands();
 
-  const frame = (view: MapView, { width, height }: Size): void =>
-    setBounds(boundsOf(view, { width: width - 2 * FRAME_INSET_PT, height: height - 2 * FRAME_INSET_PT }));
+  const shownName = typedName ?? place?.name ?? numberedName;
+  const name = check(() => readAreaName(shownName));
+  function typeName(typed: string): void {
+    // From here on the map no longer follows a user who is walking.
+    if (typedName === null) camera.current?.moveTo((view) => view);
+    setTypedName(typed);
+  }
+  function jumpTo(chosen: KnownPlace): void {
+    setIsChoosing(false);
+    setPlace(chosen);
+    camera.current?.moveTo(() => ({ ...pointOf(chosen), zoom: ZOOM.district }));
+  }
   const isReady = name.value !== undefined && estimate.bytes !== undefined;
   const download = (): void => add(source, name.value!, bounds!, estimate.bytes!, routes.back);
   return (
@@ -38,31 +58,25 @@ function AddArea({ source }: { source: TileSource }): ReactElement {
       isFilled
       title={t("area.add")}
       subtitle={t("area.hint")}
+      aside={hasPlaces && <Button kind="link" label={t("area.places")} onPress={() => setIsChoosing(true)} />}
       footer={<Button icon="download" label={t("area.download")} disabled={!isReady} onPress={download} />}
     >
-      <MapPanel className="flex-1" maxZoom={ZOOM.district} onViewChange={frame}>
-        <View
-          pointerEvents="none"
-          className="absolute rounded border-2 border-fill"
-          style={{ inset: FRAME_INSET_PT }}
-        />
+      {isChoosing && (
+        <Sheet title={t("area.places")} onClose={() => setIsChoosing(false)}>
+          <PlaceChooser near={null} exceptId={null} onChoose={jumpTo} />
+        </Sheet>
+      )}
+      <AreaFrame ref={camera} source={source} onChange={setBounds}>
         {estimate.error && (
-          // Over the map, since in the flow it would resize the frame and so start another estimate.
           <View className="absolute inset-x-4 top-4 rounded-button bg-card">
             <Notice tone="danger" text={estimate.error}>
               <NoticeAction label={t("action.retry")} onPress={estimate.retry} />
             </Notice>
           </View>
         )}
-      </MapPanel>
+      </AreaFrame>
       <UnderMap>
-        <Field
-          label={t("area.name")}
-          value={draft.values.name}
-          error={name.error}
-          selectTextOnFocus
-          onChangeText={(typed) => draft.set({ name: typed })}
-        />
+        <Field label={t("area.name")} value={shownName} error={name.error} selectTextOnFocus onChangeText={typeName} />
         <Labelled label={t("area.estimate")}>
           <Text testID="area-estimate" aria-live="polite" variant="heading" numberOfLines={1}>
             {estimate.bytes === undefined

@@ -2,24 +2,21 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
-import { Field } from "@/components/ui/field";
-import { Notice } from "@/components/ui/notice";
+import { Field, Revealed } from "@/components/ui/field";
+import { Notice, NoticeAction } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Spinner } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { routes } from "@/hooks/core/routes";
-import { useSettings } from "@/hooks/core/use-overview";
 import { useSourceForm } from "@/hooks/settings/use-source-form";
 import { t } from "@/lib/strings";
 
 export function MapSourceScreen(): ReactElement {
-  const { tileSource } = useSettings();
-  const { values, set, trial, save, remove } = useSourceForm(routes.back);
-  const label = t(trial.state === "noTile" ? "source.saveAnyway" : "action.save");
+  const { values, set, trial, save, saveUntried, removal } = useSourceForm(routes.back);
   return (
     <Screen
       title={t("source.title")}
-      footer={<Button icon="check" label={label} disabled={trial.state === "trying"} onPress={save} />}
+      footer={<Button icon="check" label={t("action.save")} disabled={trial.state === "trying"} onPress={save} />}
     >
       <Text tone="quiet">{t("source.how")}</Text>
       <Field
@@ -32,7 +29,13 @@ export function MapSourceScreen(): ReactElement {
         error={trial.state === "failed" ? trial.reason : undefined}
         onChangeText={(url) => set({ url })}
       />
-      {trial.state === "noTile" && <Notice tone="caution" text={t("source.noTileHere")} />}
+      {trial.state === "noTile" && (
+        <Revealed>
+          <Notice tone="caution" text={trial.reason}>
+            <NoticeAction label={t("source.saveAnyway")} onPress={saveUntried} />
+          </Notice>
+        </Revealed>
+      )}
       <Field
         label={t("source.credit")}
         placeholder={t("source.creditHint")}
@@ -40,9 +43,9 @@ export function MapSourceScreen(): ReactElement {
         onChangeText={(credit) => set({ credit })}
       />
       {trial.state === "trying" && <Spinner />}
-      {tileSource && (
+      {removal && (
         <RowGroup>
-          <Row icon="delete-outline" tone="danger" title={t("source.remove")} onPress={remove} />
+          <Row icon="delete-outline" tone="danger" title={removal.label} onPress={removal.run} />
         </RowGroup>
       )}
     </Screen>

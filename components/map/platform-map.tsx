@@ -5,7 +5,6 @@ import NativeMap, {
   LocalTile,
   Marker,
   Polyline,
-  UrlTile,
   type LatLng,
   type MapMarkerProps,
   type Region,
@@ -15,12 +14,13 @@ import { followsTap } from "@/components/ui/double-tap";
 import { usePalette, useScheme } from "@/components/ui/palette";
 import { useIsShowing } from "@/hooks/core/use-app";
 import { useFacing } from "@/hooks/map/use-facing";
-import { regionTilesPath, useGridTile } from "@/hooks/map/use-tile-files";
+import { useGridTile } from "@/hooks/map/use-tile-files";
 import { shortTurn, type Point } from "@/lib/rules/geometry";
-import { boundsOf, degreesAcross, TILE_PT, ZOOM, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
+import { boundsOf, degreesAcross, TILE_PT, zoomForDegrees, type MapView, type Size } from "@/lib/rules/map-view";
 
 import { PIN_HEIGHT, type MapSurfaceProps } from "./map-surface.types";
 import { PinMark, UserMark } from "./marks";
+import { PlatformTiles } from "./platform-tiles";
 
 const MOVE_MS = 250;
 const MARK_DRAWN_MS = 600;
@@ -111,18 +111,7 @@ function MountedMap(props: MapSurfaceProps): ReactElement {
     >
       {gridPath && <LocalTile key={gridPath} pathTemplate={gridPath} tileSize={TILE_PT} zIndex={LAYER.grid} />}
       {layers.regions.map((region) => (
-        <UrlTile
-          key={`${region.id} ${gridPath}`}
-          // Required, but never fetched in offline mode.
-          urlTemplate="file:///{z}/{x}/{y}"
-          offlineMode
-          tileCachePath={regionTilesPath(region.id)}
-          tileSize={region.tilePx}
-          minimumZ={region.minZoom}
-          maximumNativeZ={region.maxZoom}
-          maximumZ={ZOOM.max + 2}
-          zIndex={LAYER.region}
-        />
+        <PlatformTiles key={`${region.id} ${gridPath}`} region={region} zIndex={LAYER.region} />
       ))}
       {user?.accuracyM ? (
         <Circle

@@ -7,7 +7,7 @@ import { ProgressBar } from "@/components/ui/states";
 import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useSettings } from "@/hooks/core/use-overview";
-import { useAreaCommands, useDownloadShare } from "@/hooks/settings/use-areas";
+import { useAreaCommands, useDownloadPercent, wasCancelled } from "@/hooks/settings/use-areas";
 import { dateText, dotted, sizeText } from "@/lib/format";
 import type { Region } from "@/lib/rules/records";
 import { causeText } from "@/lib/rules/refusal";
@@ -16,20 +16,21 @@ import { t } from "@/lib/strings";
 export function AreaRow({ region }: { region: Region }): ReactElement {
   const { name, state, failure } = region;
   const { tileSource } = useSettings();
-  const { retry, remove } = useAreaCommands();
-  const share = useDownloadShare(region.id);
+  const { retry, cancel, remove } = useAreaCommands();
+  const percent = useDownloadPercent(region.id);
+  const hasFailed = failure !== null && !wasCancelled(region);
   const date = dateText(region.createdAt, useApp().clock.timeZone());
   const detail = {
     ready: dotted(sizeText(region.sizeBytes), date),
-    downloading: t("area.downloading", { percent: Math.round(share * 100) }),
-    failed: failure ? dotted(t("area.failed"), causeText(failure)) : t("area.restored"),
+    downloading: percent === null ? t("area.estimating") : t("area.downloading", { percent }),
+    failed: failure ? dotted(hasFailed && t("area.failed"), causeText(failure)) : t("area.restored"),
   }[state];
   const isDownloading = state === "downloading";
   const removeLabel = t("area.named", { action: t(isDownloading ? "action.cancel" : "action.delete"), name });
   return (
     <View testID="area-row">
       <Row
-        icon={state === "failed" ? "error-outline" : "map"}
+        icon={hasFailed ? "error-outline" : "map"}
         tone={state === "failed" ? "caution" : "brand"}
         title={name}
         detail={detail}
@@ -38,14 +39,14 @@ export function AreaRow({ region }: { region: Region }): ReactElement {
             isPlain
             icon={isDownloading ? "close" : "delete-outline"}
             label={removeLabel}
-            onPress={() => remove(region)}
+            onPress={() => (isDownloading ? cancel : remove)(region)}
           />
         }
       />
       {state !== "ready" && (
         <View className="px-4 pb-3">
           {isDownloading ? (
-            <ProgressBar label={name} share={share} />
+            <ProgressBar label={name} share={(percent ?? 0) / 100} />
           ) : (
             <Button
               kind="secondary"

@@ -6,56 +6,57 @@ import { sizeText } from "@/lib/format";
 import type { Bounds, Point } from "@/lib/rules/geometry";
 import { TILE_PT } from "@/lib/rules/map-view";
 import { regionRecord, type Region } from "@/lib/rules/records";
-import { causeOf, refuse } from "@/lib/rules/refusal";
-import { sampleLevel, type Measured } from "@/lib/rules/tile-sampling";
+import { causeOf, refuse, type Cause } from "@/lib/rules/refusal";
 import type { TileSource } from "@/lib/rules/tile-source";
-import {
-  AREA_ZOOMS,
-  MAX_AREA_BYTES,
-  MAX_AREA_TILES,
-  regionFolder,
-  REGIONS_FOLDER,
-  tileAt,
-  tilePath,
-  tilesOf,
-} from "@/lib/rules/tiles";
+import { AREA_ZOOMS, MAX_AREA_BYTES, regionFolder, REGIONS_FOLDER, tilePath } from "@/lib/rules/tiles";
 
+import { fetchArea, findTileNear, measureArea, refuseAsTooLarge } from "./area-tiles";
 import type { Context } from "./context";
-import { createTileClient, DOWNLOAD_PATIENCE, inParallel, ONE_TRY, type Patience } from "./tile-client";
+import { createTileClient, DOWNLOAD_PATIENCE, ONE_TRY, type Patience } from "./tile-client";
 
-const TRIAL_ZOOM = 15;
 // Leaves room for the database, so that a download cannot stop the next parking from being saved.
 const SPARE_BYTES = 50_000_000;
+export const CANCELLED: Cause = { key: "area.cancelled", values: {} };
 
-const refuseAsTooLarge = (): never => refuse("area.tooLarge", { limit: sizeText(MAX_AREA_BYTES) });
-
-/** Tries one tile. False means that the source answers, but has no map of that spot. */
-export async function trySource(context: Context, source: TileSource, near: Point | null): Promise<boolean> {
-  const tile = near ? tileAt(near, TRIAL_ZOOM) : { z: 0, x: 0, y: 0 };
-  return (await createTileClient(context, source, new AbortController().signal, ONE_TRY)(tile)) !== null;
+/** Every job that asks the map source for tiles runs through this, so that `stopDownloads` can end it. */
+function stoppable<T>({ downloads }: Context, key: string, stop: AbortController, job: () => Promise<T>): Promise<T> {
+  const running = job().finally(() => downloads.delete(key));
+  downloads.set(key, {
+    async stop() {
+      stop.abort();
+      await running.catch(() => undefined);
+    },
+  });
+  return running;
 }
 
-/** Measures a few tiles, since their size differs tenfold between sources, and between town and sea. */
-export async function estimateArea(
+/** Resolves once every check, measurement and download has ended, and none will write again. */
+export async function stopDownloads({ downloads }: Context): Promise<void> {
+  while (downloads.size > 0) await Promise.all([...downloads.values()].map((download) => download.stop()));
+}
+
+/** False means that the source answers, but has no map of that spot at any zoom that was tried. */
+export const trySource = (
+  context: Context,
+  source: TileSource,
+  near: Point | null,
+  stop: AbortController = new AbortController(),
+): Promise<boolean> =>
+  stoppable(context, context.newId(), stop, async () => {
+    const client = createTileClient(context, source, stop.signal, ONE_TRY);
+    return (await findTileNear(client, near ?? { lat: 0, lng: 0 })) !== null;
+  });
+
+/** The area's size in bytes. An area that the source has no map of is refused. */
+export const estimateArea = (
   context: Context,
   source: TileSource,
   bounds: Bounds,
   stop: AbortController = new AbortController(),
-): Promise<number> {
-  const fetchTile = createTileClient(context, source, stop.signal, ONE_TRY);
-  const area = { bounds, ...AREA_ZOOMS };
-  if (tilesOf(area).count > MAX_AREA_TILES) refuseAsTooLarge();
-  let [estimate, above] = [0, [] as Measured[]];
-  for (let z = area.minZoom; z <= area.maxZoom; z += 1) {
-    const level = sampleLevel(area, z, above).map((sample) => ({ ...sample, bytes: 0 }));
-    await inParallel(level.length, stop, async (index) => {
-      level[index]!.bytes = (await fetchTile(level[index]!.tile))?.bytes.length ?? 0;
-    });
-    estimate += level.reduce((sum, { standsFor, bytes }) => sum + standsFor * bytes, 0);
-    above = level;
-  }
-  return Math.round(estimate);
-}
+): Promise<number> =>
+  stoppable(context, context.newId(), stop, async () =>
+    measureArea(createTileClient(context, source, stop.signal, ONE_TRY), bounds, stop),
+  );
 
 export async function checkRoomForArea({ files }: Context, estimateBytes: number): Promise<void> {
   if (estimateBytes > MAX_AREA_BYTES) refuseAsTooLarge();
@@ -73,68 +74,59 @@ export async function addArea(context: Context, name: string, bounds: Bounds, es
   return region;
 }
 
-const updateRegion = async ({ store }: Context, id: string, changes: Partial<Region>): Promise<void> =>
-  void (await store.write((db) => db.update(regions).set(changes).where(eq(regions.id, id))));
+/** Refuses an area that has been deleted, so that no tiles are kept for it. */
+const updateRegion = ({ store }: Context, id: string, changes: Partial<Region>): Promise<void> =>
+  store.write(async (db) => {
+    const updated = await db.update(regions).set(changes).where(eq(regions.id, id)).returning({ id: regions.id });
+    if (updated.length === 0 && changes.state !== "failed") refuse("area.interrupted");
+  });
 
-/** Downloads an area, or tries it again. It ends ready and whole, or failed with its reason and no files. */
+/**
+ * Downloads a new area, or measures a failed one and tries it again. It ends ready, with all that the source has,
+ * or failed, with its reason and no files. `onProgress` gets null while it measures.
+ */
 export function downloadArea(
   context: Context,
-  { id, bounds }: Region,
+  { id, bounds, state }: Region,
   source: TileSource,
-  onProgress: (share: number) => void,
+  onProgress: (share: number | null) => void,
   patience: Patience = DOWNLOAD_PATIENCE,
 ): Promise<void> {
   if (context.downloads.has(id)) return Promise.resolve();
-  const stop = new AbortController();
+  // A failure stops the connections too, and must not pass for a Cancel.
+  const [cancel, stop] = [new AbortController(), new AbortController()];
+  cancel.signal.addEventListener("abort", () => stop.abort());
 
-  async function fetchAll(): Promise<void> {
-    const fetchTile = createTileClient(context, source, stop.signal, patience);
-    const tiles = tilesOf({ bounds, ...AREA_ZOOMS });
-    if (tiles.count > MAX_AREA_TILES) refuseAsTooLarge();
+  async function download(): Promise<void> {
+    const client = createTileClient(context, source, stop.signal, patience);
+    onProgress(state === "failed" ? null : 0);
     await updateRegion(context, id, { state: "downloading", failure: null });
-    const found = { sizeBytes: 0, tilePx: TILE_PT, minZoom: Infinity, maxZoom: 0 };
-    let done = 0;
-    await inParallel(tiles.count, stop, async (index) => {
-      const tile = tiles.at(index);
-      const image = await fetchTile(tile);
-      if (image) {
-        found.sizeBytes += image.bytes.length;
-        // The limit is on the estimate, which can be out by half.
-        if (found.sizeBytes > 2 * MAX_AREA_BYTES) refuseAsTooLarge();
-        found.tilePx = image.width;
-        [found.minZoom, found.maxZoom] = [Math.min(found.minZoom, tile.z), Math.max(found.maxZoom, tile.z)];
-        await context.files.write(tilePath(id, tile), image.bytes);
-      }
-      onProgress((done += 1) / tiles.count);
+    if (state === "failed") await checkRoomForArea(context, await measureArea(client, bounds, stop));
+    const found = await fetchArea(client, bounds, stop, {
+      keep: (tile, bytes) => context.files.write(tilePath(id, tile), bytes),
+      onProgress,
     });
-    if (found.sizeBytes === 0) refuse("area.noTiles");
     await updateRegion(context, id, { ...found, credit: source.credit, state: "ready" });
   }
 
-  const running = fetchAll()
-    .catch(async (error: unknown) => {
+  return stoppable(context, id, cancel, () =>
+    download().catch(async (error: unknown) => {
+      const failure = cancel.signal.aborted ? CANCELLED : causeOf(error);
       await context.files.remove(regionFolder(id));
-      await updateRegion(context, id, { state: "failed", sizeBytes: 0, failure: causeOf(error) });
-    })
-    .finally(() => context.downloads.delete(id));
-  context.downloads.set(id, {
-    async stop() {
-      stop.abort();
-      await running.catch(() => undefined);
-    },
-  });
-  return running;
+      await updateRegion(context, id, { state: "failed", sizeBytes: 0, failure });
+    }),
+  );
 }
 
-/** Also cancels the area's download. */
+/** The area keeps its name and frame, to be downloaded again. */
+export async function cancelDownload({ downloads }: Context, id: string): Promise<void> {
+  await downloads.get(id)?.stop();
+}
+
 export async function deleteArea(context: Context, id: string): Promise<void> {
-  await context.downloads.get(id)?.stop();
+  await cancelDownload(context, id);
   await context.store.write((db) => db.delete(regions).where(eq(regions.id, id)));
   await context.files.remove(regionFolder(id));
-}
-
-export async function stopDownloads({ downloads }: Context): Promise<void> {
-  await Promise.all([...downloads.values()].map((download) => download.stop()));
 }
 
 /** Fails the downloads that the last run left unfinished, and removes all tiles but those of ready areas. */

@@ -16,10 +16,15 @@ const SHARES = Array.from(
   (_, at) => (at + ((at * GOLDEN_RATIO + 0.5) % 1)) / SAMPLES_PER_LEVEL,
 );
 
+const spreadIndexes = (count: number): number[] =>
+  count <= SAMPLES_PER_LEVEL ? [...Array(count).keys()] : SHARES.map((share) => Math.floor(share * count));
+
+export const spreadOver = (tiles: Tile[]): Tile[] =>
+  [...new Set(spreadIndexes(tiles.length))].map((index) => tiles[index]!);
+
 function acrossLevel(area: Area, z: number): Sample[] {
   const { count, at } = tilesOf({ ...area, minZoom: z, maxZoom: z });
-  const indexes =
-    count <= SAMPLES_PER_LEVEL ? [...Array(count).keys()] : SHARES.map((share) => Math.floor(share * count));
+  const indexes = spreadIndexes(count);
   return indexes.map((index) => ({ tile: at(index), standsFor: count / indexes.length }));
 }
 

@@ -50,22 +50,50 @@ export function areaHasTile(area: Area, { z, x, y }: Tile): boolean {
   return wrapColumn(x - block.x, z) < block.columns && y >= block.y && y < block.y + block.rows;
 }
 
+/** The tile of a lower zoom that holds this one. */
+const tileAbove = ({ z, x, y }: Tile, zoom: number): Tile => ({
+  z: zoom,
+  x: x >> (z - zoom),
+  y: y >> (z - zoom),
+});
+
+/** How many times a lower zoom's tile is enlarged to stand in for this one, and which of its squares then shows. */
+export function partOf(above: Tile, tile: Tile): { scale: number; column: number; row: number } {
+  const scale = 2 ** (tile.z - above.z);
+  return { scale, column: tile.x % scale, row: tile.y % scale };
+}
+
+/** The tile and those that could stand in for it, nearest first, down to a zoom. */
+const tileAndAbove = (tile: Tile, minZoom: number): Tile[] =>
+  Array.from({ length: tile.z - minZoom + 1 }, (_, steps) => tileAbove(tile, tile.z - steps));
+
+const SOURCE_STAND_IN_ZOOMS = 4;
+
+/** What a map asks a source for, in turn, until it has a picture of the tile. */
+export const tilesToAskFor = (tile: Tile): Tile[] => tileAndAbove(tile, Math.max(0, tile.z - SOURCE_STAND_IN_ZOOMS));
+
+/** The zooms of the nearest tiles above an area's gaps, lowest first. */
+export function zoomsUnderGaps(gaps: Tile[], { minZoom, maxZoom }: Omit<Area, "bounds">): number[] {
+  const keyOf = ({ z, x, y }: Tile): string => `${z}/${x}/${y}`;
+  const inRange = gaps.filter(({ z }) => z <= maxZoom);
+  const missing = new Set(inRange.map(keyOf));
+  const zooms = new Set(inRange.map((gap) => tileAndAbove(gap, minZoom).find((tile) => !missing.has(keyOf(tile)))?.z));
+  return [...zooms].filter((zoom) => zoom !== undefined).sort((a, b) => a - b);
+}
+
 export const REGIONS_FOLDER = "regions";
 export const regionFolder = (regionId: string): string => `${REGIONS_FOLDER}/${regionId}`;
 
 /** No extension, which is the layout that react-native-maps reads. */
 export const tilePath = (regionId: string, { z, x, y }: Tile): string => `${regionFolder(regionId)}/${z}/${x}/${y}`;
 
-/** The width of a whole PNG or JPEG, or null for anything else, such as an error page or half an image. */
-export function imageWidth(bytes: Uint8Array): number | null {
-  if (bytes.length < 32) return null;
-  const data = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const [PNG, IEND, JPEG_START, JPEG_END] = [0x89504e47, 0x49454e44, 0xffd8, 0xffd9];
-  if (data.getUint32(0) === PNG) return data.getUint32(bytes.length - 8) === IEND ? data.getUint32(16) : null;
-  if (data.getUint16(0) !== JPEG_START || data.getUint16(bytes.length - 2) !== JPEG_END) return null;
-  for (let at = 2; at + 9 < bytes.length; at += 2 + data.getUint16(at + 2)) {
-    const isFrameHeader = data.getUint16(at) >= 0xffc0 && data.getUint16(at) <= 0xffc2;
-    if (isFrameHeader) return data.getUint16(at + 7);
-  }
-  return null;
+/** The files that could draw a tile, sharpest first, from whichever areas cover it. */
+export function filesFor(regions: Region[], tile: Tile): { path: string; tile: Tile }[] {
+  return regions
+    .flatMap((region) => {
+      const closest = tileAbove(tile, Math.min(tile.z, region.maxZoom));
+      const tiles = areaHasTile(region, closest) ? tileAndAbove(closest, region.minZoom) : [];
+      return tiles.map((each) => ({ path: tilePath(region.id, each), tile: each }));
+    })
+    .sort((a, b) => b.tile.z - a.tile.z);
 }

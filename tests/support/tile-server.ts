@@ -11,3 +11,8 @@ export async function startTileServer(misbehave = () => false) {
   });
   return { ...server, requests, source: { url: `${server.url}/{z}/{x}/{y}.png?key=SECRET`, credit: "© Test maps" } };
 }
+
+export function tileOf({ url }) {
+  const [z, x, y] = url.match(/\d+/g).map(Number);
+  return { z, x, y };
+}

@@ -78,8 +78,17 @@ test("the Maps key comes from the build's environment, and the app is told wheth
   expect([keyed.mapsKey, keyed.config.extra.hasAndroidMapsKey]).toEqual(["test-key", true]);
 });
 
-test("a malformed map source stops the build", () => {
-  expect(() => introspect({ EXPO_PUBLIC_TILE_URL: "https://example.com/tiles" })).toThrow(/must hold \{z\}/);
+test.each([
+  ["https://example.com/tiles", /lacks \{z\}, \{x\}, \{y\}/],
+  ["https://example.com/{z}/{x}/{y}?key={apikey}", /Put its value there/],
+  ["https://tile.openstreetmap.org/{z}/{x}/{y}.png", /forbid/],
+])("the map source %s stops the build, as Settings would refuse it", (url, cause) => {
+  expect(() => introspect({ EXPO_PUBLIC_TILE_URL: url })).toThrow(cause);
+});
+
+test("a map source that Settings would take is built", () => {
+  const url = "{switch:a,b}.example.com/{zoom}/{x}/{-y}.webp";
+  expect(introspect({ EXPO_PUBLIC_TILE_URL: url }).config.name).toBe("Car Finder");
 });
 
 test("both phones open the app's links, and Android's icon has the two shortcuts", () => {
