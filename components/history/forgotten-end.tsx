@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
-import { useForgottenEnd, useLastEndedVisit } from "@/hooks/history/use-leaving";
+import { useDoubtedEnding, useForgottenEnd } from "@/hooks/history/use-leaving";
 import type { Hindsight } from "@/lib/db/hindsight";
 import { stayText } from "@/lib/format";
 import { dayAndClockText } from "@/lib/format/stays";
@@ -35,7 +35,7 @@ export function LikelyEndChoices({ likelyEnds, timeZone, onChoose }: ChoicesProp
   );
 }
 
-function Question({ id, endedAt }: { id: string; endedAt: number | null }): ReactElement | null {
+function Question({ id, endedAt }: { id: string; endedAt: number }): ReactElement | null {
   const forgotten = useForgottenEnd(id, endedAt);
   if (!forgotten) return null;
   return (
@@ -53,6 +53,6 @@ function Question({ id, endedAt }: { id: string; endedAt: number | null }): Reac
 }
 
 export function ForgottenEndQuestion(): ReactElement | null {
-  const ended = useLastEndedVisit();
+  const ended = useDoubtedEnding();
   return ended && <Question key={ended.id} {...ended} />;
 }

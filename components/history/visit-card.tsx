@@ -57,13 +57,13 @@ export const VisitCard = memo(function VisitCard({
               {` · ${stay}`}
             </Text>
           </View>
-          <View className="flex-row items-center gap-1.5 pr-8">
+          <View className="flex-row items-center gap-1.5 pr-9">
             <Text variant="strong" numberOfLines={isWhole ? 2 : 1} className="shrink">
               {title}
             </Text>
             {visit.isWork && <Badge label={t("work.label")} />}
           </View>
-          <Text variant="secondary" tone="quiet" numberOfLines={isWhole ? 4 : 1} className="pr-8">
+          <Text variant="secondary" tone="quiet" numberOfLines={isWhole ? 4 : 1} className="pr-9">
             {detailsOf(visit, vehicleName)}
           </Text>
         </View>
@@ -71,9 +71,12 @@ export const VisitCard = memo(function VisitCard({
       <Touch
         aria-label={t("home.reuse", { place: title })}
         onPress={() => onReuse(visit)}
-        className="absolute bottom-1 right-0 items-center justify-center"
+        className="absolute bottom-0.5 right-1 items-center justify-center"
       >
-        <Icon name="replay" tone="brand" />
+        <Icon name="replay" tone="brand" size={18} />
+        <Text isCapped variant="badge" tone="brand">
+          {t("visit.reuseShort")}
+        </Text>
       </Touch>
     </Card>
   );

@@ -12,22 +12,39 @@ import type { Undoable } from "@/lib/actions/undoable";
 import { hindsightOf, type Hindsight } from "@/lib/db/hindsight";
 import { findSession } from "@/lib/db/sessions";
 import { stayText } from "@/lib/format";
-import { dayAndClockText, paidText } from "@/lib/format/stays";
+import { paidText } from "@/lib/format/stays";
 import { priceOf, type Price } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
-/** The visit that ended last, and the end that it was given then. */
-const useLastEnded = create<{ ended: { id: string; endedAt: number | null } | null }>(() => ({ ended: null }));
+interface Ending {
+  id: string;
+  endedAt: number;
+}
+
+/** The visit that ended last, if the end that it was given then looks forgotten. */
+const useDoubt = create<{ ending: Ending | null }>(() => ({ ending: null }));
 
 const visitOf = ({ store }: Context, id: string) => store.read((db) => findSession(db, id));
-const costOffers = (id: string, costCents: number | null | undefined): Offer[] =>
-  costCents === null ? [{ label: t("leaving.addCost"), run: () => routes.open("AddCost", { id }) }] : [];
+
+function addCostOffer(id: string, isForReceipt: boolean): Offer {
+  return {
+    label: t(isForReceipt ? "leaving.addReceipt" : "leaving.addCost"),
+    run() {
+      // The offer goes once it is taken, and Undo keeps its time.
+      useFeedback.setState(({ undo }) => ({ undo: undo && { ...undo, offers: [] } }));
+      routes.open("AddCost", { id, isForReceipt });
+    },
+  };
+}
+
+const costOffers = async (context: Context, id: string): Promise<Offer[]> =>
+  (await visitOf(context, id))?.costCents === null ? [addCostOffer(id, false)] : [];
 
 /** Says that a parking has become a visit, by End parking or by being replaced. */
 export async function announceEnded(context: Context, id: string, text: string, undoable: Undoable): Promise<void> {
-  const visit = await visitOf(context, id);
-  offerUndo(text, undoable, costOffers(id, visit?.costCents));
-  useLastEnded.setState({ ended: visit && { id, endedAt: visit.endedAt } });
+  offerUndo(text, undoable, await costOffers(context, id));
+  const hindsight = await context.store.read((db) => hindsightOf(db, id));
+  useDoubt.setState({ ending: hindsight?.likelyEnds.length ? { id, endedAt: hindsight.endedAt } : null });
 }
 
 export function useEndParking(id: string): () => void {
@@ -42,8 +59,7 @@ export function useEndParking(id: string): () => void {
 export const useHindsight = (id: string): Hindsight | null | undefined =>
   useStored(["hindsight", id], (db) => hindsightOf(db, id), ONE_RECORD).data;
 
-export const useLastEndedVisit = (): { id: string; endedAt: number | null } | null =>
-  useLastEnded((last) => last.ended);
+export const useDoubtedEnding = (): Ending | null => useDoubt((doubt) => doubt.ending);
 
 interface ForgottenEnd extends Hindsight {
   leaveAt(at: number): void;
@@ -54,18 +70,18 @@ interface ForgottenEnd extends Hindsight {
  * The question about an end that looks forgotten. A driver who has just parked is busy, so it outlasts Undo: it stands
  * for as long as the visit has that end, and comes back if a correction is undone.
  */
-export function useForgottenEnd(id: string, endedAt: number | null): ForgottenEnd | null {
+export function useForgottenEnd(id: string, endedAt: number): ForgottenEnd | null {
   const [hindsight, run] = [useHindsight(id), useCommand()];
   if (hindsight?.endedAt !== endedAt || hindsight.likelyEnds.length === 0) return null;
-  const { startedAt, timeZone } = hindsight;
+  const { startedAt } = hindsight;
   return {
     ...hindsight,
-    keep: () => useLastEnded.setState({ ended: null }),
+    keep: () => useDoubt.setState({ ending: null }),
     leaveAt: (at) =>
       run(async (context) => {
         const correction = await retimeVisit(context, id, startedAt, at);
-        const text = t("leaving.corrected", { when: dayAndClockText(at, timeZone), stay: stayText(startedAt, at) });
-        offerUndo(text, correction, costOffers(id, (await visitOf(context, id))?.costCents));
+        const text = t("leaving.corrected", { stay: stayText(startedAt, at) });
+        offerUndo(text, correction, await costOffers(context, id));
       }),
   };
 }
@@ -80,7 +96,6 @@ interface PriceCommands {
 /** Both leave the screen that asked for the cost, and say what the visit now has. */
 export function usePriceCommands(id: string, hasPhoto: boolean): PriceCommands {
   const run = useCommand();
-  const receipt = { label: t("leaving.addReceipt"), run: () => routes.open("AddCost", { id, isForReceipt: true }) };
   async function savedText(context: Context): Promise<string | null> {
     const visit = await visitOf(context, id);
     const price = visit && priceOf(visit);
@@ -91,15 +106,12 @@ export function usePriceCommands(id: string, hasPhoto: boolean): PriceCommands {
       run(async (context) => {
         discardOpenForms();
         const change = await setCost(context, id, { costCents: cents, costCurrency: currency });
-        offerUndo((await savedText(context))!, change, hasPhoto ? [] : [receipt]);
+        offerUndo((await savedText(context))!, change, hasPhoto ? [] : [addCostOffer(id, true)]);
       }, routes.back),
     finish: () =>
       run(async (context) => {
         const text = await savedText(context);
-        if (!text) return;
-        // An Undo that still stands keeps its time, without the offer that has just been taken.
-        useFeedback.setState(({ undo }) => ({ undo: undo && { ...undo, offers: [] } }));
-        showNotice(text);
+        if (text) showNotice(text);
       }, routes.back),
   };
 }

@@ -1,6 +1,6 @@
 import { Camera } from "expo-camera";
 
-import { offerUndo } from "@/hooks/core/feedback";
+import { offerUndo, withProgress } from "@/hooks/core/feedback";
 import { useCommand } from "@/hooks/core/use-command";
 import { addPhoto, deletePhoto } from "@/lib/actions/photos";
 import type { Picture } from "@/lib/device/images.types";
@@ -23,7 +23,8 @@ export function usePhotoCommands(onError?: (error: unknown) => void): PhotoComma
     pick: (sessionId) =>
       run(async (context) => {
         const picture = await pickPicture();
-        if (picture) await addPhoto(context, sessionId, picture);
+        if (picture)
+          await withProgress("photo.saving", () => addPhoto(context, sessionId, picture), { isUsuallyQuick: true });
       }),
     remove: (photo) => run(async (context) => offerUndo(t("photo.removed"), await deletePhoto(context, photo))),
   };

@@ -1,4 +1,4 @@
-import { and, count, eq, exists, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, count, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
 
 import { addToTotal, emptyTotal, priceOf, type Total } from "@/lib/rules/money";
 import type { ParkingType, Photo, Session } from "@/lib/rules/records";
@@ -115,12 +115,9 @@ export async function visitTotals(db: Db, filter: VisitFilter): Promise<Totals> 
 }
 
 export async function hasPhotos(db: Db, filter: VisitFilter): Promise<boolean> {
-  const own = db.select({ id: photos.sessionId }).from(photos).where(eq(photos.sessionId, sessions.id));
-  const found = db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(and(passes(filter), exists(own)));
-  return (await found.limit(1)).length > 0;
+  // A cross join makes SQLite start from the photos, which are far fewer than the visits.
+  const found = db.select({ id: photos.sessionId }).from(photos).crossJoin(sessions);
+  return (await found.where(and(eq(sessions.id, photos.sessionId), passes(filter))).limit(1)).length > 0;
 }
 
 /** By visit, each in the order taken. */

@@ -35,7 +35,7 @@ export const history = {
   "leaving.timer": "Timer's end",
   "leaving.usual": "Usual stay",
   "leaving.keep": "Keep the time",
-  "leaving.corrected": "Left {when}, after {stay}.",
+  "leaving.corrected": "The stay is now {stay}.",
 
   "start.title": "Parked since",
   "start.save": "Change start",
@@ -59,6 +59,7 @@ export const history = {
   "visit.title": "Visit",
   "visit.editTitle": "Edit visit",
   "visit.reuse": "Park here again",
+  "visit.reuseShort": "Park",
   "visit.directions": "Directions",
   "visit.resume": "Resume",
   "visit.resumeBody": "If it was ended by mistake",

@@ -114,7 +114,7 @@ test("a visit with no position shows its level and no type, and takes a place's 
   await expect(page.getByTestId("coordinates")).toHaveText(/^60\.\d+, 24\.\d+$/);
 });
 
-test.describe("the list at 390×844", () => {
+test.describe("the list at 390 by 844", () => {
   test.use({ viewport: { width: 390, height: 844 } });
 
   test("shows five whole visits, with room for a phone's status bar and home bar", async ({ page }) => {

@@ -76,7 +76,7 @@ test("a forgotten end is corrected in one tap, also after Undo has gone, and the
   await tap(page, "End parking");
   await expect(question(page)).toContainText("That parking lasted 3 d.");
   await expect(button(page, "Undo")).toBeHidden();
-  await tap(page, "Usual stay: Wed 6 Jan, 18:00");
+  await tap(page, /^Usual stay: Wed,? 6 Jan, 18:00$/);
   await expect(question(page)).toBeHidden();
   await tap(page, "Undo");
   await expect(question(page)).toBeVisible();
@@ -95,7 +95,7 @@ test("a replacement offers the timer's end beside the new parking, and Edit offe
   await page.reload();
   await tap(page, "Park here");
   await confirm(page);
-  await expect(button(page, "Timer's end: Wed 6 Jan, 12:00")).toBeVisible();
+  await expect(button(page, /^Timer's end: Wed,? 6 Jan, 12:00$/)).toBeVisible();
   await field(page, "Level").fill("2");
   await tap(page, "Add cost");
   await page.keyboard.type("5");

@@ -47,6 +47,7 @@ export const modules = {
       ExpoKeepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
       ExpoSharing: { shareAsync: jest.fn(() => new Promise(() => {})) },
       ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
+      ExponentImagePicker: { launchImageLibraryAsync: jest.fn(), requestMediaLibraryPermissionsAsync: jest.fn() },
       ExpoImageManipulator: imageManipulator(),
       ExpoCamera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true, status: "granted" })) },
       ExpoLocalization: {
