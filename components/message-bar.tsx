@@ -38,9 +38,11 @@ function MessageRow({
             {text}
           </AlertText>
         </View>
-        {offers.map(({ label, run }) => (
-          <Button key={label} kind="link" label={label} onPress={run} />
-        ))}
+        <View className="shrink flex-row flex-wrap justify-end">
+          {offers.map(({ label, run }) => (
+            <Button key={label} kind="link" label={label} onPress={run} />
+          ))}
+        </View>
       </View>
       <IconButton isPlain icon="close" label={t("action.dismiss")} onPress={onDismiss} />
     </View>

@@ -129,7 +129,7 @@ test.describe("the list at 390 by 844", () => {
     await tap(page, /^My car/);
     const list = page.getByTestId("visit-list");
     const top = () => list.evaluate((each) => each.scrollTop);
-    await expect.poll(() => list.evaluate((each) => (each.scrollTo(0, 4000), each.scrollTop))).toBe(4000);
+    await expect.poll(() => list.evaluate((each) => ((each.scrollTop = 4000), each.scrollTop))).toBe(4000);
     const rowInView = () => page.evaluate(() => document.elementFromPoint(150, 400).closest("button")?.textContent);
     await expect.poll(rowInView).toContain("My car");
     const seen = await rowInView();

@@ -1,3 +1,4 @@
+import { BLANK_PLACE } from "@/lib/rules/places";
 import { DAY_MS, HOUR_MS } from "@/lib/rules/zoned-time";
 import { button, confirm, field, openTab, standAt, tap } from "@/scripts/drive";
 import { sampleHistory } from "@/scripts/sample/history";
@@ -12,10 +13,10 @@ const question = (page) => page.getByTestId("forgotten-end");
 /** One earlier visit to Eliel, of 8 hours for €12, and the car parked there again at 10:00. */
 async function parkAtEliel(page, rate = {}) {
   const history = sampleHistory({ seed: 1, visits: 1 });
-  Object.assign(history.places[0], HELSINKI, { name: "Eliel" }, rate);
+  Object.assign(history.places[0], HELSINKI, BLANK_PLACE, { name: "Eliel" }, rate);
   Object.assign(history.sessions[0], HELSINKI, {
     ...{ startedAt: NOW - DAY_MS, endedAt: NOW - 16 * HOUR_MS, timeZone: "Europe/Helsinki" },
-    ...{ costCents: 1200, costCurrency: "EUR" },
+    ...{ costCents: 1200, costCurrency: "EUR", isWork: false },
   });
   await page.clock.setFixedTime(NOW);
   await launchWith(page, history);
@@ -98,6 +99,7 @@ test("a replacement offers the timer's end beside the new parking, and Edit offe
   await expect(button(page, /^Timer's end: Wed,? 6 Jan, 12:00$/)).toBeVisible();
   await field(page, "Level").fill("2");
   await tap(page, "Add cost");
+  await expect(field(page, "Cost")).toBeFocused();
   await page.keyboard.type("5");
   await tap(page, "Save");
   await expect(field(page, "Level")).toHaveValue("2");
