@@ -11,13 +11,7 @@ import { t } from "@/lib/strings";
 
 import { Text } from "./ui/text";
 
-interface DistanceProps {
-  to: Target;
-  testID?: string;
-  className?: string;
-}
-
-export function LiveDistance({ to, ...rest }: DistanceProps): ReactElement | null {
+export function LiveDistance({ to, testID }: { to: Target; testID?: string }): ReactElement | null {
   const units = useUnits();
   const shown = usePosition((now) => {
     const fix = freshFix(now);
@@ -26,7 +20,12 @@ export function LiveDistance({ to, ...rest }: DistanceProps): ReactElement | nul
   });
   return (
     shown && (
-      <Text isLive variant={shown.isExact ? "heading" : "control"} tone={shown.isExact ? "ink" : "caution"} {...rest}>
+      <Text
+        isLive
+        variant={shown.isExact ? "heading" : "control"}
+        tone={shown.isExact ? "ink" : "caution"}
+        testID={testID}
+      >
         {shown.text}
       </Text>
     )

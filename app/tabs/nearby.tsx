@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { LiveDistance, TimeParked } from "@/components/live-figures";
 import { LocationNotice } from "@/components/location-notice";
 import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { Row, RowGroup } from "@/components/ui/row";
+import { RowGroup } from "@/components/ui/row";
 import { EmptyState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
+import { Touch } from "@/components/ui/touch";
 import { VehicleTile } from "@/components/vehicle-tile";
 import { routes } from "@/hooks/core/routes";
 import { useNearbyParkings } from "@/hooks/parking/use-nearby";
 import type { Parking } from "@/lib/db/sessions";
-import { dotted } from "@/lib/format";
 import { levelText } from "@/lib/rules/levels";
 import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
@@ -20,21 +21,33 @@ import { t } from "@/lib/strings";
 function NearbyRow({ session, vehicle }: Parking): ReactElement {
   const to = destinationOf(session);
   const level = session.level && t("level.named", { level: levelText(session.level) });
-  const clues = dotted(level, !to && t("parking.noPosition"), to?.kind === "entrance" && t("guide.toEntrance"));
+  const caveat = to ? to.kind === "entrance" && t("guide.toEntrance") : t("parking.noPosition");
   return (
-    <Row
+    <Touch
       testID="nearby-row"
-      tile={<VehicleTile color={vehicle.color} />}
-      title={vehicle.name}
-      detail={
-        <>
-          {clues !== "" && <Text variant="control">{`${clues}\n`}</Text>}
-          <TimeParked since={session.startedAt} />
-        </>
-      }
-      aside={to && <LiveDistance to={to} className="max-w-[42%] text-right" />}
       onPress={() => routes.open("Guide", { id: session.id })}
-    />
+      className="flex-row items-center gap-3 px-4 py-3"
+    >
+      <VehicleTile color={vehicle.color} />
+      {/* With large text the distance goes under the name. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink grow basis-[8rem]">
+          <Text variant="strong">{vehicle.name}</Text>
+          {level && <Text variant="heading">{level}</Text>}
+          <Text variant="secondary" tone="quiet">
+            <TimeParked since={session.startedAt} />
+          </Text>
+        </View>
+        <View className="shrink items-end">
+          {to && <LiveDistance to={to} />}
+          {caveat && (
+            <Text variant="caption" tone="quiet">
+              {caveat}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touch>
   );
 }
 

@@ -1,6 +1,6 @@
 export const mark = {
   "mark.title": "Mark the spot",
-  "mark.hint": "Drag or tap the map to put the crosshair on the car",
+  "mark.hint": "Move the map to put the crosshair on the car",
   "mark.unread": "Coordinates look like 60.1699, 24.9384",
   "mark.fromYou": "{distance} from you",
   "mark.fromLast": "{distance} from your last position",
