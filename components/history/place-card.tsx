@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { TYPE_ICONS } from "@/components/parking-type";
-import { Badge, Card, CardHead } from "@/components/ui/card";
+import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touch } from "@/components/ui/touch";
@@ -28,30 +29,45 @@ interface Props {
 export function PlaceCard({ place, origin, stay }: Props): ReactElement {
   const units = useUnits();
   const [lastVisit, price] = [lastVisitText(place), stay ? quoteText(place, stay) : placePriceText(place)];
-  const details = dotted(placeSubtitle(place), lastVisit && t("place.last", { date: lastVisit }));
+  const subtitle = placeSubtitle(place);
   return (
     <Card className="mb-1.5">
-      <Touch testID="place-row" onPress={() => routes.open("Place", { id: place.id })} className="gap-1 px-3 py-2.5">
-        <CardHead
-          tile={<IconTile name={place.pinned ? "push-pin" : TYPE_ICONS[place.usualType ?? "other"]} />}
-          label={dotted(
-            place.pinned && t("place.pinned"),
-            place.visitCount ? t("history.count", { count: place.visitCount }) : t("place.unvisited"),
+      <Touch
+        testID="place-row"
+        onPress={() => routes.open("Place", { id: place.id })}
+        className="flex-row items-center gap-2.5 px-3 py-2"
+      >
+        <IconTile name={place.pinned ? "push-pin" : TYPE_ICONS[place.usualType ?? "other"]} size="small" />
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text variant="label" tone="brand">
+              {dotted(
+                place.pinned && t("place.pinned"),
+                place.visitCount ? t("history.count", { count: place.visitCount }) : t("place.unvisited"),
+              )}
+            </Text>
+            {origin ? (
+              <Text variant="control">{distanceText(distanceM(origin, place), units)}</Text>
+            ) : (
+              <Text variant="caption" tone="quiet">
+                {lastVisit && t("place.last", { date: lastVisit })}
+              </Text>
+            )}
+          </View>
+          <Text variant="strong" numberOfLines={2}>
+            {placeText(place)}
+          </Text>
+          {subtitle && (
+            <Text variant="secondary" tone="quiet" numberOfLines={1}>
+              {subtitle}
+            </Text>
           )}
-          title={placeText(place)}
-          aside={origin && <Badge label={distanceText(distanceM(origin, place), units)} tone="ink" />}
-        />
-        {price && <Text variant="control">{price}</Text>}
-        {!price && stay && (
-          <Text variant="secondary" tone="caution">
-            {t(`price.none.${stay}`)}
-          </Text>
-        )}
-        {details !== "" && (
-          <Text variant="secondary" tone="quiet" numberOfLines={2}>
-            {details}
-          </Text>
-        )}
+          {(price ?? stay) && (
+            <Text variant="secondary" tone={price ? "ink" : "quiet"}>
+              {price ?? t(`price.none.${stay!}`)}
+            </Text>
+          )}
+        </View>
       </Touch>
     </Card>
   );

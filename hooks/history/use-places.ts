@@ -1,9 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { ask, offerUndo, withProgress } from "@/hooks/core/feedback";
 import { navigation, routes } from "@/hooks/core/routes";
-import { useApp } from "@/hooks/core/use-app";
+import { useApp, useIsShowing } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
 import { discardOpenForms } from "@/hooks/core/use-form";
 import { ONE_RECORD, useStored } from "@/hooks/core/use-stored";
@@ -28,11 +28,18 @@ export function useSuggestedPlaces(): ShownPlace[] {
   return useStored(["suggestions", origin], (db) => suggestPlaces(db, origin)).data ?? [];
 }
 
-/** The position outlasts the watch, which stops while the screen is hidden, so that a list comes back in its order. */
+const FIX_AWAITED_MS = 5000;
+
+/** The watch stops while a screen is hidden. Its position stands in until the next, so that a list keeps its order. */
 export function useSteadyPosition(isWanted: boolean): Point | null {
   const live = useRoughPosition(isWanted);
   const [last, setLast] = useState(live);
   if (live && (live.lat !== last?.lat || live.lng !== last.lng)) setLast(live);
+  const isAwaited = useIsShowing() && !live;
+  useEffect(() => {
+    const timer = isAwaited ? setTimeout(() => setLast(null), FIX_AWAITED_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [isAwaited]);
   return isWanted ? (live ?? last) : null;
 }
 

@@ -21,10 +21,11 @@ export function estimateOf(rate: Rate | null, startedAt: number, until: number):
   return cents <= MAX_CENTS ? { cents, currency: rate.rateCurrency! } : null;
 }
 
-/** The estimate for a parking, until the user has stored a cost that covers it. */
+/** The estimate for a parking, unless it is free or the user has stored a cost that covers it. */
 export function costSoFar(session: Session, rate: Rate | null, now: number): Price | null {
   const estimate = estimateOf(rate, session.startedAt, now);
-  if (!estimate || session.costCents === null) return estimate;
+  if (!estimate?.cents) return null;
+  if (session.costCents === null) return estimate;
   return session.costCurrency === estimate.currency && session.costCents < estimate.cents ? estimate : null;
 }
 

@@ -46,9 +46,9 @@ export const places = {
 
   "place.title": "Place",
   "place.name": "Name",
-  "place.nameHint": "Work garage",
+  "place.nameHint": "What do you call it?",
   "place.note": "Lasting note",
-  "place.noteHint": "Enter from the north ramp",
+  "place.noteHint": "A gate code, or which ramp to take",
   "place.pin": "Pin",
   "place.pinned": "Pinned",
   "place.last": "Last on {date}",

@@ -118,9 +118,9 @@ test("places are named, pinned, merged, split and forgotten", async ({ page }) =
   await page.getByTestId("place-choice").click();
   await confirm(page);
   for (const [figure, value] of [
-    ["visits", "3"],
-    ["lastPrice", "€9.00"],
-    ["usualPrice", "€3.00"],
+    ["visits", /^3$/],
+    ["lastPrice", /^€9\.00 for \d min$/],
+    ["usualPrice", /^€3\.00 for \d min$/],
   ]) {
     await expect(page.getByTestId(`place-${figure}`)).toHaveText(value);
   }
@@ -138,13 +138,20 @@ test("places are named, pinned, merged, split and forgotten", async ({ page }) =
 });
 
 test("the cheapest place near a point takes four taps", async ({ page }) => {
-  await launch(page);
-  await visit(page, shifted(HELSINKI, 9000), { cost: "1" });
-  await visit(page, shifted(HELSINKI, 200), { cost: "2" });
-  await visit(page, HELSINKI, { cost: "8" });
+  const history = sampleHistory({ seed: 1, visits: 3, oneOffShare: 1, until: NOW });
+  for (const [index, [metres, costCents]] of [
+    [9000, 100],
+    [200, 200],
+    [0, 800],
+  ].entries()) {
+    const [spot, each] = [shifted(HELSINKI, metres), history.sessions[index]];
+    Object.assign(each, spot, { costCents, costCurrency: "EUR", endedAt: each.startedAt + 3_600_000 });
+    Object.assign(history.places[index], spot);
+  }
+  await launchWith(page, history);
   await openTab(page, "history");
   await tap(page, "Places", "Map");
-  await expect(shown(page, "map-pin")).toHaveText(["€8.00", "€2.00"]);
+  await expect(shown(page, "map-pin")).toHaveText(["€8.00 · 1 h", "€2.00 · 1 h"]);
   await tap(page, "Cheapest in this area");
   await expect(shown(page, "place-row")).toHaveText([/€2\.00/, /€8\.00/]);
 });
@@ -191,7 +198,7 @@ test("a commuter's week: the garage is reused in one tap, underground too, and r
     await tap(page, "Park here");
     await expect(text(page, "Enter from the north ramp")).toBeVisible();
     await expect(button(page, "Other")).toHaveAttribute("aria-pressed", "true");
-    await tap(page, "Usual type: Garage", "Last price: €12.00", "Last note: Level 2");
+    await tap(page, "Usual type: Garage", /^Last price: €12\.00 for /, /^Note from .*: Level 2$/);
     await expect(field(page, "Cost")).toHaveValue("12.00");
     await expect(field(page, "Note")).toHaveValue("Level 2");
   });

@@ -99,13 +99,15 @@ test("History is searched, edited with the system's picker, exported and reused"
 test("Places, a place, Nearby and Vehicles show what is stored", async () => {
   await launchAndPark();
   await type("Cost", "4");
+  jest.setSystemTime(Date.now() + 3_600_000);
   await tap("End parking");
   await press("tab-history");
   await tap("Places", "Map");
-  expect(screen.getByText("€4.00")).toBeVisible();
+  await wait();
+  expect(screen.getByText("€4.00 · 1 h")).toBeVisible();
   await tap("Cheapest in this area");
   await press("place-row");
-  expect(screen.getByTestId("place-usualPrice")).toHaveTextContent("€4.00");
+  expect(screen.getByTestId("place-lastPrice")).toHaveTextContent("€4.00 for 1 h");
   await tap("Park here again");
   await press("tab-nearby");
   await standAt(shifted(HELSINKI, 100));

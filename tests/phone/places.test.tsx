@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import * as Linking from "expo-linking";
+import { Linking } from "react-native";
 
 import { isAndroid, launchAndPark, press, tap, type, wait } from "./app";
 

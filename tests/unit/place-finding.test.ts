@@ -80,6 +80,7 @@ test("the cost so far is stored only when taken, and is offered again once it ha
   const parked = await park();
   const estimate = costSoFar(parked, RATE, time.now + 90 * MINUTE);
   expect([estimate.cents, (await session(parked.id)).costCents]).toEqual([600, null]);
+  expect(costSoFar(parked, { ...RATE, hourlyCents: 0 }, time.now)).toBeNull();
   const taking = await takeEstimate(context, parked.id, estimate);
   const taken = await session(parked.id);
   expect(taken).toMatchObject(euros(600));
