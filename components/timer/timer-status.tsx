@@ -18,7 +18,7 @@ import { Countdown, endText } from "./countdown";
 import { TimerSheet } from "./timer-sheet";
 
 function Deadline({ session, timer }: { session: Session; timer: Timer }): ReactElement {
-  const [now, zone, walkMin] = [useNow(1000), useApp().clock.timeZone(), useWalkBack(session, timer)];
+  const [now, zone, { walkMin, isCurrent }] = [useNow(1000), useApp().clock.timeZone(), useWalkBack(session, timer)];
   const leaveAt = walkMin !== null && now < timer.expiresAt ? timer.expiresAt - walkMin * MINUTE_MS : null;
   const lateMs = leaveAt === null ? 0 : Math.ceil((now - leaveAt) / MINUTE_MS) * MINUTE_MS;
   return (
@@ -29,7 +29,8 @@ function Deadline({ session, timer }: { session: Session; timer: Timer }): React
           {endText(timer.expiresAt, now, zone)}
         </Text>
       </View>
-      {leaveAt !== null && (
+      {/* With no signal they may be back at the car, so only a current position can call them late. */}
+      {leaveAt !== null && (lateMs <= 0 || isCurrent) && (
         <Text testID="leave-by" variant="control" tone={lateMs > 0 ? "danger" : "ink"}>
           {lateMs > 0
             ? t("timer.late", { span: spanText(lateMs) })

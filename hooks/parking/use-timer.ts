@@ -38,10 +38,13 @@ export function useReminderFault(): (Message & { onDismiss(): void }) | null {
   );
 }
 
-/** Minutes on foot from the last known position. */
-export function useWalkBack(session: Session, timer: Timer): number | null {
+/** Minutes on foot from the last known position, and whether the user is still there. */
+export function useWalkBack(session: Session, timer: Timer): { walkMin: number | null; isCurrent: boolean } {
   const to = destinationOf(session);
-  return usePosition(({ fix }) => (to && fix ? walkBackMin(fix, to) : timer.walkMin));
+  return usePosition(({ fix, isStale }) => ({
+    walkMin: to && fix ? walkBackMin(fix, to) : timer.walkMin,
+    isCurrent: !isStale,
+  }));
 }
 
 interface TimerCommands {

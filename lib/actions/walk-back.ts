@@ -24,11 +24,12 @@ export function followWalkBack(context: Context, { session, timer }: Parking): (
   let noted = timer.walkMin;
   function consider({ fix, isStale }: Whereabouts): void {
     const isPast = (minutes: number): boolean => timer!.expiresAt - minutes * MINUTE_MS <= clock.now();
-    // Once it is time to go, each step nearer would set the reminder again.
-    if (!fix || isStale || isPast(noted ?? timer!.leadMin)) return;
+    if (!fix || isStale) return;
     const minutes = walkBackMin(fix, to!);
     // A coarse fix that cannot tell the distance leaves the last known one standing.
     if (minutes === null && !isGoodFix(fix)) return;
+    // Once it is time to go, each step nearer would set the reminder again, so only being back counts.
+    if (minutes !== null && isPast(noted ?? timer!.leadMin)) return;
     const walkMin = minutes !== null && minutes > timer!.leadMin ? minutes : null;
     if (walkMin !== noted) noteWalk(context, timer!.id, (noted = walkMin)).catch(() => undefined);
   }

@@ -84,7 +84,7 @@ export const parking = {
 
   "entrance.label": "Entrance",
   "entrance.offer":
-    "A good position came after you parked. If that was on your way out, it can lead you back to the entrance.",
+    "A good position was found after you parked. If that was at the entrance, it can lead you back there.",
   "entrance.take": "Use as entrance",
   "entrance.decline": "Not the entrance",
   "entrance.taken": "Guide now leads to the entrance.",

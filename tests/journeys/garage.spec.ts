@@ -81,6 +81,10 @@ test("2 taps: extending from Guide, which says when to leave and then how late i
   await tap(page, "Guide me");
   await page.clock.fastForward("20:00");
   await expect(shown(page, "leave-by")).toHaveText(/Leave now: you will be [34] min late/);
+  await goUnderground(page);
+  await tap(page, "Guide me");
+  await expect(shown(page, "timer-status")).toHaveText(/Ends at 12:30Extend$/);
+  await standAt(page, shifted(HELSINKI, -960));
   await tapInView(shown(page, "timer-status"), button(page, "Extend by 30 min"));
   await expect(shown(page, "timer-status")).toContainText(/Ends at 13:00.*Leave by 12:48/);
 });

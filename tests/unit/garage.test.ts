@@ -259,5 +259,7 @@ describe("the reminder to set off", () => {
     await fix(900, 2000, { afterMs: 20 * MINUTE });
     await fix(1000, 5, { afterMs: 21 * MINUTE });
     expect(minutes()).toEqual([40, 50, 60]);
+    await fix(10, 5, { afterMs: 8 * MINUTE });
+    expect(minutes()).toEqual([50, 60]);
   });
 });
