@@ -40,19 +40,21 @@ export async function removeSessions(db: Db, where: SQL, onProgress?: OnProgress
     doomed.map(({ id }) => id),
     stepOf(onProgress, 0, 0.5),
     async (ids) => {
-      removed.sessions.push(...(await db.select().from(sessions).where(isAmong(sessions.id, ids))));
-      removed.photos.push(...(await db.select().from(photos).where(isAmong(photos.sessionId, ids))));
-      removed.timers.push(...(await db.select().from(timers).where(isAmong(timers.sessionId, ids))));
+      removed.sessions = removed.sessions.concat(await db.select().from(sessions).where(isAmong(sessions.id, ids)));
+      removed.photos = removed.photos.concat(await db.select().from(photos).where(isAmong(photos.sessionId, ids)));
+      removed.timers = removed.timers.concat(await db.select().from(timers).where(isAmong(timers.sessionId, ids)));
       await db.delete(sessions).where(isAmong(sessions.id, ids));
     },
   );
   await inBatches(placeIds, stepOf(onProgress, 0.5, 1), async (ids) => {
-    removed.places.push(...(await placesWithAnchors(db, ids)));
+    removed.places = removed.places.concat(await placesWithAnchors(db, ids));
     await refreshPlaces(db, ids);
   });
   const isUnused = and(
     isNotNull(vehicles.archivedAt),
     sql`not exists (select 1 from sessions where vehicle_id = vehicles.id)`,
+    // A visit that was set aside needs its vehicle to come back to.
+    sql`not exists (select 1 from set_aside where kind = 'sessions' and instr(content, vehicles.id))`,
   );
   removed.vehicles = await db.delete(vehicles).where(isUnused).returning();
   return removed;

@@ -50,15 +50,18 @@ export const stepOf =
   (share) =>
     onProgress?.(from + share * (to - from));
 
-const BATCH_SIZE = 1000;
+const SMALLEST_BATCH = 2000;
+// Ids are random, so each batch rewrites most pages of their indexes. With a fixed size the work would grow squared.
+const MOST_BATCHES = 4;
 
 export async function inBatches<T>(
   items: T[],
   onProgress: OnProgress | undefined,
   job: (batch: T[]) => Promise<unknown>,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    await job(items.slice(start, start + BATCH_SIZE));
-    onProgress?.(Math.min(1, (start + BATCH_SIZE) / items.length));
+  const size = Math.max(SMALLEST_BATCH, Math.ceil(items.length / MOST_BATCHES));
+  for (let start = 0; start < items.length; start += size) {
+    await job(items.slice(start, start + size));
+    onProgress?.(Math.min(1, (start + size) / items.length));
   }
 }

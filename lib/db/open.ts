@@ -6,7 +6,9 @@ import { refillDerived } from "./refill";
 import { createStore, type Db, type Store } from "./store";
 import { takeBackSetAside } from "./take-back";
 
-const PRAGMAS = "pragma foreign_keys = on; pragma secure_delete = on; pragma temp_store = memory;";
+// The cache takes memory only as pages are read. With the default 2 MB, a large change writes its pages many times over.
+const PRAGMAS =
+  "pragma foreign_keys = on; pragma secure_delete = on; pragma temp_store = memory; pragma cache_size = -32000;";
 
 /** The scripts and the columns that only TypeScript can fill are one transaction, so a kill leaves the old version. */
 async function migrate(db: Db, version: number): Promise<void> {

@@ -1,4 +1,4 @@
-// Works out what places know from their visits, in a few statements for each thousand places.
+// Works out what places know from their visits, in a few statements however many places there are.
 import { and, eq, isNotNull, not, sql, type SQL } from "drizzle-orm";
 
 import { anchorAmong, placeFiguresOf, RECENT_VISITS } from "@/lib/rules/places";
