@@ -6,9 +6,10 @@ const config = getDefaultConfig(__dirname);
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
 
-// A module runs when it is first used, so that starting pays only for Home.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// A module runs when it is first used, so that starting pays only for Home. Metro runs a default import or a
+// re-export at once, which is most of react-native-web, so for the browser Babel's lazy imports do this job.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== "web", inlineRequires: true },
 });
 
 // What a package imports and the app never runs. Metro would bundle it all the same, or fail to find it.

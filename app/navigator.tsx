@@ -6,21 +6,25 @@ import {
   type LinkingOptions,
   type RouteProp,
 } from "@react-navigation/native";
-import { createElement, useState, type ComponentType, type ReactElement } from "react";
+import { createElement, memo, use, useState, type ComponentType, type ReactElement, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { CrashGuard } from "@/components/crash-guard";
+import { Pending } from "@/components/load-states";
+import { SurfaceContext } from "@/components/map/surface-context";
+import { MessageBar } from "@/components/message-bar";
 import { SceneGestures } from "@/components/scene-gestures";
 import { TabBar } from "@/components/tab-bar";
 import { AudibleContext } from "@/components/ui/alert";
-import { isTab, type Routes } from "@/constants/routes";
+import { isTab, ROUTE_NAMES, type Routes } from "@/constants/routes";
 import { dropWhatWasLeft } from "@/hooks/core/feedback";
 import { navigation, routes, useScreensKey } from "@/hooks/core/routes";
-import { ShowingContext } from "@/hooks/core/use-app";
+import { AppContext, ShowingContext } from "@/hooks/core/use-app";
 import { useOpenings } from "@/hooks/parking/use-links";
 import { t } from "@/lib/strings";
 
-import { SCREENS } from "./screens";
+import { loadBeyondHome, useBeyondHome } from "./loader";
+import { HomeScreen } from "./tabs/home";
 
 const Tabs = createBottomTabNavigator<Routes>();
 
@@ -36,6 +40,20 @@ const LINKING: LinkingOptions<Routes> = {
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: "transparent" } };
 const DOCUMENT_TITLE = { formatter: () => t("app.name") };
 
+function ScreenOf({ route }: { route: RouteProp<Routes> }): ReactElement {
+  const { code, error } = useBeyondHome();
+  const screen = route.name === "Home" ? HomeScreen : code?.SCREENS[route.name]();
+  if (!screen) return <Pending error={error} refetch={loadBeyondHome} />;
+  return (
+    <SurfaceContext value={code?.MapSurface}>
+      {createElement(screen as ComponentType<object>, route.params)}
+    </SurfaceContext>
+  );
+}
+
+/** The navigator is set up while the database opens, and what needs the data joins it then. */
+const WithData = ({ children }: { children: ReactNode }): ReactNode => use(AppContext) && children;
+
 /** A tab stays mounted, to keep its place. A detail screen goes when it is left, and with it its sensors and map. */
 function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   const isFocused = useIsFocused();
@@ -46,7 +64,9 @@ function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
       <AudibleContext value={isFocused}>
         <SceneGestures onBack={isTab(route.name) ? undefined : routes.back}>
           <CrashGuard key={JSON.stringify([route.params, screensKey])}>
-            {createElement(SCREENS[route.name]() as ComponentType<object>, route.params)}
+            <WithData>
+              <ScreenOf route={route} />
+            </WithData>
           </CrashGuard>
         </SceneGestures>
       </AudibleContext>
@@ -59,7 +79,7 @@ function Openings(): null {
   return null;
 }
 
-export function Navigator(): ReactElement {
+export const Navigator = memo(function Navigator(): ReactElement {
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
@@ -73,13 +93,24 @@ export function Navigator(): ReactElement {
       <Tabs.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <>
+            <WithData>
+              <MessageBar />
+            </WithData>
+            <TabBar {...props} />
+          </>
+        )}
       >
-        {(Object.keys(SCREENS) as (keyof Routes)[]).map((name) => (
+        {ROUTE_NAMES.map((name) => (
           <Tabs.Screen key={name} name={name} component={Scene} />
         ))}
       </Tabs.Navigator>
-      {isReady && <Openings />}
+      {isReady && (
+        <WithData>
+          <Openings />
+        </WithData>
+      )}
     </NavigationContainer>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
+import { useDeferredValue, useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -9,10 +9,12 @@ import { useStore } from "zustand";
 import { CrashGuard } from "@/components/crash-guard";
 import { LongJobCover, QuestionSheet } from "@/components/feedback-views";
 import { ErrorState } from "@/components/load-states";
+import { afterPaint } from "@/hooks/core/after-paint";
 import type { Instance } from "@/hooks/core/instance";
 import { AppContext } from "@/hooks/core/use-app";
 import { useLifecycle } from "@/hooks/core/use-lifecycle";
 
+import { loadBeyondHome } from "./loader";
 import { Navigator } from "./navigator";
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,39 +22,40 @@ void SplashScreen.preventAutoHideAsync();
 /** Apart from the navigator, which would otherwise render again with each change to a parking. */
 function Lifecycle(): null {
   useLifecycle();
+  useEffect(() => afterPaint(loadBeyondHome), []);
   return null;
 }
 
-function RunningApp(): ReactElement {
+function App({ instance }: { instance: Instance }): ReactElement | null {
+  const { hasTypefaces, context = null, error } = useStore(instance.state);
+  // A deferred render comes in slices, which lets the watch's and the database's replies through.
+  const showsNavigator = useDeferredValue(hasTypefaces, false) || context !== null;
+  useEffect(() => {
+    if (context || error) SplashScreen.hide();
+  }, [context, error]);
+  if (error !== undefined) return <ErrorState error={error} onRetry={instance.retry} />;
+  if (!showsNavigator) return null;
   return (
-    <CrashGuard>
-      <Navigator />
-      <Lifecycle />
-      <QuestionSheet />
-      <LongJobCover />
-    </CrashGuard>
+    <QueryClientProvider client={instance.queries}>
+      <AppContext value={context}>
+        <CrashGuard>
+          <Navigator />
+          {context && <Lifecycle />}
+          <QuestionSheet />
+          <LongJobCover />
+        </CrashGuard>
+      </AppContext>
+    </QueryClientProvider>
   );
 }
 
 export function Root({ instance }: { instance: Instance }): ReactElement {
-  const { started, error } = useStore(instance.state);
-  useEffect(() => {
-    if (started || error) SplashScreen.hide();
-  }, [started, error]);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
       <View className="flex-1 bg-page">
         <View className="w-full max-w-[640px] flex-1 self-center">
-          {started ? (
-            <QueryClientProvider client={started.queries}>
-              <AppContext value={started.context}>
-                <RunningApp />
-              </AppContext>
-            </QueryClientProvider>
-          ) : (
-            error !== undefined && <ErrorState error={error} onRetry={instance.retry} />
-          )}
+          <App instance={instance} />
         </View>
       </View>
     </SafeAreaProvider>

@@ -17,16 +17,14 @@ import { AreasScreen } from "./settings/areas";
 import { MapSourceScreen } from "./settings/map-source";
 import { VehicleScreen } from "./settings/vehicle";
 import { HistoryScreen } from "./tabs/history";
-import { HomeScreen } from "./tabs/home";
 import { NearbyScreen } from "./tabs/nearby";
 import { SettingsScreen } from "./tabs/settings";
 import { VehiclesScreen } from "./tabs/vehicles";
 
-/** Home comes first, as the route that Back ends at. Each is a function, so that its code runs only when it opens. */
+/** Every screen but Home. Each is a function, so that its code runs only when it opens. */
 export const SCREENS: {
-  [Name in keyof Routes]: () => ComponentType<NonNullable<Routes[Name]> & object> | ComponentType;
+  [Name in Exclude<keyof Routes, "Home">]: () => ComponentType<NonNullable<Routes[Name]> & object> | ComponentType;
 } = {
-  Home: () => HomeScreen,
   Nearby: () => NearbyScreen,
   History: () => HistoryScreen,
   Vehicles: () => VehiclesScreen,

@@ -6,7 +6,6 @@ import { isTab, TABS, type TabName } from "@/constants/routes";
 import { pressTab } from "@/hooks/core/routes";
 import { t } from "@/lib/strings";
 
-import { MessageBar } from "./message-bar";
 import { Icon, type IconName } from "./ui/icon";
 import { Text } from "./ui/text";
 import { Touch } from "./ui/touch";
@@ -24,7 +23,6 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactElement {
   const current = state.routes[state.index]!.name;
   return (
     <>
-      <MessageBar />
       {isTab(current) && (
         <View role="tablist" className="flex-row border-t border-line bg-page">
           {TABS.map((name) => {

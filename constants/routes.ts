@@ -28,3 +28,26 @@ export type Routes = {
 export const TABS = ["Home", "Nearby", "History", "Vehicles", "Settings"] as const;
 export type TabName = (typeof TABS)[number];
 export const isTab = (name: string): name is TabName => TABS.includes(name as TabName);
+
+/** The navigator needs every name before the screens' code is there. Home comes first, as the route that Back ends at. */
+export const ROUTE_NAMES = Object.keys({
+  Home: true,
+  Nearby: true,
+  History: true,
+  Vehicles: true,
+  Settings: true,
+  Parking: true,
+  Mark: true,
+  SharedSpot: true,
+  Guide: true,
+  Visit: true,
+  EditVisit: true,
+  AddCost: true,
+  MissedVisit: true,
+  Place: true,
+  AddPlace: true,
+  Vehicle: true,
+  Areas: true,
+  AddArea: true,
+  MapSource: true,
+} satisfies Record<keyof Routes, true>) as (keyof Routes)[];

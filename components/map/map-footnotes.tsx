@@ -6,7 +6,7 @@ import { useUnits } from "@/hooks/core/use-overview";
 import { distanceText, roundDistanceM } from "@/lib/format";
 import { metresPerPt, type MapView } from "@/lib/rules/map-view";
 
-import { drawing } from "./map-surface";
+import { drawing } from "./drawing";
 import type { MapLayers } from "./map-surface.types";
 
 const LONGEST_BAR_PT = 90;

@@ -1,10 +1,12 @@
 import {
+  use,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
   useState,
+  type ComponentType,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -24,9 +26,10 @@ import { isInReach, ZOOM, zoomedBy, type Framing, type MapView, type Size } from
 import { spotOnMap, type Spot } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
+import { drawing } from "./drawing";
 import { MapFootnotes } from "./map-footnotes";
-import { drawing, MapSurface } from "./map-surface";
-import type { MapEvents, MapPin } from "./map-surface.types";
+import type { MapEvents, MapPin, MapSurfaceProps } from "./map-surface.types";
+import { SurfaceContext } from "./surface-context";
 
 /** As the drawing's events, but a pin that the user places comes with how exact the view let it be. */
 export interface PanelEvents extends Pick<MapEvents, "onTap" | "onPinPress"> {
@@ -71,12 +74,13 @@ interface Props extends PanelEvents, Partial<Omit<Framing, "size">> {
 function SizedMap({
   ref,
   size,
+  MapSurface,
   pins = [],
   focus = [],
   followsUser,
   lineTo,
   ...rest
-}: Props & { size: Size }): ReactElement {
+}: Props & { size: Size; MapSurface: ComponentType<MapSurfaceProps> }): ReactElement {
   const {
     maxZoom = ZOOM.street,
     coveredTop,
@@ -165,6 +169,7 @@ function SizedMap({
 
 /** The map as screens use it: framing, zoom buttons, the user's position and the layers that Settings chose. */
 export function MapPanel({ className, children, ...rest }: Props): ReactElement {
+  const MapSurface = use(SurfaceContext);
   const panel = useRef<View>(null);
   const [size, setSize] = useState<Size | null>(null);
   function resize({ width, height }: Size): void {
@@ -173,8 +178,8 @@ export function MapPanel({ className, children, ...rest }: Props): ReactElement 
   }
   // The layout event comes a frame late, so a browser's map would first show empty.
   useLayoutEffect(() => {
-    if (drawing === "browser") resize(panel.current!.getBoundingClientRect());
-  }, []);
+    if (drawing === "browser" && MapSurface) resize(panel.current!.getBoundingClientRect());
+  }, [MapSurface]);
   return (
     <View
       ref={panel}
@@ -182,7 +187,7 @@ export function MapPanel({ className, children, ...rest }: Props): ReactElement 
       className={classes("overflow-hidden bg-raised", className)}
       onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
-      {size && <SizedMap size={size} {...rest} />}
+      {size && MapSurface && <SizedMap size={size} MapSurface={MapSurface} {...rest} />}
       {children}
     </View>
   );

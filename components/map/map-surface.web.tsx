@@ -12,9 +12,7 @@ import { t } from "@/lib/strings";
 
 import { pinIcon, userMarker } from "./leaflet-icons";
 import { tileLayers } from "./leaflet-layers";
-import { LONG_PRESS_MS, type Drawing, type MapSurfaceProps } from "./map-surface.types";
-
-export const drawing: Drawing = "browser";
+import { LONG_PRESS_MS, type MapSurfaceProps } from "./map-surface.types";
 
 const PRESS_SLOP_PX = 8;
 const toPoint = (position: L.LatLng): Point => pointOf(position.wrap());

@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { drawing } from "@/components/map/drawing";
 import { MapPanel } from "@/components/map/map-panel";
-import { drawing } from "@/components/map/map-surface";
 import { parkingPin } from "@/components/map/pins";
 import { PreviewedSource } from "@/components/map/plan-tiles";
 import { Text } from "@/components/ui/text";

@@ -7,6 +7,7 @@ import { watchForEntrance } from "@/lib/actions/entrance";
 import { followConnection, tidyAtLaunch } from "@/lib/actions/housekeeping";
 import { followWalkBack } from "@/lib/actions/walk-back";
 
+import { afterPaint } from "./after-paint";
 import { showError } from "./feedback";
 import { useApp } from "./use-app";
 import { useParkings } from "./use-overview";
@@ -16,9 +17,12 @@ export function useLifecycle(): void {
   const context = useApp();
   const queries = useQueryClient();
   useEffect(() => {
-    void context.syncReminders();
-    tidyAtLaunch(context).catch(showError);
-    const stopFollowing = followConnection(context);
+    let stopFollowing: (() => void) | undefined;
+    const callOffChores = afterPaint(() => {
+      void context.syncReminders();
+      tidyAtLaunch(context).catch(showError);
+      stopFollowing = followConnection(context);
+    });
     const subscription = AppState.addEventListener("change", (state) => {
       // iOS is "inactive" under its own prompts and Control Centre, with the app still in view.
       if (state === "inactive") return;
@@ -28,7 +32,8 @@ export function useLifecycle(): void {
       void queries.invalidateQueries(REMINDER_ACCESS);
     });
     return () => {
-      stopFollowing();
+      callOffChores();
+      stopFollowing?.();
       subscription.remove();
     };
   }, [context, queries]);

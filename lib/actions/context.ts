@@ -22,12 +22,12 @@ export interface Context extends Resources, ReminderSync {
   downloads: Map<string, { stop(): Promise<void> }>;
 }
 
-export function createContext(store: Store, devices: Devices): Context {
+export function createContext(store: Store, devices: Devices, locator: Locator = createLocator(devices)): Context {
   const resources = { ...devices, store };
   return {
     ...resources,
     ...createReminderSync(resources),
-    locator: createLocator(resources),
+    locator,
     addresses: createAddresses(resources),
     waiting: createStore<Wait | null>(() => null),
     downloads: new Map(),

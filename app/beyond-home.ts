@@ -1,0 +1,5 @@
+// All the code that Home's first frame does without. It is one module, since the browser would fetch whatever two such
+// modules share before anything else.
+export { MapSurface } from "@/components/map/map-surface";
+
+export { SCREENS } from "./screens";

@@ -1,0 +1,14 @@
+import { create } from "zustand";
+
+import type { Loaded } from "./loader.types";
+
+export const useBeyondHome = create<Loaded>(() => ({}));
+
+/** Fetches all of it at once, so that no later tap waits and the page works on without a network. */
+export function loadBeyondHome(): void {
+  useBeyondHome.setState({ error: undefined });
+  import("./beyond-home").then(
+    (code) => useBeyondHome.setState({ code }),
+    (error: unknown) => useBeyondHome.setState({ error }),
+  );
+}

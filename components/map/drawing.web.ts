@@ -1,0 +1,3 @@
+import type { Drawing } from "./map-surface.types";
+
+export const drawing: Drawing = "browser";
