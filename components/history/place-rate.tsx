@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { CurrencyField } from "@/components/currency-field";
 import { Button } from "@/components/ui/button";
 import { Field, FieldError } from "@/components/ui/field";
 import { Row } from "@/components/ui/row";
@@ -32,14 +33,7 @@ function RateSheet({ form, onClose }: { form: ReturnType<typeof useRateForm>; on
             className="grow basis-[6.75rem]"
           />
         ))}
-        <Field
-          label={t("cost.currencyLabel")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={values.currency}
-          onChangeText={(currency) => set({ currency })}
-          className="grow basis-[4.5rem]"
-        />
+        <CurrencyField value={values.currency} onChange={(currency) => set({ currency })} />
       </View>
       <FieldError error={errors.rate} />
       <Text variant="secondary" tone="quiet">

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { CurrencyField } from "@/components/currency-field";
 import { Chip } from "@/components/ui/chip";
 import { Field, FieldError } from "@/components/ui/field";
 import { t } from "@/lib/strings";
@@ -35,14 +36,7 @@ export function CostFields({ values, error, set, choose, autoFocus, onSubmit }: 
           onSubmitEditing={onSubmit}
           className="grow-[3] basis-[6rem]"
         />
-        <Field
-          label={t("cost.currencyLabel")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={values.currency}
-          onChangeText={(currency) => set({ currency })}
-          className="grow basis-[4.5rem]"
-        />
+        <CurrencyField value={values.currency} onChange={(currency) => set({ currency })} />
         <Chip
           icon="work-outline"
           label={t("work.label")}
