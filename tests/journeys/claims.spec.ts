@@ -69,7 +69,9 @@ test("the count of visits with no cost entered lists them, until each has one", 
 });
 
 test("a chosen picture is stored upright as a small JPEG, and a file that is none is refused", async ({ page }) => {
-  await openHistory(page, aYear());
+  const history = aYear();
+  history.sessions.at(-1).isWork = false;
+  await openHistory(page, history);
   await rows(page).first().click();
   for (const [name, mimeType] of [
     ["notes.txt", "text/plain"],
