@@ -15,7 +15,7 @@ import { t } from "@/lib/strings";
 
 const MOST_PINS = 100;
 const MOST_FRAMED = 8;
-const PIN_ROOM = { width: 108, height: 36 };
+const PIN_ROOM = { width: 108, height: 44 };
 
 interface Props {
   search: string;

@@ -1,5 +1,5 @@
 import { dotted, placeText } from "@/lib/format";
-import { briefPriceText, stayPriceText } from "@/lib/format/place-prices";
+import { briefPriceText } from "@/lib/format/place-prices";
 import type { Point } from "@/lib/rules/geometry";
 import { quoteOf, usualPriceOf, type StayName } from "@/lib/rules/rates";
 import type { KnownPlace, Session, Vehicle } from "@/lib/rules/records";
@@ -35,7 +35,7 @@ export function placePin(place: KnownPlace, stay?: StayName): MapPin {
     id,
     lat,
     lng,
-    label: dotted(placeText(place), price && stayPriceText(price)),
+    label: dotted(placeText(place), price && briefPriceText(price)),
     text: price ? briefPriceText(price) : PARKING_SIGN,
     color: palettes.light.fill,
   };
