@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { Refusal } from "@/lib/rules/refusal";
+
 import type { Loaded } from "./loader.types";
 
 export const useBeyondHome = create<Loaded>(() => ({}));
@@ -9,6 +11,9 @@ export function loadBeyondHome(): void {
   useBeyondHome.setState({ error: undefined });
   import("./beyond-home").then(
     (code) => useBeyondHome.setState({ code }),
-    (error: unknown) => useBeyondHome.setState({ error }),
+    () => {
+      useBeyondHome.setState({ error: new Refusal("error.partlyLoaded") });
+      addEventListener("online", loadBeyondHome, { once: true });
+    },
   );
 }

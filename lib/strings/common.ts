@@ -33,6 +33,7 @@ export const common = {
   "error.noRoom": "This needs {needed} of storage, and {free} is free.",
   "error.newerDatabase": "This data was saved by a newer version of the app. Update the app to open it.",
   "error.otherTab": "The app is open in another tab. Close that tab, then try again.",
+  "error.partlyLoaded": "The connection dropped before the whole app had loaded. Connect, then try again.",
   "error.insecurePage": "A browser gives storage and location only to https:// pages and localhost.",
   "error.parkingGone": "This parking has been deleted.",
   "error.parkingEnded": "This parking has ended.",

@@ -22,6 +22,6 @@ export function sqliteModule(state) {
     NativeDatabase,
     NativeStatement,
     defaultDatabaseDirectory: "/mock/document/SQLite",
-    ensureDatabasePathExistsAsync: async () => {},
+    ensureDatabasePathExistsAsync: async () => state.opening,
   };
 }
