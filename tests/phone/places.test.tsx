@@ -8,7 +8,7 @@ test("a place is named, given a rate and driven to, and forgetting it leaves Und
   await launchAndPark();
   await tap("Name this place");
   await type("Name", "Eliel");
-  await tap("Save name", /Place\s*Eliel/, "Drive there");
+  await tap("Save name", "Eliel", "Drive there");
   expect(Linking.openURL.mock.calls.flat()).toEqual([
     isAndroid
       ? "google.navigation:q=60.170500,24.944500&mode=d"
@@ -21,7 +21,7 @@ test("a place is named, given a rate and driven to, and forgetting it leaves Und
   expect(screen.getByTestId("cost-so-far")).toHaveTextContent(/Estimate: €3.00 so far/);
 
   await press("open-parking");
-  await tap(/Place\s*Eliel/);
+  await tap("Eliel");
   await type("Name", "Elielinaukio");
   await tap("Forget place");
   await press("confirm");
@@ -29,7 +29,7 @@ test("a place is named, given a rate and driven to, and forgetting it leaves Und
   expect(screen.queryByTestId("problem")).toBeNull();
   expect(screen.getByRole("button", { name: "Name this place" })).toBeVisible();
   await tap("Undo");
-  expect(screen.getByRole("button", { name: /Place\s*Elielinaukio/ })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Elielinaukio" })).toBeVisible();
 });
 
 test("a place is added on the map", async () => {
