@@ -85,9 +85,9 @@ export function VisitList({
       onEndReached={loadMore}
       onEndReachedThreshold={3}
       initialNumToRender={7}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={5}
+      windowSize={4}
       // Android drops the search field's focus when its header is clipped.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
