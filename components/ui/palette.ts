@@ -1,18 +1,16 @@
-import { useSyncExternalStore } from "react";
-import { Appearance } from "react-native";
+import { Appearance, type ColorSchemeName } from "react-native";
+import { create } from "zustand";
 
 import { palettes } from "@/theme.config";
 
 export type Palette = typeof palettes.light;
 
-// The browser's useColorScheme listens anew at each render, and misses a change that a render overlaps.
-const subscribe = (onChange: () => void): (() => void) => {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-};
-const schemeNow = (): keyof typeof palettes => (Appearance.getColorScheme() === "dark" ? "dark" : "light");
+const schemeOf = (name: ColorSchemeName | null | undefined): keyof typeof palettes =>
+  name === "dark" ? "dark" : "light";
 
-export const useScheme = (): keyof typeof palettes => useSyncExternalStore(subscribe, schemeNow);
+// Read once, and never in a render: Chromium announces no change that the page has already read.
+export const useScheme = create(() => schemeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState(schemeOf(colorScheme), true));
 
 /** Raw colours, for the few things that take no class. */
 export const usePalette = (): Palette => palettes[useScheme()];
