@@ -80,6 +80,8 @@ export function offerUndo(text: string, undoable: Undoable, offers?: Offer[]): v
   dismissUndo();
   timers.undo = setTimeout(dismissUndo, SHOWN_MS);
   useFeedback.setState({ undo: { text, undoable, offers }, notice: null });
+  // A quick next tap can have written before the offer was made.
+  void dropDeadUndo();
 }
 
 /** Call it after each write. */
