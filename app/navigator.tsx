@@ -3,7 +3,9 @@ import {
   DefaultTheme,
   NavigationContainer,
   useIsFocused,
+  useNavigationState,
   type LinkingOptions,
+  type NavigationState,
   type RouteProp,
 } from "@react-navigation/native";
 import { createElement, memo, use, useState, type ComponentType, type ReactElement, type ReactNode } from "react";
@@ -54,11 +56,18 @@ function ScreenOf({ route }: { route: RouteProp<Routes> }): ReactElement {
 /** The navigator is set up while the database opens, and what needs the data joins it then. */
 const WithData = ({ children }: { children: ReactNode }): ReactNode => use(AppContext) && children;
 
-/** A tab stays mounted, to keep its place. A detail screen goes when it is left, and with it its sensors and map. */
+const isOnTheWayBack = ({ history }: NavigationState, key: string): boolean =>
+  (history as { key: string }[]).some((step) => step.key === key);
+
+/**
+ * A tab stays mounted to keep its scroll position, and so does a place's list while Back leads to it. Any other screen
+ * goes when it is left, and with it its sensors and map.
+ */
 function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
   const isFocused = useIsFocused();
   const screensKey = useScreensKey();
-  if (!isFocused && !isTab(route.name)) return null;
+  const isAwaited = useNavigationState((state) => route.name === "Place" && isOnTheWayBack(state, route.key));
+  if (!isFocused && !isTab(route.name) && !isAwaited) return null;
   return (
     <ShowingContext value={isFocused}>
       <AudibleContext value={isFocused}>

@@ -7,6 +7,7 @@ import { Pending } from "@/components/load-states";
 import { GoneScreen, Screen } from "@/components/screen";
 import { IconButton } from "@/components/ui/button";
 import type { Routes } from "@/constants/routes";
+import { useIsShowing } from "@/hooks/core/use-app";
 import { useTotals, useVisits } from "@/hooks/history/use-history";
 import { usePlace, usePlaceCommands } from "@/hooks/history/use-places";
 import { usePark } from "@/hooks/parking/use-park";
@@ -19,6 +20,8 @@ function Place({ place }: { place: ShownPlace }): ReactElement {
   const visits = useVisits(filter);
   const { againAtPlace } = usePark();
   const { togglePin } = usePlaceCommands(place);
+  // The list outlasts a look at a visit, while the form is closed on leaving, as on any screen.
+  const header = <PlaceDetails key={String(useIsShowing())} place={place} />;
   return (
     <Screen
       isFilled
@@ -33,7 +36,7 @@ function Place({ place }: { place: ShownPlace }): ReactElement {
         />
       }
     >
-      <VisitList {...visits} totals={useTotals(filter).data} header={<PlaceDetails place={place} />} />
+      <VisitList {...visits} totals={useTotals(filter).data} header={header} />
     </Screen>
   );
 }

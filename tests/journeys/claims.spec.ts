@@ -151,4 +151,22 @@ test.describe("the list at 390 by 844", () => {
     expect(await top()).toBe(4000);
     await expect(button(page, /^My car/)).toHaveAttribute("aria-pressed", "true");
   });
+
+  test("a place's own list keeps its position over a visit, and starts at the top next time", async ({ page }) => {
+    await openHistory(page, aYear());
+    await tap(page, "Places");
+    await shown(page, "place-row").first().click();
+    await field(page, "Name").fill("Office");
+    const list = shown(page, "visit-list");
+    const top = () => list.evaluate((each) => each.scrollTop);
+    await expect.poll(() => list.evaluate((each) => ((each.scrollTop = 1500), each.scrollTop))).toBe(1500);
+    await page.mouse.click(150, 400);
+    await expect(page.getByRole("heading", { name: "Office" })).toBeVisible();
+    await tap(page, "Edit", "Save", "Back");
+    await expect.poll(top).toBe(1500);
+
+    await tap(page, "Back");
+    await shown(page, "place-row").first().click();
+    await expect(field(page, "Name")).toBeInViewport();
+  });
 });
