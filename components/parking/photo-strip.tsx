@@ -15,7 +15,7 @@ import { t } from "@/lib/strings";
 export const THUMBNAIL =
   "min-h-18 min-w-18 items-center justify-center overflow-hidden rounded-chip border border-line bg-raised";
 
-function Picture({ photo, fit }: { photo: Photo; fit: "cover" | "contain" }): ReactElement | null {
+export function Picture({ photo, fit }: { photo: Photo; fit: "cover" | "contain" }): ReactElement | null {
   const uri = useFileUri(photo.fileUri);
   const [isBroken, setIsBroken] = useState(false);
   if (uri === null || isBroken) {

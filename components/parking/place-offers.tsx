@@ -32,7 +32,7 @@ interface PlaceOffer {
 }
 
 /** What the app remembers of this place. It only offers: the kerb beside a garage is not the garage. */
-export function PlaceOffers({ parking, place, habits, form: { values, choose } }: Props): ReactElement {
+export function PlaceOffers({ parking, place, habits, form: { values, choose } }: Props): ReactElement | null {
   const [{ decimalMark }, { defaultLeadMin }] = [useApp().regional, useSettings()];
   const { start } = useTimerCommands(parking.session.id);
   const { usualType } = place;
@@ -68,6 +68,7 @@ export function PlaceOffers({ parking, place, habits, form: { values, choose } }
       onPress: () => choose({ note: noted.note! }),
     });
   }
+  if (offers.length === 0 && !place.name && !place.note) return null;
   return (
     <View testID="place-offers" className="gap-1.5">
       <Text variant="secondary" tone="quiet" numberOfLines={2}>

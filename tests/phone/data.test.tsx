@@ -87,7 +87,7 @@ test("History is searched, edited with the system's picker, exported and reused"
         .props.onChange({ nativeEvent: { timestamp: chosen.getTime(), utcOffset: 0 } }),
     );
   await tap("Save");
-  expect(screen.getByText("2 d")).toBeVisible();
+  expect(screen.getByText("€3.50 for 2 d")).toBeVisible();
 
   await tap("Park here again");
   expect(screen.getByText(/This note is from/)).toBeVisible();
