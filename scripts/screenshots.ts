@@ -8,7 +8,7 @@ import { saveAsBackup } from "./sample/backup-file";
 import { sampleHistory } from "./sample/history";
 import { readSpots } from "./sample/spots";
 import { serveFolder } from "./static-server";
-import { tourScreens } from "./tour";
+import { setTextSize, tourScreens } from "./tour";
 
 const { values } = parseArgs({
   options: {
@@ -37,8 +37,8 @@ async function main(): Promise<void> {
       permissions: ["geolocation", "camera", "notifications"],
     });
     page.on("pageerror", console.error);
+    await setTextSize(page, values.text);
     await page.goto(app.url);
-    await page.addStyleTag({ content: `html { font-size: ${values.text} }` });
     await tourScreens(page, { url: `${tiles.url}/{z}/{x}/{y}.png`, credit: values.credit }, backup, async (name) => {
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `${values.out}/${name}-${colorScheme}.png` });

@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { saveAsBackup } from "@/scripts/sample/backup-file";
 import { sampleHistory } from "@/scripts/sample/history";
-import { tourScreens } from "@/scripts/tour";
+import { setTextSize, tourScreens } from "@/scripts/tour";
 
 import { expect, launch, park, test } from "../support/browser";
 import { startTileServer } from "../support/tile-server";
@@ -39,8 +39,8 @@ for (const [colorScheme, textSize] of LOOKS) {
       test.info().outputPath("history.zip"),
     );
     await page.emulateMedia({ colorScheme });
+    await setTextSize(page, textSize);
     await page.goto("/");
-    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
     await tourScreens(page, server.source, backup, async (screen) => {
       // A sheet gets its role a frame after it opens.
       await expect(page.locator("[aria-modal]:not([role])")).toHaveCount(0);
