@@ -11,7 +11,7 @@ export const ONE_RECORD = { gcTime: 0, placeholderData: undefined };
 export function useStored<T>(
   queryKey: unknown[],
   read: (db: Db) => Promise<T>,
-  options?: typeof ONE_RECORD,
+  options?: Partial<typeof ONE_RECORD>,
 ): UseQueryResult<T> {
   const { store } = useApp();
   return useQuery({

@@ -48,8 +48,9 @@ async function readPlace(db: Db, id: string): Promise<ShownPlace | null> {
   return place && (await withNearNames(db, [place]))[0]!;
 }
 
+/** A screen that waits under another keeps what it last showed, until it has read the place again. */
 export const usePlace = (id: string): UseQueryResult<ShownPlace | null> =>
-  useStored(["place", id], (db) => readPlace(db, id), ONE_RECORD);
+  useStored(["place", id], (db) => readPlace(db, id), { gcTime: ONE_RECORD.gcTime });
 
 /** Runs a change that can touch a whole history, and offers its Undo. Each shows its progress once it proves slow. */
 export async function changeMany(

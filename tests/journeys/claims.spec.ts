@@ -159,11 +159,13 @@ test.describe("the list at 390 by 844", () => {
     await field(page, "Name").fill("Office");
     const list = shown(page, "visit-list");
     const top = () => list.evaluate((each) => each.scrollTop);
-    await expect.poll(() => list.evaluate((each) => ((each.scrollTop = 1500), each.scrollTop))).toBe(1500);
-    await page.mouse.click(150, 400);
-    await expect(page.getByRole("heading", { name: "Office" })).toBeVisible();
+    const visit = list.getByTestId("history-row").nth(6);
+    await visit.click({ trial: true });
+    const before = await top();
+    await visit.click();
     await tap(page, "Edit", "Save", "Back");
-    await expect.poll(top).toBe(1500);
+    await expect(visit).toContainText("Office");
+    expect([before > 500, await top()]).toEqual([true, before]);
 
     await tap(page, "Back");
     await shown(page, "place-row").first().click();
