@@ -30,7 +30,7 @@ export const history = {
   "leaving.lastPrice": "Last price: {price}",
   "leaving.costSaved": "Cost saved: {price}.",
   "leaving.addReceipt": "Add receipt",
-  "leaving.receipt": "Receipt",
+  "leaving.receipt": "Receipt and photos",
   "leaving.question": "That parking lasted {stay}. Did you leave earlier?",
   "leaving.timer": "Timer's end",
   "leaving.usual": "Usual stay",
