@@ -20,7 +20,7 @@ import { TabBar } from "@/components/tab-bar";
 import { AudibleContext } from "@/components/ui/alert";
 import { isTab, ROUTE_NAMES, type Routes } from "@/constants/routes";
 import { dropWhatWasLeft } from "@/hooks/core/feedback";
-import { navigation, routes, useScreensKey } from "@/hooks/core/routes";
+import { holdNavigation, routes, useScreensKey } from "@/hooks/core/routes";
 import { AppContext, ShowingContext } from "@/hooks/core/use-app";
 import { useOpenings } from "@/hooks/parking/use-links";
 import { t } from "@/lib/strings";
@@ -92,7 +92,7 @@ export const Navigator = memo(function Navigator(): ReactElement {
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
-      ref={navigation}
+      ref={holdNavigation}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
       theme={THEME}

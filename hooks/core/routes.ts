@@ -1,6 +1,7 @@
 import {
   CommonActions,
   createNavigationContainerRef,
+  type NavigationContainerRef,
   type NavigationProp,
   type NavigationState,
 } from "@react-navigation/native";
@@ -10,6 +11,14 @@ import type { Routes, TabName } from "@/constants/routes";
 import { lightTap } from "@/lib/device/haptics";
 
 export const navigation = createNavigationContainerRef<Routes>();
+
+/** The navigator's ref. Android can mount a new root before it drops the old, which must not take this along. */
+export function holdNavigation(container: NavigationContainerRef<Routes> | null): () => void {
+  navigation.current = container;
+  return () => {
+    if (navigation.current === container) navigation.current = null;
+  };
+}
 
 function onlyHome(state: Readonly<NavigationState>): ReturnType<typeof CommonActions.reset> {
   return CommonActions.reset({ ...state, index: 0, history: [{ type: "route", key: state.routes[0]!.key }] });

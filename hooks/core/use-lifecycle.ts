@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { REMINDER_ACCESS } from "@/hooks/parking/use-timer";
+import type { Context } from "@/lib/actions/context";
 import { watchForEntrance } from "@/lib/actions/entrance";
 import { followConnection, tidyAtLaunch } from "@/lib/actions/housekeeping";
 import { followWalkBack } from "@/lib/actions/walk-back";
@@ -12,6 +13,9 @@ import { showError } from "./feedback";
 import { useApp } from "./use-app";
 import { useParkings } from "./use-overview";
 
+// A new root is no launch: a restore, an export or an Undo can still need what looks left over.
+const tidied = new WeakSet<Context>();
+
 /** The work that belongs to no screen. Each part fails on its own, so that a stuck file cannot cost a reminder. */
 export function useLifecycle(): void {
   const context = useApp();
@@ -20,9 +24,14 @@ export function useLifecycle(): void {
     let stopFollowing: (() => void) | undefined;
     const callOffChores = afterPaint(() => {
       void context.syncReminders();
-      tidyAtLaunch(context).catch(showError);
+      if (!tidied.has(context)) tidyAtLaunch(context).catch(showError);
+      tidied.add(context);
       stopFollowing = followConnection(context);
     });
+    // A root that Android mounts anew, as for an icon's shortcut, has missed the return to the front.
+    if (AppState.currentState === "active" && !context.locator.state.getState().isForeground) {
+      context.locator.setForeground(true);
+    }
     const subscription = AppState.addEventListener("change", (state) => {
       // iOS is "inactive" under its own prompts and Control Centre, with the app still in view.
       if (state === "inactive") return;
