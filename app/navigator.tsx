@@ -18,6 +18,7 @@ import { MessageBar } from "@/components/message-bar";
 import { SceneGestures } from "@/components/scene-gestures";
 import { TabBar } from "@/components/tab-bar";
 import { AudibleContext } from "@/components/ui/alert";
+import { closeSheets } from "@/components/ui/sheet";
 import { isTab, ROUTE_NAMES, type Routes } from "@/constants/routes";
 import { dropWhatWasLeft } from "@/hooks/core/feedback";
 import { holdNavigation, routes, useScreensKey } from "@/hooks/core/routes";
@@ -84,7 +85,7 @@ function Scene({ route }: { route: RouteProp<Routes> }): ReactElement | null {
 }
 
 function Openings(): null {
-  useOpenings();
+  useOpenings(closeSheets);
   return null;
 }
 

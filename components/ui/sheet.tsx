@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,9 +17,25 @@ interface FrameProps {
   isFull?: boolean;
 }
 
+// Long enough for iOS to have taken a modal down.
+const CLOSING_MS = 250;
+const openSheets = new Set<{ onClose(): void }>();
+
+/** For what comes from outside the app. iOS never shows a modal that opens over another, or while that one closes. */
+export async function closeSheets(): Promise<void> {
+  if (openSheets.size === 0) return;
+  for (const sheet of [...openSheets]) sheet.onClose();
+  await new Promise((resolve) => setTimeout(resolve, CLOSING_MS));
+}
+
 /** For a sheet whose body and footer change while it stays open. Give it a `SheetBody`. */
 export function SheetFrame({ title, onClose, children, isFull }: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const sheet = { onClose };
+    openSheets.add(sheet);
+    return () => void openSheets.delete(sheet);
+  }, [onClose]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-onfill/60">

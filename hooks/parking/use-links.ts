@@ -22,7 +22,7 @@ function parkingFor(named: Vehicle | null, { parkings, chosenVehicle }: Overview
 }
 
 /** Follows the links and reminders that open the app. Call it once the navigator is ready. */
-export function useOpenings(): void {
+export function useOpenings(closeSheets: () => Promise<void>): void {
   const { links, reminders } = useApp();
   const [run, park] = [useRun(), usePark()];
   const follow = useEffectEvent((path: string) => {
@@ -30,6 +30,7 @@ export function useOpenings(): void {
     void run(async (context) => {
       const link = readLink(path);
       if (!link) return;
+      await closeSheets();
       if (link.kind === "spot") return routes.open("SharedSpot", { path });
       const overview = await loadOverview(context);
       const named = link.vehicle === null ? null : vehicleNamed(link.vehicle, overview.vehicles);
@@ -39,7 +40,10 @@ export function useOpenings(): void {
     });
   });
   useEffect(() => links.onOpen((path) => follow(path)), [links]);
-  useEffect(() => reminders.onOpen((id) => routes.open("Guide", { id })), [reminders]);
+  useEffect(
+    () => reminders.onOpen((id) => void closeSheets().then(() => routes.open("Guide", { id }))),
+    [reminders, closeSheets],
+  );
 }
 
 export function useShareSpot(parking: ShownParking): () => void {

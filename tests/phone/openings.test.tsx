@@ -1,13 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
-import { AppState } from "react-native";
+import { AppState, Linking, Modal } from "react-native";
 import { create } from "react-test-renderer";
 
 import { Root } from "@/app/root";
 import { startInstance } from "@/hooks/core/instance";
 import { HELSINKI } from "@/scripts/sample/points";
 
-import { launch, press, setAppState, standAt, stored, tap, wait } from "./app";
+import { launch, launchAndPark, press, setAppState, standAt, stored, tap, wait } from "./app";
 import { modules, phone } from "./native";
 
 async function launchWithVehicle() {
@@ -53,5 +53,33 @@ describe("when Android mounts the root anew", () => {
     await tap("Add vehicle");
     await press("tab-settings");
     expect(screen.getByRole("button", { name: "Back up now" })).toBeVisible();
+  });
+});
+
+describe("with a sheet open on Home", () => {
+  const sheets = () => screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props["aria-label"]);
+
+  beforeEach(async () => {
+    await launchAndPark();
+    await press("tab-home");
+    await tap(/^Vehicle/);
+    expect(sheets()).toHaveLength(1);
+  });
+
+  test("a link's question waits until the sheet has gone, since iOS shows one at a time", async () => {
+    const url = (phone.link.last = "carfinder://park");
+    act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+    await wait();
+    expect(sheets()).toEqual([]);
+    await wait(300);
+    expect(sheets()).toEqual([expect.stringMatching(/already parked/)]);
+  });
+
+  test("a reminder's Guide is not left under the sheet", async () => {
+    const [[sessionId]] = stored("select id from sessions");
+    const response = { notification: { request: { content: { data: { sessionId } } } } };
+    act(() => modules.ExpoNotificationsEmitter.emit("onDidReceiveNotificationResponse", response));
+    await wait(300);
+    expect([sheets(), screen.getAllByTestId("guide-distance").length]).toEqual([[], 1]);
   });
 });
