@@ -13,11 +13,20 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
+let deviceLocale: string | undefined;
+
+/** On iOS, Hermes heeds only a calendar that the locale names. There the device's locale has no extensions. */
+function datesLocale(): string {
+  deviceLocale ??= new Intl.DateTimeFormat().resolvedOptions().locale;
+  return deviceLocale.includes("-u-") ? deviceLocale : `${deviceLocale}-u-ca-gregory`;
+}
+
 // Totals, filters and the system's pickers go by Gregorian months, so every date does, whatever the locale prefers.
 const dates = cached((style: DateStyle) => {
   const { uses24HourClock } = habits;
   const hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? "h23" : "h12";
-  return new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], calendar: "gregory", hourCycle, timeZone: "UTC" });
+  const options = { ...DATE_STYLES[style], calendar: "gregory", hourCycle, timeZone: "UTC" } as const;
+  return new Intl.DateTimeFormat(datesLocale(), options);
 });
 
 /** The device's locale with the Gregorian calendar, as iOS spells it. */

@@ -57,6 +57,16 @@ test.each([
   expect(gregorianLocale()).toMatch(new RegExp(`^${locale.slice(0, 2)}(-[A-Z]{2})?@calendar=gregorian$`));
 });
 
+test("months are Gregorian on an engine that drops the calendar option, as Hermes does on iOS", async () => {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Intl, "DateTimeFormat").mockImplementation(
+    (asked, options) => new DateTimeFormat(asked ?? "fa-IR", { ...options, calendar: undefined }),
+  );
+  vi.resetModules();
+  const { monthText } = await import("@/lib/format");
+  expect(monthText("2027-03")).toBe("مارس ۲۰۲۷");
+});
+
 describe("imperial distances", () => {
   test("are in yards where the device is British", () => {
     followHabits({ usesYards: true });
