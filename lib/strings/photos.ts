@@ -3,6 +3,7 @@ export const photos = {
   "photo.add": "Add photo",
   "photo.pick": "Choose photo",
   "photo.unreadable": "That file is not a picture that this device can read. Choose another, such as a JPEG or PNG.",
+  "photo.pickerLost": "The photo picker did not open. Swipe this app away from the recent apps, and open it again.",
   "photo.saving": "Saving the photo…",
   "photo.open": "Photo {number}",
   "photo.alt": "The parking spot or its receipt",

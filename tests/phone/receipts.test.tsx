@@ -81,6 +81,17 @@ test("a file that is no picture is refused, its copy goes, and the user's own fi
   expect(stored("select count(*) from photos")).toEqual([[0]]);
 });
 
+test("a picker that Android lost with its activity is not blamed on the file", async () => {
+  await openAddCost();
+  picker.launchImageLibraryAsync.mockRejectedValueOnce(
+    new Error(
+      "Caused by: java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher",
+    ),
+  );
+  await tap("Choose photo");
+  expect(screen.getByText(/picker did not open/)).toBeVisible();
+});
+
 test("a visit takes five photos at most", async () => {
   await openAddCost();
   for (let count = 0; count < 5; count += 1) {
