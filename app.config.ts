@@ -39,6 +39,9 @@ const MOTION_USAGE = "The motion sensors keep the arrow pointing at your car as 
 const PHOTOS_USAGE =
   "You can choose a photo of a receipt or a parking space. The app sees only the one that you choose.";
 
+// The stores take an update only with a higher number, and Expo's default is always 1. Version 1.2.3 is 10203.
+const BUILD_NUMBER = version.split(".").reduce((number, part) => number * 100 + parseInt(part, 10), 0);
+
 const { light, dark } = palettes;
 
 const config: ExpoConfig = {
@@ -51,11 +54,13 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",

@@ -72,6 +72,12 @@ test("iOS uses the scene life cycle, which Xcode 27 needs to launch the app", ()
   ).toHaveLength(1);
 });
 
+test("the build number rises with the version, so that the stores take an update", () => {
+  const [major, minor, patch] = config.version.split(".").map(Number);
+  const number = major * 10_000 + minor * 100 + patch;
+  expect([config.android.versionCode, ios.infoPlist.CFBundleVersion]).toEqual([number, String(number)]);
+});
+
 test("the Maps key comes from the build's environment, and the app is told whether there is one", () => {
   expect([mapsKey, config.extra.hasAndroidMapsKey]).toEqual([undefined, false]);
   const keyed = introspect({ ANDROID_MAPS_KEY: "test-key" });
