@@ -40,9 +40,11 @@ export interface Totals {
 
 const PAGE_SIZE = 30;
 
-// instr() has no wildcards, so % and _ are plain text.
-export const mentions = (word: string): SQL => sql`(instr(${sessions.search}, ${word})
-  or +${sessions.placeId} in (select id from places where search <> '' and instr(search, ${word})))`;
+/** instr() has no wildcards, so % and _ are plain text. Most words name no place, which spares each row a look-up. */
+export function mentions(word: string): SQL {
+  const named = sql`(select id from places where search <> '' and instr(search, ${word}))`;
+  return sql`(instr(${sessions.search}, ${word}) or (exists ${named} and +${sessions.placeId} in ${named}))`;
+}
 
 function passes(filter: VisitFilter): SQL | undefined {
   const { search = "", vehicleId, placeId, type, dates, onlyWork, onlyWithoutCost } = filter;
