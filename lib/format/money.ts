@@ -3,6 +3,7 @@ import type { Price, Total } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
 import { cached } from "./cached";
+import { isolated } from "./direction";
 
 /** The currency's own decimals, unless they would hide a part of the amount. */
 const shownDecimals = (cents: number, currency: string): number => decimalsOf(currency) || (cents % 100 ? 2 : 0);
@@ -15,7 +16,7 @@ const prices = cached((digits: number) =>
 );
 
 const moneyText = ({ cents, currency }: Price): string =>
-  prices(shownDecimals(cents, currency))(currency).format(cents / 100);
+  isolated(prices(shownDecimals(cents, currency))(currency).format(cents / 100));
 export const priceText = (price: Price): string => (price.cents === 0 ? t("cost.free") : moneyText(price));
 
 export const spendText = ({ spend }: Total): string =>

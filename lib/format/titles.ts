@@ -3,13 +3,15 @@ import type { KnownPlace, ParkingType, Session } from "@/lib/rules/records";
 import { destinationOf, hasPosition, type Spot } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
+import { isolated } from "./direction";
 import { dayText } from "./time";
 
 export const coordinatesText = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 export const positionText = (spot: Pick<Spot, "lat" | "lng">): string =>
   hasPosition(spot) ? coordinatesText(spot) : t("parking.noPosition");
 export const whereText = (spot: Pick<Session, "lat" | "lng" | "address">): string => spot.address ?? positionText(spot);
-export const dotted = (...parts: (string | null | false | undefined)[]): string => parts.filter(Boolean).join(" · ");
+export const dotted = (...parts: (string | null | false | undefined)[]): string =>
+  parts.flatMap((part) => (part ? isolated(part) : [])).join(" · ");
 
 /** "Garage near Eliel", or "Street, Sat 2 Jan". */
 function describe(type: ParkingType | null, near: string | null | undefined, day: string | null): string {

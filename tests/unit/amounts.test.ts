@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { amountText, priceText } from "@/lib/format";
+import { dotted, amountText, priceText } from "@/lib/format";
 import { decimalsOf } from "@/lib/rules/currencies";
 import { readDuration } from "@/lib/rules/duration";
 import { readCost, readName, readNote, readVehicleName } from "@/lib/rules/forms";
@@ -167,4 +167,8 @@ describe("pasted text", () => {
     expect(readName("Kamppi\r\nP2\t")).toBe("Kamppi P2");
     expect(() => readVehicleName("\0\u200b")).toThrow("Enter a name.");
   });
+});
+
+test("right-to-left text is kept apart from the numbers beside it, and other text is left as it is", () => {
+  expect(dotted("پارکینگ", "8 h", "Eliel")).toBe("\u2068پارکینگ\u2069 · 8 h · Eliel");
 });
