@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
 import { CostFields } from "@/components/parking/cost-fields";
 import { PhotoField } from "@/components/parking/photo-field";
@@ -25,6 +25,7 @@ interface Props extends SessionDetails {
 function AddCost({ session, place, nearName, photos, endedAt, isForReceipt }: Props): ReactElement {
   const { id, startedAt } = session;
   const [form, lastPaid] = [useDetailsForm(session), useHindsight(id)?.lastPaid];
+  const [hadCost] = useState(session.costCents !== null);
   const { take, finish } = usePriceCommands(id, photos.length > 0);
   const save = async (): Promise<unknown> => (await form.submit()) && finish();
   const [estimate, lastPrice] = [estimateOf(place, startedAt, endedAt), lastPaid && priceOf(lastPaid)];
@@ -38,7 +39,7 @@ function AddCost({ session, place, nearName, photos, endedAt, isForReceipt }: Pr
   );
   return (
     <Screen
-      title={t(isForReceipt ? "leaving.addReceipt" : "leaving.addCost")}
+      title={t(isForReceipt ? "leaving.addReceipt" : hadCost ? "estimate.update" : "leaving.addCost")}
       subtitle={dotted(stayText(startedAt, endedAt), parkingTitle(session, place, nearName))}
       footer={<Button icon="check" label={t("action.save")} onPress={save} />}
     >

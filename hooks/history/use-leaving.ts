@@ -7,13 +7,15 @@ import { discardOpenForms } from "@/hooks/core/use-form";
 import { ONE_RECORD, useStored } from "@/hooks/core/use-stored";
 import type { Context } from "@/lib/actions/context";
 import { endParking } from "@/lib/actions/leaving";
-import { retimeVisit, setCost } from "@/lib/actions/stays";
+import { leaveEarlier, setCost } from "@/lib/actions/stays";
 import type { Undoable } from "@/lib/actions/undoable";
 import { hindsightOf, type Hindsight } from "@/lib/db/hindsight";
+import { findPlace } from "@/lib/db/places";
 import { findSession } from "@/lib/db/sessions";
-import { stayText } from "@/lib/format";
+import { priceText, stayText } from "@/lib/format";
 import { paidText } from "@/lib/format/stays";
 import { priceOf, type Price } from "@/lib/rules/money";
+import { costSoFar } from "@/lib/rules/rates";
 import { t } from "@/lib/strings";
 
 interface Ending {
@@ -26,19 +28,27 @@ const useDoubt = create<{ ending: Ending | null }>(() => ({ ending: null }));
 
 const visitOf = ({ store }: Context, id: string) => store.read((db) => findSession(db, id));
 
-function addCostOffer(id: string, isForReceipt: boolean): Offer {
+function costOffer(id: string, label: "leaving.addCost" | "estimate.update" | "leaving.addReceipt"): Offer {
   return {
-    label: t(isForReceipt ? "leaving.addReceipt" : "leaving.addCost"),
+    label: t(label),
     run() {
       // The offer goes once it is taken, and Undo keeps its time.
       useFeedback.setState(({ undo }) => ({ undo: undo && { ...undo, offers: [] } }));
-      routes.open("AddCost", { id, isForReceipt });
+      routes.open("AddCost", { id, isForReceipt: label === "leaving.addReceipt" });
     },
   };
 }
 
-const costOffers = async (context: Context, id: string): Promise<Offer[]> =>
-  (await visitOf(context, id))?.costCents === null ? [addCostOffer(id, false)] : [];
+/** A cost is asked for when there is none, or when the stay has outgrown one that was stored along the way. */
+function costOffers({ store }: Context, id: string): Promise<Offer[]> {
+  return store.read(async (db) => {
+    const visit = await findSession(db, id);
+    if (!visit || visit.endedAt === null) return [];
+    if (visit.costCents === null) return [costOffer(id, "leaving.addCost")];
+    const place = visit.placeId ? await findPlace(db, visit.placeId) : null;
+    return costSoFar(visit, place, visit.endedAt) ? [costOffer(id, "estimate.update")] : [];
+  });
+}
 
 /** Says that a parking has become a visit, by End parking or by being replaced. */
 export async function announceEnded(context: Context, id: string, text: string, undoable: Undoable): Promise<void> {
@@ -79,8 +89,13 @@ export function useForgottenEnd(id: string, endedAt: number): ForgottenEnd | nul
     keep: () => useDoubt.setState({ ending: null }),
     leaveAt: (at) =>
       run(async (context) => {
-        const correction = await retimeVisit(context, id, startedAt, at);
-        const text = t("leaving.corrected", { stay: stayText(startedAt, at) });
+        const before = await visitOf(context, id);
+        const correction = await leaveEarlier(context, id, at);
+        const [price, stay] = [priceOf((await visitOf(context, id))!), stayText(startedAt, at)];
+        const text =
+          price && price.cents !== before?.costCents
+            ? t("leaving.repriced", { stay, price: priceText(price) })
+            : t("leaving.corrected", { stay });
         offerUndo(text, correction, await costOffers(context, id));
       }),
   };
@@ -106,7 +121,7 @@ export function usePriceCommands(id: string, hasPhoto: boolean): PriceCommands {
       run(async (context) => {
         discardOpenForms();
         const change = await setCost(context, id, { costCents: cents, costCurrency: currency });
-        offerUndo((await savedText(context))!, change, hasPhoto ? [] : [addCostOffer(id, true)]);
+        offerUndo((await savedText(context))!, change, hasPhoto ? [] : [costOffer(id, "leaving.addReceipt")]);
       }, routes.back),
     finish: () =>
       run(async (context) => {

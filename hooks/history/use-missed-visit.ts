@@ -1,14 +1,16 @@
 import { useState } from "react";
 
-import { clearProblem, offerUndo, showProblem } from "@/hooks/core/feedback";
+import { ask, clearProblem, offerUndo, showProblem, type Question } from "@/hooks/core/feedback";
 import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
 import { useCommand } from "@/hooks/core/use-command";
 import { useFields, type Fields } from "@/hooks/core/use-form";
 import { useChosenVehicle } from "@/hooks/core/use-overview";
 import { addMissedVisit } from "@/lib/actions/stays";
+import { sessionDuring } from "@/lib/db/sessions";
+import { dayAndClockText } from "@/lib/format/stays";
 import { checkStay, readCost, readInstant } from "@/lib/rules/forms";
-import type { KnownPlace, ParkingType } from "@/lib/rules/records";
+import type { KnownPlace, ParkingType, Session } from "@/lib/rules/records";
 import { check, refuse } from "@/lib/rules/refusal";
 import { HOUR_MS, wallTime, type WallTime } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
@@ -31,6 +33,15 @@ interface MissedVisitForm extends Fields<Values> {
   save(): void;
 }
 
+function overlapQuestion({ startedAt, endedAt, timeZone }: Session): Question {
+  const from = dayAndClockText(startedAt, timeZone);
+  const body =
+    endedAt === null
+      ? t("missed.stillParked", { from })
+      : t("missed.overlap", { from, to: dayAndClockText(endedAt, timeZone) });
+  return { title: t("missed.overlapTitle"), body, confirm: t("missed.addAnyway") };
+}
+
 export function useMissedVisitForm(place: KnownPlace): MissedVisitForm {
   const [{ clock, regional }, run] = [useApp(), useCommand()];
   const [timeZone, usualMs] = [place.lastVisitZone ?? clock.timeZone(), place.usualStayMs || HOUR_MS];
@@ -51,6 +62,8 @@ export function useMissedVisitForm(place: KnownPlace): MissedVisitForm {
     const missed = { ...stay.value, ...cost.value, type, isWork, timeZone };
     void run(async (context) => {
       const vehicleId = values.vehicleId ?? refuse("error.noVehicle");
+      const other = await context.store.read((db) => sessionDuring(db, vehicleId, missed.startedAt, missed.endedAt));
+      if (other && !(await ask(overlapQuestion(other)))) return false;
       offerUndo(t("missed.added"), await addMissedVisit(context, place.id, { ...missed, vehicleId }));
     }, routes.back);
   }

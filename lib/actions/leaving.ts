@@ -2,7 +2,7 @@
 import { and, eq } from "drizzle-orm";
 
 import { insertPlace, placeOfSession, refreshPlaces } from "@/lib/db/places";
-import { places, timers } from "@/lib/db/schema";
+import { timers } from "@/lib/db/schema";
 import { canReopen, canResume, requireActiveSession, requireSession, updateSession } from "@/lib/db/sessions";
 import { writeSettings } from "@/lib/db/settings";
 import type { Db } from "@/lib/db/store";
@@ -12,6 +12,7 @@ import { anchorOf } from "@/lib/rules/spots";
 
 import type { Context } from "./context";
 import { undoable, type Undoable } from "./undoable";
+import { rememberWork } from "./work";
 
 async function markEnded(db: Db, session: Session, endedAt: number): Promise<void> {
   // The clock may have been set back since the car was parked.
@@ -22,16 +23,11 @@ async function markEnded(db: Db, session: Session, endedAt: number): Promise<voi
   await refreshPlaces(db, [session.placeId]);
 }
 
-/** The next parking at the place starts with the mark that was last given there. */
-export async function rememberWork(db: Db, placeId: string | null | undefined, isWork: boolean): Promise<void> {
-  if (placeId) await db.update(places).set({ isWork }).where(eq(places.id, placeId));
-}
-
 /** Makes a parking a visit, at the place where it stood. */
 export async function closeSession({ clock, newId }: Context, db: Db, session: Session): Promise<void> {
   const [now, anchor] = [clock.now(), anchorOf(session)];
   const placeId = (await placeOfSession(db, session))?.id ?? (anchor && (await insertPlace(db, newId(), anchor, now)));
-  if (session.isWork) await rememberWork(db, placeId, true);
+  if (session.isWork) await rememberWork(db, placeId, session);
   await markEnded(db, { ...session, placeId }, now);
 }
 

@@ -11,9 +11,10 @@ import { refuse } from "@/lib/rules/refusal";
 import { destinationOf, type Spot } from "@/lib/rules/spots";
 
 import type { Context } from "./context";
-import { closeSession, rememberWork, reopenSession } from "./leaving";
+import { closeSession, reopenSession } from "./leaving";
 import { deletePhotoFiles, removeSessions } from "./removal";
 import { undoable, type Undoable } from "./undoable";
+import { rememberWork } from "./work";
 
 /** What a new parking can start with, besides its position. */
 export type Carried = Partial<
@@ -87,7 +88,7 @@ export async function saveDetails({ store }: Context, id: string, details: Detai
     await updateSession(db, withDetails(session, details));
     if (details.isWork !== undefined && details.isWork !== session.isWork) {
       const placeId = session.status === "ended" ? session.placeId : (await placeOfSession(db, session))?.id;
-      await rememberWork(db, placeId, details.isWork);
+      await rememberWork(db, placeId, { ...session, isWork: details.isWork });
     }
     if (session.status === "ended") await refreshPlaces(db, [session.placeId]);
   });

@@ -15,11 +15,14 @@ import { destinationOf } from "@/lib/rules/spots";
 import type { Context } from "./context";
 import { placesWithAnchors, removeSessions, undoableRemoval, type LongUndoable } from "./removal";
 import { undoable, type Undoable } from "./undoable";
+import { markParkedAt } from "./work";
 
 type PlaceDetails = Partial<Pick<Place, "name" | "note" | "pinned" | "isWork" | "isPlacedByHand"> & Rate>;
 
 async function changePlace(db: Db, id: string, changes: PlaceDetails): Promise<void> {
-  const place = knownPlaceRecord.parse({ ...(await requirePlace(db, id)), ...changes });
+  const before = await requirePlace(db, id);
+  const place = knownPlaceRecord.parse({ ...before, ...changes });
+  if (place.isWork !== before.isWork) await markParkedAt(db, place.id, place.isWork);
   // No edit deletes a place. One that is left with nothing to keep it stays where it is, until it is forgotten.
   await updatePlace(db, place.visitCount === 0 && !isKept(place) ? { ...place, isPlacedByHand: true } : place);
 }

@@ -2,6 +2,7 @@
 import { recentVisitsAt, requirePlace } from "@/lib/db/places";
 import { requireSession } from "@/lib/db/sessions";
 import type { Db } from "@/lib/db/store";
+import { usualVisit } from "@/lib/rules/places";
 import type { Session } from "@/lib/rules/records";
 import { anchorOf, spotByHand, type Spot } from "@/lib/rules/spots";
 
@@ -17,10 +18,10 @@ function reusedFrom(visit: Session): Spot & Carried {
 export const spotOfVisit = async (db: Db, id: string): Promise<Spot & Carried> =>
   reusedFrom(await requireSession(db, id));
 
-/** Where the latest visit parked, or the place's anchor when that visit has no exact position. */
+/** As the latest usual visit parked, or at the place's anchor when that visit has no exact position. */
 export async function spotOfPlace(db: Db, id: string): Promise<Spot & Carried> {
   const place = await requirePlace(db, id);
-  const [latest] = await recentVisitsAt(db, place.id);
+  const latest = usualVisit(place, await recentVisitsAt(db, place.id));
   const position = latest && anchorOf(latest) ? null : spotByHand(place);
   return {
     ...(latest && reusedFrom(latest)),

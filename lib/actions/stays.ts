@@ -2,21 +2,22 @@
 import { eq } from "drizzle-orm";
 
 import { sessionRow } from "@/lib/db/derived";
-import { refreshPlaces, requirePlace } from "@/lib/db/places";
+import { findPlace, refreshPlaces, requirePlace } from "@/lib/db/places";
 import { sessions } from "@/lib/db/schema";
 import { requireSession, updateSession } from "@/lib/db/sessions";
 import type { Db } from "@/lib/db/store";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
 import { checkStay } from "@/lib/rules/forms";
 import { checkStart } from "@/lib/rules/leaving";
-import { sessionRecord, type Session } from "@/lib/rules/records";
+import { estimateOf, isEstimate } from "@/lib/rules/rates";
+import { sessionRecord, type Place, type Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
 import { spotByHand } from "@/lib/rules/spots";
 
 import type { Context } from "./context";
-import { rememberWork } from "./leaving";
 import { deletePhotoFiles, removeSessions, type Removed } from "./removal";
 import { undoable, type Undoable } from "./undoable";
+import { markPlace } from "./work";
 
 export type Cost = Pick<Session, "costCents" | "costCurrency">;
 
@@ -26,10 +27,14 @@ async function put(db: Db, session: Session): Promise<void> {
 }
 
 /** Changes some fields of a parking or a visit. They can be put back for as long as nothing else has changed them. */
-async function correct(context: Context, id: string, changesTo: (now: Session) => Partial<Session>): Promise<Undoable> {
+async function correct(
+  context: Context,
+  id: string,
+  changesTo: (now: Session, place: Place | null) => Partial<Session>,
+): Promise<Undoable> {
   const [before, changes] = await context.store.write(async (db) => {
     const session = await requireSession(db, id);
-    const asked = changesTo(session);
+    const asked = changesTo(session, session.placeId ? await findPlace(db, session.placeId) : null);
     await put(db, { ...session, ...asked });
     return [session, asked] as const;
   });
@@ -48,6 +53,13 @@ export const retimeVisit = (context: Context, id: string, startedAt: number, end
     checkStay(startedAt, endedAt, Math.max(context.clock.now(), visit.endedAt ?? refuse("error.stillParked"))),
   );
 
+/** Moves a forgotten end back. A cost that was only the estimate for the forgotten stay goes back with it. */
+export const leaveEarlier = (context: Context, id: string, endedAt: number): Promise<Undoable> =>
+  correct(context, id, (visit, place) => ({
+    ...checkStay(visit.startedAt, endedAt, visit.endedAt ?? refuse("error.stillParked")),
+    ...(isEstimate(visit, place) && { costCents: estimateOf(place, visit.startedAt, endedAt)!.cents }),
+  }));
+
 export const correctStart = (context: Context, id: string, startedAt: number): Promise<Undoable> =>
   correct(context, id, ({ endedAt }) => {
     if (endedAt !== null) refuse("error.parkingEnded");
@@ -65,7 +77,7 @@ export interface MissedVisit extends Cost, Pick<Session, "vehicleId" | "isWork" 
 
 export async function addMissedVisit(context: Context, placeId: string, missed: MissedVisit): Promise<Undoable> {
   const id = context.newId();
-  await context.store.write(async (db) => {
+  const markedId = await context.store.write(async (db) => {
     if (!inUse(await allVehicles(db)).some((vehicle) => vehicle.id === missed.vehicleId)) refuse("error.vehicleGone");
     const place = await requirePlace(db, placeId);
     const visit = sessionRecord.parse({
@@ -74,15 +86,20 @@ export async function addMissedVisit(context: Context, placeId: string, missed: 
       ...{ type: missed.type ?? "other", typeChosen: missed.type !== null, level: null, note: null, noteFrom: null },
     });
     await db.insert(sessions).values(sessionRow(visit));
-    if (visit.isWork) await rememberWork(db, place.id, true);
+    const marksPlace = visit.isWork && !place.isWork;
+    if (marksPlace) await markPlace(db, place.id, true);
     await refreshPlaces(db, [place.id]);
+    return marksPlace ? place.id : null;
   });
   let dropped: Removed["photos"] = [];
   return undoable(context, {
     async check(db) {
       if ((await requireSession(db, id)).endedAt === null) refuse("error.stillParked");
     },
-    revert: async (db) => (dropped = (await removeSessions(db, eq(sessions.id, id))).photos),
+    async revert(db) {
+      dropped = (await removeSessions(db, eq(sessions.id, id))).photos;
+      if (markedId) await markPlace(db, markedId, false);
+    },
     after: () => deletePhotoFiles(context, dropped),
   });
 }

@@ -14,9 +14,9 @@ import { visitsCsv } from "@/lib/rules/visits-csv";
 import { wallTime } from "@/lib/rules/zoned-time";
 
 import type { Context } from "./context";
-import { rememberWork } from "./leaving";
 import { placesWithAnchors, putPlacesBack, removeSessions, undoableRemoval } from "./removal";
 import { undoable, type Undoable } from "./undoable";
+import { markPlace } from "./work";
 
 const EXPORT_PAGE_SIZE = 1000;
 
@@ -27,7 +27,7 @@ async function filedUnder({ newId, clock }: Context, db: Db, visit: Session, to:
   if (to === "none") return { ...visit, placeId: null };
   if (to === "new") {
     const placeId = await insertPlace(db, newId(), spot ?? refuse("error.noPosition"), clock.now());
-    await rememberWork(db, placeId, visit.isWork);
+    await markPlace(db, placeId, visit.isWork);
     return { ...visit, placeId };
   }
   const place = await requirePlace(db, to.id);

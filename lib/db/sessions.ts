@@ -1,7 +1,8 @@
-import { and, desc, eq, gt, isNotNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, gte, isNotNull, lte, or, sql, type SQL } from "drizzle-orm";
 
 import type { Photo, Session, Timer, Vehicle } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
+import { MINUTE_MS } from "@/lib/rules/zoned-time";
 
 import { sessionRow } from "./derived";
 import { photos, sessions, timers } from "./schema";
@@ -105,6 +106,17 @@ export async function latestVisit(db: Db): Promise<Session | null> {
     .from(sessions)
     .where(and(isEnded, isNotNull(sessions.lat)))
     .orderBy(...newestFirst)
+    .limit(1);
+  return (await validated(db, "sessions", rows))[0] ?? null;
+}
+
+/** A parking of the vehicle that shares at least a minute with that time. */
+export async function sessionDuring(db: Db, vehicleId: string, from: number, to: number): Promise<Session | null> {
+  const overlaps = and(lte(sessions.startedAt, to - MINUTE_MS), or(isActive, gte(sessions.endedAt, from + MINUTE_MS)));
+  const rows = await db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.vehicleId, vehicleId), overlaps))
     .limit(1);
   return (await validated(db, "sessions", rows))[0] ?? null;
 }

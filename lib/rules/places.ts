@@ -20,6 +20,8 @@ export const RECENT_VISITS = 20;
 const HABIT_HALF_LIFE_MS = 14 * DAY_MS;
 const SAME_DISTRICT_M = 2000;
 const FAR_FROM_REUSED_M = 200;
+const SAME_SPOT_M = PLACE_RADIUS_M / 2;
+const VISITS_FOR_WORK = 5;
 
 const stayOf = (visit: Session): number => stayMs(visit.startedAt, visit.endedAt!);
 /** The lower median, so that the usual price is one that was really paid. */
@@ -67,6 +69,20 @@ export function placeFiguresOf(newestFirst: Session[], visitCount: number, other
     habit: habitOf(recent),
     otherNames: [...new Set(otherNames)].sort().join("\n") || null,
   };
+}
+
+export function isMostlyWork(newestFirst: Session[]): boolean {
+  const latest = newestFirst.slice(0, VISITS_FOR_WORK);
+  return 2 * latest.filter(({ isWork }) => isWork).length >= latest.length;
+}
+
+/** The latest visit that stood where most do, and not once at the kerb next door. The anchor counts as one of them. */
+export function usualVisit(anchor: Point, newestFirst: Session[]): Session | undefined {
+  const spots = newestFirst.map(anchorOf);
+  const points = [anchor, ...spots.filter((spot) => spot !== null)];
+  const company = spots.map((spot) => spot && points.filter((other) => distanceM(other, spot) <= SAME_SPOT_M).length);
+  const most = Math.max(...company.map(Number));
+  return newestFirst[company.findIndex((count) => count === null || 2 * count > most)];
 }
 
 export const isFarFromReused = (fix: Fix, spot: Point): boolean =>

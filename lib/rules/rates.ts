@@ -21,6 +21,12 @@ export function estimateOf(rate: Rate | null, startedAt: number, until: number):
   return cents <= MAX_CENTS ? { cents, currency: rate.rateCurrency! } : null;
 }
 
+/** Whether a visit's cost is just what the rate makes of its stay. */
+export function isEstimate({ startedAt, endedAt, costCents, costCurrency }: Session, rate: Rate | null): boolean {
+  const estimate = endedAt === null ? null : estimateOf(rate, startedAt, endedAt);
+  return estimate?.cents === costCents && estimate.currency === costCurrency;
+}
+
 /** The estimate for a parking, unless it is free or the user has stored a cost that covers it. */
 export function costSoFar(session: Session, rate: Rate | null, now: number): Price | null {
   const estimate = estimateOf(rate, session.startedAt, now);

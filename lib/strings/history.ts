@@ -36,6 +36,7 @@ export const history = {
   "leaving.usual": "Usual stay",
   "leaving.keep": "Keep the time",
   "leaving.corrected": "The stay is now {stay}.",
+  "leaving.repriced": "The stay is now {stay}, and its estimate {price}.",
 
   "start.title": "Parked since",
   "start.save": "Change start",
@@ -43,6 +44,10 @@ export const history = {
   "start.corrected": "Start time changed.",
 
   "missed.title": "Add a missed visit",
+  "missed.overlapTitle": "The vehicle was already parked then",
+  "missed.overlap": "History has a visit from {from} to {to}.",
+  "missed.stillParked": "Its parking has been running since {from}.",
+  "missed.addAnyway": "Add anyway",
   "missed.added": "Visit added.",
 
   "dates.title": "Dates",

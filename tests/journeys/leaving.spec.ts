@@ -16,7 +16,7 @@ async function parkAtEliel(page, rate = {}) {
   Object.assign(history.places[0], HELSINKI, BLANK_PLACE, { name: "Eliel" }, rate);
   Object.assign(history.sessions[0], HELSINKI, {
     ...{ startedAt: NOW - DAY_MS, endedAt: NOW - 16 * HOUR_MS, timeZone: "Europe/Helsinki" },
-    ...{ costCents: 1200, costCurrency: "EUR", isWork: false },
+    ...{ costCents: 1200, costCurrency: "EUR", isWork: false, vehicleId: history.vehicles[0].id },
   });
   await page.clock.setFixedTime(NOW);
   await launchWith(page, history);
@@ -84,6 +84,34 @@ test("a forgotten end is corrected in one tap, also after Undo has gone, and the
   await tap(page, /^Usual stay/, "Add cost", /^Last price/);
   await expect(text(page, /^Cost saved/)).toBeVisible();
   await expectLatestVisit(page, "€12.00 · 8 h");
+});
+
+test("an estimate that was stored early is offered again at the end, and follows a corrected end", async ({ page }) => {
+  await parkAtEliel(page, { hourlyCents: 280, dailyMaxCents: 1800, rateCurrency: "EUR" });
+  await tap(page, "Save as cost");
+  await expect(text(page, "€2.80 saved as the cost.")).toBeVisible();
+  await passHours(page, 72);
+  await tap(page, "End parking");
+  await page.getByTestId("message").getByRole("button", { name: "Update cost" }).click();
+  await tap(page, "Estimate: €54.00 for 3 d", /^Usual stay/);
+  await expect(text(page, "The stay is now 8 h, and its estimate €18.00.")).toBeVisible();
+  await expectLatestVisit(page, "€18.00 · 8 h");
+});
+
+test("a missed visit that overlaps one in History is asked about first", async ({ page }) => {
+  await parkAtEliel(page);
+  await openTab(page, "history");
+  await tap(page, "Places");
+  await shown(page, "place-row").click();
+  await tap(page, "Add a missed visit");
+  await page.getByLabel("Parked, date").fill("2027-01-05");
+  await page.getByLabel("Parked, time").fill("09:30");
+  await tap(page, "Save");
+  await expect(page.getByRole("dialog")).toContainText(/already parked then.*5 Jan, 10:00 to .*5 Jan, 18:00/);
+  await tap(page, "Cancel");
+  await expect(page.getByLabel("Parked, time")).toHaveValue("09:30");
+  await tap(page, "Save", "Add anyway");
+  await expect(page.getByTestId("place-visits")).toContainText("2");
 });
 
 test("a replacement offers the timer's end beside the new parking, and Edit offers it later", async ({ page }) => {

@@ -29,7 +29,7 @@ describe("a place remembers Work", () => {
     expect(await visit(shifted(HELSINKI, 900))).toMatchObject({ isWork: false });
   });
 
-  test("from a visit that is marked later, and forgets it when one is unmarked", async () => {
+  test("from a visit that is marked later, and forgets it once most are private", async () => {
     const { context, visit, session } = await makeWorld();
     const [first, second] = [await visit(), await visit()];
     await saveDetails(context, second.id, { isWork: true });
@@ -38,7 +38,26 @@ describe("a place remembers Work", () => {
     await saveDetails(context, first.id, { isWork: false, note: "Other edits say nothing" });
     expect(await visit()).toMatchObject({ isWork: true });
     await saveDetails(context, third.id, { isWork: false });
+    await visit(HELSINKI, { isWork: false });
     expect(await visit()).toMatchObject({ isWork: false });
+  });
+
+  test("over one private evening at the kerb next door, or an old visit that is unmarked", async () => {
+    const { context, visit } = await makeWorld();
+    const monday = await visit(HELSINKI, { isWork: true });
+    await visit(shifted(HELSINKI, 39), { isWork: false });
+    for (let day = 0; day < 3; day += 1) expect(await visit()).toMatchObject({ isWork: true });
+    await saveDetails(context, monday.id, { isWork: false });
+    expect(await visit()).toMatchObject({ isWork: true });
+  });
+
+  test("for the vehicle that stands there when its switch is turned, and for no other", async () => {
+    const { context, visit, park, session, newVehicle } = await makeWorld();
+    const earlier = await visit();
+    const [here, elsewhere] = [await park(), await park(shifted(HELSINKI, 900), await newVehicle("Van"))];
+    await editPlace(context, earlier.placeId, { isWork: true });
+    const marks = await Promise.all([earlier, here, elsewhere].map(async ({ id }) => (await session(id)).isWork));
+    expect(marks).toEqual([false, true, false]);
   });
 
   test("from a vehicle that is still parked there", async () => {

@@ -3,18 +3,20 @@ import { describe, expect, test } from "vitest";
 
 import { endParking, resumeParking } from "@/lib/actions/leaving";
 import { saveDetails } from "@/lib/actions/parking";
-import { addMissedVisit, correctStart, retimeVisit, setCost } from "@/lib/actions/stays";
+import { editPlace } from "@/lib/actions/places";
+import { addMissedVisit, correctStart, leaveEarlier, retimeVisit, setCost } from "@/lib/actions/stays";
 import { moveVisit } from "@/lib/actions/visits";
 import { hindsightOf } from "@/lib/db/hindsight";
 import { visitPage } from "@/lib/db/history";
 import { findPlace } from "@/lib/db/places";
 import { timers } from "@/lib/db/schema";
+import { sessionDuring } from "@/lib/db/sessions";
 import { likelyEnds } from "@/lib/rules/leaving";
 import { NO_SPOT } from "@/lib/rules/spots";
 import { DAY_MS, HOUR_MS } from "@/lib/rules/zoned-time";
 import { HELSINKI, shifted } from "@/scripts/sample/points";
 
-import { euros, makeWorld, MINUTE } from "../support/world";
+import { euros, makeWorld, MINUTE, reusePlace } from "../support/world";
 
 const inMs = (hours) => (hours === null ? null : hours * HOUR_MS);
 
@@ -127,7 +129,41 @@ test("a missed visit joins its place, leaves the parked vehicle alone, and can b
   ]);
   expect(await session(parked.id)).toMatchObject({ status: "active" });
   await added.undo();
-  expect(await read((db) => findPlace(db, placeId))).toMatchObject({ visitCount: 1, lastCents: null });
+  expect(await read((db) => findPlace(db, placeId))).toMatchObject({ visitCount: 1, lastCents: null, isWork: false });
+});
+
+test("a stay overlaps the vehicle's own by a shared minute, and not by touching it", async () => {
+  const { visit, park, read, car, newVehicle, time } = await makeWorld();
+  const { id, startedAt, endedAt } = await visit();
+  const during = async (from, to, vehicle = car) => (await read((db) => sessionDuring(db, vehicle.id, from, to)))?.id;
+  expect(await during(startedAt - HOUR_MS, startedAt + MINUTE)).toBe(id);
+  expect(await during(startedAt - HOUR_MS, startedAt)).toBeUndefined();
+  expect(await during(endedAt, endedAt + HOUR_MS)).toBeUndefined();
+  expect(await during(startedAt, endedAt, await newVehicle("Van"))).toBeUndefined();
+  const parked = await park();
+  expect(await during(time.now + HOUR_MS, time.now + 2 * HOUR_MS)).toBe(parked.id);
+});
+
+test.each([
+  ["the weekend's estimate goes back with it", 5400, 1800],
+  ["a price that was typed stays", 5000, 5000],
+])("when a forgotten end is corrected, %s", async (_, stored, expected) => {
+  const { context, visit, session } = await makeWorld();
+  const weekend = await visit(HELSINKI, { minutes: 71 * 60, ...euros(stored) });
+  await editPlace(context, weekend.placeId, { hourlyCents: 280, dailyMaxCents: 1800, rateCurrency: "EUR" });
+  const correction = await leaveEarlier(context, weekend.id, weekend.startedAt + 8.5 * HOUR_MS);
+  expect((await session(weekend.id)).costCents).toBe(expected);
+  await correction.undo();
+  expect(await session(weekend.id)).toEqual(weekend);
+});
+
+test.each([1, 2, 6])("after %i garage visits and one at the kerb, the place parks in the garage", async (count) => {
+  const { context, visit, requestFor } = await makeWorld();
+  let last;
+  for (let day = 0; day < count; day += 1) last = await visit(shifted(HELSINKI, day), { type: "garage" });
+  await visit(shifted(HELSINKI, -39), { type: "street", note: "Pizza" });
+  const { session } = await reusePlace(context, await requestFor(), last.placeId);
+  expect(session).toMatchObject({ lat: last.lat, type: "garage", note: null });
 });
 
 describe("moving a visit", () => {
