@@ -24,10 +24,10 @@ function wordingOf({ vehicle: { name }, replaced }: ParkQuestion, way: Way, now:
       confirm: t("park.confirmPinLabel"),
     };
   }
-  const { session, timer } = replaced;
+  const { session, timer, placeName } = replaced;
   const ending =
-    session.address || session.source
-      ? t("park.replaceBody", { where: whereText(session) })
+    placeName || session.address || session.source
+      ? t("park.replaceBody", { where: placeName ?? whereText(session) })
       : t("park.replaceBodyNowhere");
   const timerLost =
     timer && timer.expiresAt > now ? ` ${t("park.replaceTimer", { time: clockText(timer.expiresAt, zone) })}` : "";

@@ -1,3 +1,4 @@
+import { placeOfSession } from "@/lib/db/places";
 import { activeParkings, type Parking } from "@/lib/db/sessions";
 import { readSettings } from "@/lib/db/settings";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
@@ -19,7 +20,7 @@ export type Way =
 export interface ParkQuestion {
   vehicle: Vehicle;
   /** The parking that would end. With none, the question is only about the spot. */
-  replaced: Parking | null;
+  replaced: (Parking & { placeName: string | null }) | null;
 }
 
 interface ParkOptions {
@@ -37,7 +38,9 @@ function subjectOf({ store }: Context, vehicleId: string | undefined): Promise<P
     const byId = (wanted: string | undefined): Vehicle | undefined => inUse(all).find(({ id }) => id === wanted);
     const vehicle =
       byId(vehicleId) ?? byId((await readSettings(db)).chosenVehicleId) ?? inUse(all)[0] ?? refuse("error.noVehicle");
-    return { vehicle, replaced: (await activeParkings(db, all)).find((each) => each.vehicle === vehicle) ?? null };
+    const parking = (await activeParkings(db, all)).find((each) => each.vehicle === vehicle);
+    if (!parking) return { vehicle, replaced: null };
+    return { vehicle, replaced: { ...parking, placeName: (await placeOfSession(db, parking.session))?.name ?? null } };
   });
 }
 
