@@ -13,17 +13,19 @@ import type { Routes } from "@/constants/routes";
 import { routes } from "@/hooks/core/routes";
 import { useParking } from "@/hooks/core/use-overview";
 import { useCrosshair } from "@/hooks/parking/use-crosshair";
+import { useSharedSpot } from "@/hooks/parking/use-links";
 import { usePark } from "@/hooks/parking/use-park";
 import { useSessionCommands } from "@/hooks/parking/use-session";
 import { useSpotText } from "@/hooks/parking/use-spot-text";
 import { coordinatesText } from "@/lib/format";
-import { spotAtCrosshair } from "@/lib/rules/crosshair";
+import { isSamePoint, spotAtCrosshair } from "@/lib/rules/crosshair";
 import { pointOf } from "@/lib/rules/geometry";
 import { pointAt, ZOOM } from "@/lib/rules/map-view";
 import { destinationOf } from "@/lib/rules/spots";
 import { t } from "@/lib/strings";
 
 const STEP_PT = 12;
+const USEFUL_ACCURACY_M = 1000;
 const NUDGES = [
   { way: "west", x: -STEP_PT, y: 0 },
   { way: "north", x: 0, y: -STEP_PT },
@@ -36,13 +38,20 @@ export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
   const [parking, park, { movePinTo }] = [useParking(id), usePark(), useSessionCommands(id ?? "")];
   const pin = parking && destinationOf(parking.session);
   const { aim, openingZoom, follow } = useCrosshair(pin);
-  const [typed, landmarks] = [useSpotText(map, aim), useLandmarks(aim)];
+  const typed = useSpotText(map, aim, id ? undefined : (path) => routes.open("SharedSpot", { path }));
+  const [landmarks, { parkAt, movePinAt }] = [useLandmarks(aim), useSharedSpot(id ?? undefined)];
   const spot = aim && !typed.isUnread ? spotAtCrosshair(aim.view, aim.opening, typed.point) : null;
   const accuracyM = spot && spot !== "unchanged" ? spot.accuracyM : null;
+  const isTyped = aim !== null && isSamePoint(aim.view, typed.point);
+  const cause = isTyped ? "roughText" : accuracyM === aim?.opening.errorM ? "roughPosition" : "wide";
+  // A level and a photo find a car better than a pin that is only good to a district.
+  const isUseful = Boolean(id) || (spot !== null && (accuracyM ?? 0) <= USEFUL_ACCURACY_M);
 
   function confirm(): void {
+    const { shared } = typed;
     if (spot === "unchanged") routes.back();
-    else if (spot && id) movePinTo(spot, routes.back);
+    else if (spot && id) return shared && isTyped ? movePinAt(shared, routes.back) : movePinTo(spot, routes.back);
+    else if (spot && shared) parkAt(isTyped ? shared : { ...shared, at: { ...spot, isEntrance: false } }, vehicleId);
     else if (spot) void park.at(spot, { vehicleId });
   }
   function goToLandmark(placeId: string): void {
@@ -54,13 +63,19 @@ export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
     <ButtonRow>
       {!id && (
         <Button
-          kind="secondary"
+          kind={isUseful ? "secondary" : "primary"}
           label={t("park.withoutPosition")}
           onPress={() => park.withoutPosition(vehicleId)}
           className="shrink grow px-2"
         />
       )}
-      <Button label={t("mark.confirm")} disabled={!spot} onPress={confirm} className="grow px-2" />
+      <Button
+        kind={isUseful ? "primary" : "secondary"}
+        label={t("mark.confirm")}
+        disabled={!spot}
+        onPress={confirm}
+        className="grow px-2"
+      />
     </ButtonRow>
   );
   return (
@@ -79,7 +94,7 @@ export function MarkScreen({ id, vehicleId }: Routes["Mark"]): ReactElement {
         <CrosshairCaption
           hint={typed.isUnread ? t("mark.unread") : !spot || aim!.isFollowing ? t("mark.hint") : null}
           at={spot && aim!.view}
-          rough={accuracyM ? { accuracyM, cause: accuracyM === aim!.opening.errorM ? "roughPosition" : "wide" } : null}
+          rough={accuracyM ? { accuracyM, cause } : null}
         />
       </MapPanel>
       <Scroller className="shrink grow-0 border-t border-line" contentContainerClassName="gap-2 px-4 py-2.5">

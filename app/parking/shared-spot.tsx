@@ -20,12 +20,12 @@ import { t } from "@/lib/strings";
 export function SharedSpotScreen({ path }: Routes["SharedSpot"]): ReactElement {
   const { spot } = readLink(path) as Extract<Link, { kind: "spot" }>;
   const { at, place, level, note, until } = spot;
-  const [vehicles, chosen, units, { clock }, parkThere] = [
+  const [vehicles, chosen, units, { clock }, { parkAt }] = [
     useVehicles(),
     useChosenVehicle(),
     useUnits(),
     useApp(),
-    useSharedSpot(spot),
+    useSharedSpot(),
   ];
   const [pickedId, setPickedId] = useState<string>();
   const vehicle = vehicles.find(({ id }) => id === pickedId) ?? chosen;
@@ -55,7 +55,7 @@ export function SharedSpotScreen({ path }: Routes["SharedSpot"]): ReactElement {
         testID="confirm"
         icon="local-parking"
         label={t("shared.park", { name: vehicle.name })}
-        onPress={() => parkThere(vehicle.id)}
+        onPress={() => parkAt(spot, vehicle.id)}
       />
     </>
   ) : (

@@ -91,7 +91,14 @@ interface Props {
 export function GuideReadout({ to, stage, arrival, compass, isLarge }: Props): ReactElement | null {
   const guidance = useGuidance(to);
   const { height } = useWindowDimensions();
-  if (!guidance) return <Locating />;
+  if (!guidance) {
+    return (
+      <>
+        <Locating />
+        {to.kind === "rough" && <DoubtLine doubt={{ end: "pin", accuracyM: to.accuracyM }} />}
+      </>
+    );
+  }
 
   const { bearing, walkMs, doubt, staleSince } = guidance;
   const isArrived = stage === "arrived";

@@ -51,8 +51,8 @@ export function ParkPanel({ parking }: { parking: ShownParking | undefined }): R
   );
   return (
     <HomePanel footer={footer}>
-      {parking && <ParkingCard parking={parking} isMain={!wait} />}
       {parking && !wait && <EntranceOffer session={parking.session} />}
+      {parking && <ParkingCard parking={parking} isMain={!wait} />}
       <SetAsideNotice />
       <LocationNotice />
       {parking?.timer && <RemindersDeniedNotice />}

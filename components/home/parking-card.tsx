@@ -38,7 +38,18 @@ export function ParkingCard({ parking, isMain }: { parking: ShownParking; isMain
             tile={<VehicleTile color={vehicle.color} />}
             label={vehicle.name}
             title={parkingTitle(session, place, parking.nearName)}
-            aside={to && <LiveDistance to={to} testID="active-distance" />}
+            aside={
+              to && (
+                <View className="items-end">
+                  <LiveDistance to={to} testID="active-distance" />
+                  {to.kind === "entrance" && (
+                    <Text variant="caption" tone="quiet">
+                      {t("guide.toEntrance")}
+                    </Text>
+                  )}
+                </View>
+              )
+            }
           />
           <View className="flex-row items-center gap-3">
             <View className="flex-1 gap-0.5">

@@ -155,7 +155,7 @@ function SizedMap({
             ))}
         </View>
       )}
-      {offersSource && lacksStreets && (
+      {offersSource && lacksStreets && size.height >= HEIGHT_FOR.column && (
         <Chip
           icon="layers"
           label={t("map.addSource")}

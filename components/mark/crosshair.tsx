@@ -24,7 +24,7 @@ interface Props {
   at: Point | null;
   hint: string | null;
   /** Why the spot would be saved as rough, and how rough. */
-  rough: { cause: "wide" | "roughPosition"; accuracyM: number } | null;
+  rough: { cause: "wide" | "roughPosition" | "roughText"; accuracyM: number } | null;
 }
 
 /** Floats over the map: how far the crosshair is from the user, and what to do next. */

@@ -4,11 +4,12 @@ import { Notice, NoticeAction } from "@/components/ui/notice";
 import { useUnits } from "@/hooks/core/use-overview";
 import { freshFix, usePosition } from "@/hooks/map/use-position";
 import { useSessionCommands } from "@/hooks/parking/use-session";
-import { distanceText, dotted } from "@/lib/format";
+import { clockText, distanceText, dotted, spanText } from "@/lib/format";
 import { distanceM } from "@/lib/rules/geometry";
 import { isFarFromReused } from "@/lib/rules/places";
 import type { Session, Units } from "@/lib/rules/records";
 import { destinationOf, spotOfFix } from "@/lib/rules/spots";
+import { MINUTE_MS } from "@/lib/rules/zoned-time";
 import { t } from "@/lib/strings";
 
 export function accuracyText({ source, accuracyM }: Session, units: Units): string {
@@ -21,8 +22,11 @@ export function accuracyText({ source, accuracyM }: Session, units: Units): stri
 export function EntranceOffer({ session }: { session: Session }): ReactElement | null {
   const { answerEntrance } = useSessionCommands(session.id);
   if (session.entrance?.state !== "offered") return null;
+  const { foundAt } = session.entrance;
+  const afterMs = foundAt - session.startedAt;
+  const span = afterMs < MINUTE_MS ? t("guide.justNow") : spanText(afterMs);
   return (
-    <Notice icon="door-front" text={t("entrance.offer")}>
+    <Notice icon="door-front" text={t("entrance.offer", { time: clockText(foundAt, session.timeZone), span })}>
       <NoticeAction label={t("entrance.take")} onPress={() => answerEntrance("taken")} />
       <NoticeAction label={t("entrance.decline")} onPress={() => answerEntrance("declined")} />
     </Notice>

@@ -21,6 +21,13 @@ function Deadline({ session, timer }: { session: Session; timer: Timer }): React
   const [now, zone, { walkMin, isCurrent }] = [useNow(1000), useApp().clock.timeZone(), useWalkBack(session, timer)];
   const leaveAt = walkMin !== null && now < timer.expiresAt ? timer.expiresAt - walkMin * MINUTE_MS : null;
   const lateMs = leaveAt === null ? 0 : Math.ceil((now - leaveAt) / MINUTE_MS) * MINUTE_MS;
+  function advice(at: number): string {
+    if (lateMs <= 0) return t("timer.leaveBy", { time: clockText(at, zone) });
+    // With no signal they may be back at the car, so only a current position can call them late.
+    return isCurrent
+      ? t("timer.late", { span: spanText(lateMs) })
+      : t("timer.lastWalk", { span: spanText(timer.expiresAt - at) });
+  }
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap gap-x-2">
@@ -29,12 +36,9 @@ function Deadline({ session, timer }: { session: Session; timer: Timer }): React
           {endText(timer.expiresAt, now, zone)}
         </Text>
       </View>
-      {/* With no signal they may be back at the car, so only a current position can call them late. */}
-      {leaveAt !== null && (lateMs <= 0 || isCurrent) && (
-        <Text testID="leave-by" variant="control" tone={lateMs > 0 ? "danger" : "ink"}>
-          {lateMs > 0
-            ? t("timer.late", { span: spanText(lateMs) })
-            : t("timer.leaveBy", { time: clockText(leaveAt, zone) })}
+      {leaveAt !== null && (
+        <Text testID="leave-by" variant="control" tone={lateMs <= 0 ? "ink" : isCurrent ? "danger" : "caution"}>
+          {advice(leaveAt)}
         </Text>
       )}
     </View>

@@ -6,7 +6,7 @@ import { useApp } from "@/hooks/core/use-app";
 import { useRun } from "@/hooks/core/use-command";
 import { useSettings } from "@/hooks/core/use-overview";
 import { loadOverview, type Overview, type ShownParking } from "@/lib/actions/overview";
-import { parkingOf, shareText, usableEnd } from "@/lib/actions/share";
+import { parkingOf, pinOf, shareText, usableEnd } from "@/lib/actions/share";
 import { setTimer } from "@/lib/actions/timers";
 import { readLink, vehicleNamed, type SharedSpot } from "@/lib/rules/links";
 import type { Vehicle } from "@/lib/rules/records";
@@ -14,6 +14,7 @@ import { refuse } from "@/lib/rules/refusal";
 import { t } from "@/lib/strings";
 
 import { usePark } from "./use-park";
+import { useSessionCommands } from "./use-session";
 
 /** With no vehicle named, the chosen one's parking, or else the newest. */
 function parkingFor(named: Vehicle | null, { parkings, chosenVehicle }: Overview): ShownParking {
@@ -59,15 +60,24 @@ export function useShareSpot(parking: ShownParking): () => void {
     });
 }
 
-/** Parks a vehicle at a shared spot, with the timer that came with it. */
-export function useSharedSpot(spot: SharedSpot): (vehicleId: string) => void {
-  const [park, { defaultLeadMin }] = [usePark(), useSettings()];
-  return (vehicleId) =>
-    void park.at(parkingOf(spot), {
-      vehicleId,
-      async andThen(context, { id }) {
-        const end = usableEnd(spot, context.clock.now());
-        if (end !== null) await setTimer(context, id, end, defaultLeadMin);
-      },
-    });
+interface SharedSpotCommands {
+  /** Parks a vehicle there, with the timer that came along. */
+  parkAt(spot: SharedSpot, vehicleId?: string): void;
+  /** Gives a parking that position, and leaves its own level, note and timer. */
+  movePinAt(spot: SharedSpot, onDone: () => void): void;
+}
+
+export function useSharedSpot(parkingId: string = ""): SharedSpotCommands {
+  const [park, { defaultLeadMin }, { movePinTo }] = [usePark(), useSettings(), useSessionCommands(parkingId)];
+  return {
+    movePinAt: (spot, onDone) => movePinTo(pinOf(spot), onDone),
+    parkAt: (spot, vehicleId) =>
+      void park.at(parkingOf(spot), {
+        vehicleId,
+        async andThen(context, { id }) {
+          const end = usableEnd(spot, context.clock.now());
+          if (end !== null) await setTimer(context, id, end, defaultLeadMin);
+        },
+      }),
+  };
 }

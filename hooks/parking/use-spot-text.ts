@@ -1,11 +1,13 @@
 import { useRef, useState, type RefObject } from "react";
 
 import type { MapCamera } from "@/hooks/map/use-map-camera";
+import type { NamedPoint } from "@/lib/rules/coordinates";
 import { isSamePoint } from "@/lib/rules/crosshair";
-import type { Point } from "@/lib/rules/geometry";
+import { pointOf, type Point } from "@/lib/rules/geometry";
+import type { SharedSpot } from "@/lib/rules/links";
 import { ZOOM } from "@/lib/rules/map-view";
 import { check, type Checked } from "@/lib/rules/refusal";
-import { readSpotText } from "@/lib/rules/spot-text";
+import { readSpotText, sharedSpotIn } from "@/lib/rules/spot-text";
 
 import type { Aim } from "./use-crosshair";
 
@@ -22,7 +24,9 @@ function addedLength(before: string, after: string): number {
 
 export interface SpotText {
   text: string;
-  point: Point | null;
+  point: NamedPoint | null;
+  /** All that the text tells, if it is a message from this app. */
+  shared: SharedSpot | null;
   /** The text names no spot, so the crosshair may stand on half of one. */
   isUnread: boolean;
   /** Held back while the user may still be typing. */
@@ -33,34 +37,44 @@ export interface SpotText {
 
 interface Typing {
   text: string;
-  reading: Checked<Point> | null;
+  reading: Checked<NamedPoint> | null;
+  shared?: SharedSpot;
   isFinished: boolean;
   /** Where this text left the crosshair. A move from there is the user's, and overrules the text. */
   leftAt: Point | null;
 }
 
-/** Sends the crosshair to typed or pasted coordinates, and back again when they are wiped. */
-export function useSpotText(map: RefObject<Pick<MapCamera, "moveTo" | "follow"> | null>, aim: Aim | null): SpotText {
+/**
+ * Sends the crosshair to typed or pasted coordinates, and back again when they are wiped. A shared parking with no
+ * position has nowhere to send it, and goes to `onNoPosition` if that is given.
+ */
+export function useSpotText(
+  map: RefObject<Pick<MapCamera, "moveTo" | "follow"> | null>,
+  aim: Aim | null,
+  onNoPosition?: (path: string) => void,
+): SpotText {
   const [typing, setTyping] = useState<Typing>({ text: "", reading: null, isFinished: false, leftAt: null });
   const before = useRef<Aim>(null);
   const isOverruled = aim !== null && !aim.isFollowing && !isSamePoint(aim.view, typing.leftAt);
 
   function change(text: string): void {
     const reading = text.trim() ? check(() => readSpotText(text)) : null;
-    const point = reading?.value;
+    const [point, shared] = [reading?.value, check(() => sharedSpotIn(text)).value];
+    const isFinished = addedLength(typing.text, text) > KEYSTROKE_LENGTH;
+    if (shared && !point && isFinished && onNoPosition) return onNoPosition(shared.path);
     if (!typing.reading || isOverruled) before.current = aim;
     const earlier = before.current;
-    if (point) map.current?.moveTo(() => ({ ...point, zoom: ZOOM.closeUp }));
+    if (point) map.current?.moveTo(() => ({ ...pointOf(point), zoom: ZOOM.closeUp }));
     else if (!reading && earlier?.isFollowing) map.current?.follow();
     else if (!reading && earlier) map.current?.moveTo(() => earlier.view);
-    const isFinished = addedLength(typing.text, text) > KEYSTROKE_LENGTH;
-    setTyping({ text, reading, isFinished, leftAt: point ?? aim?.view ?? null });
+    setTyping({ text, reading, shared: shared?.spot, isFinished, leftAt: point ?? aim?.view ?? null });
   }
 
   const error = isOverruled ? undefined : typing.reading?.error;
   return {
     text: typing.text,
     point: typing.reading?.value ?? null,
+    shared: typing.shared ?? null,
     isUnread: error !== undefined,
     error: typing.isFinished ? error : undefined,
     change,

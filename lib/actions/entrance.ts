@@ -15,7 +15,7 @@ async function offer({ store }: Context, id: string, fix: Fix): Promise<void> {
     if (session?.status !== "active" || !couldBeEntrance(fix, session)) return;
     await updateSession(db, {
       ...session,
-      entrance: { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, state: "offered" },
+      entrance: { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM, foundAt: Math.round(fix.at), state: "offered" },
     });
   });
 }
@@ -48,12 +48,14 @@ export async function answerEntrance(
 ): Promise<Undoable> {
   const before = await context.store.write(async (db) => {
     const session = await requireActiveSession(db, id);
-    const entrance = { ...(session.entrance ?? refuse("error.noPosition")), state };
-    await updateSession(db, {
-      ...session,
-      entrance,
-      ...(state === "taken" && { address: null, addressPending: true }),
-    });
+    const { lat, lng, accuracyM } =
+      session.entrance?.state === "offered" ? session.entrance : refuse("error.changedSince");
+    await updateSession(
+      db,
+      state === "taken"
+        ? { ...session, entrance: { state, lat, lng, accuracyM }, address: null, addressPending: true }
+        : { ...session, entrance: { state } },
+    );
     return session;
   });
   void context.addresses.lookUp(id);

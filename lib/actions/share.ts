@@ -2,7 +2,7 @@ import { clockText, dayText, distanceText } from "@/lib/format";
 import { readNote } from "@/lib/rules/forms";
 import { levelText } from "@/lib/rules/levels";
 import { mapLink, sharedPosition, spotPath, type SharedSpot } from "@/lib/rules/links";
-import { MAX_LENGTH, type Units } from "@/lib/rules/records";
+import { MAX_LENGTH, type Session, type Units } from "@/lib/rules/records";
 import { check } from "@/lib/rules/refusal";
 import { destinationOf, NO_SPOT, spotByHand, type Spot } from "@/lib/rules/spots";
 import { checkDuration } from "@/lib/rules/timers";
@@ -42,13 +42,19 @@ export function shareText({ links, clock }: Context, { session, place, timer }: 
     .join("\n");
 }
 
-/** A shared spot as the start of a parking. With no position, the place's name is all that says where, so the note keeps it. */
-export function parkingOf({ at, place, level, note }: SharedSpot): Spot & Carried {
-  if (!at) return { ...NO_SPOT, level, note: check(() => readNote([place, note].join("\n"))).value ?? note };
+/** Where a shared spot puts a pin. This phone never left that car, so none of its own fixes is the entrance. */
+export function pinOf({ at, place }: SharedSpot): Spot & Pick<Session, "entrance" | "address"> {
+  if (!at) return { ...NO_SPOT, address: null, entrance: { state: "declined" } };
   const { lat, lng, accuracyM } = at;
   return at.isEntrance
-    ? { ...NO_SPOT, level, note, entrance: { lat, lng, accuracyM, state: "taken" } }
-    : { ...spotByHand(at, accuracyM), level, note };
+    ? { ...NO_SPOT, address: place, entrance: { lat, lng, accuracyM, state: "taken" } }
+    : { ...spotByHand(at, accuracyM), address: place, entrance: { state: "declined" } };
+}
+
+/** A shared spot as the start of a parking. With no position, the place's name is all that says where, so the note keeps it. */
+export function parkingOf(spot: SharedSpot): Spot & Carried {
+  const { at, place, level, note } = spot;
+  return { ...pinOf(spot), level, note: at ? note : (check(() => readNote([place, note].join("\n"))).value ?? note) };
 }
 
 /** The end of a shared timer, while a timer can still be set to it. */

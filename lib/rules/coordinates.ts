@@ -5,8 +5,12 @@ import type { StringKey } from "@/lib/strings";
 import type { Point } from "./geometry";
 import { plainDigits } from "./text";
 
+/** It has an accuracy only if the text gives one. */
+export type NamedPoint = Point & { accuracyM?: number | null };
+
 /** A spot that a text names, or why what looked like one is not. A rough one gives way to any other. */
-export type Reading = { point: Point; isRough?: boolean; fault?: undefined } | { point?: undefined; fault: StringKey };
+export type Reading =
+  { point: NamedPoint; isRough?: boolean; fault?: undefined } | { point?: undefined; fault: StringKey };
 
 const DEGREES = String.raw`[-+]?\d{1,3}`;
 const SIXTIETHS = String.raw`\d{1,2}`;

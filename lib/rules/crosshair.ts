@@ -1,4 +1,5 @@
 // What confirming the crosshair may save. Where the map merely opened is not a spot that the user chose.
+import type { NamedPoint } from "./coordinates";
 import { isGoodFix, type Fix } from "./fix-choice";
 import { reachOf } from "./fix-weighing";
 import { distanceM, type Point } from "./geometry";
@@ -34,9 +35,12 @@ export const isSamePoint = (one: Point, other: Point | null): boolean => other !
 export function spotAtCrosshair(
   view: MapView,
   opening: Opening & { at: Point },
-  typed: Point | null,
+  typed: NamedPoint | null,
 ): (Spot & Point) | "unchanged" | null {
-  if (typed && isSamePoint(view, typed)) return spotByHand(typed);
+  if (typed && isSamePoint(view, typed)) {
+    const { accuracyM = null } = typed;
+    return spotByHand(typed, isGoodFix({ accuracyM }) ? null : accuracyM);
+  }
   const placed = spotOnMap(view, view);
   if (!isSamePoint(view, opening.at)) return placed;
   if (opening.kind !== "position") return opening.kind === "pin" ? "unchanged" : null;

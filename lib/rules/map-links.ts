@@ -104,7 +104,10 @@ function readGeo(url: URL): Found {
   if (options.some((option) => option.startsWith("crs=") && option !== "crs=wgs84")) return null;
   const parts = position.split(",");
   const centre = spotIn(parts.length === 3 ? parts.slice(0, 2).join() : position);
-  return firstSpot(url, "q") ?? (url.searchParams.has("q") ? asView(centre) : centre);
+  const accuracyM = Number(options.find((option) => option.startsWith("u="))?.slice(2));
+  const rated =
+    centre?.point && accuracyM > 0 && accuracyM < Infinity ? { point: { ...centre.point, accuracyM } } : centre;
+  return firstSpot(url, "q") ?? (url.searchParams.has("q") ? asView(rated) : rated);
 }
 
 /** By a link's host, or by its scheme where that is an app's own. */
@@ -113,7 +116,6 @@ const READERS: [RegExp, (url: URL) => Found][] = [
   [/^maps\.apple(\.com)?$|^maps:$/, readApple],
   [/(^|\.)(openstreetmap|osm)\.org$/, readOsm],
   [/^geo:$/, readGeo],
-  [/^carfinder:$/, (url) => firstSpot(url, "at")],
 ];
 
 function parsed(link: string): URL | null {

@@ -37,12 +37,11 @@ export const vehicleRecord = z.object({
 });
 
 /** The first good fix after a parking that has none. It leads nowhere until the user has taken it. */
-const entranceRecord = z.object({
-  lat: latitude,
-  lng: longitude,
-  accuracyM: accuracy,
-  state: z.enum(["offered", "taken", "declined"]),
-});
+const entranceRecord = z.union([
+  z.object({ state: z.literal("offered"), lat: latitude, lng: longitude, accuracyM: accuracy, foundAt: instant }),
+  z.object({ state: z.literal("taken"), lat: latitude, lng: longitude, accuracyM: accuracy }),
+  z.object({ state: z.literal("declined") }),
+]);
 
 export const sessionRecord = z
   .object({

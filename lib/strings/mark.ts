@@ -6,6 +6,7 @@ export const mark = {
   "mark.fromLast": "{distance} from your last position",
   "mark.wide": "Only good to ±{accuracy} from this far out. Zoom in.",
   "mark.roughPosition": "Your position is only good to ±{accuracy}. Move the crosshair to the car.",
+  "mark.roughText": "This position is only good to ±{accuracy}.",
   "mark.text": "Coordinates or link",
   "mark.confirm": "Confirm spot",
 } as const;

@@ -83,8 +83,7 @@ export const parking = {
   "level.used": "Levels used here",
 
   "entrance.label": "Entrance",
-  "entrance.offer":
-    "A good position was found after you parked. If that was at the entrance, it can lead you back there.",
+  "entrance.offer": "A good position was found at {time}, {span} after parking. Were you at the entrance?",
   "entrance.take": "Use as entrance",
   "entrance.decline": "Not the entrance",
   "entrance.taken": "Guide now leads to the entrance.",

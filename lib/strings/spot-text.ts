@@ -2,6 +2,7 @@ export const spotText = {
   "spotText.none": "No coordinates or map link found. Enter them like 60.1699, 24.9384.",
   "spotText.tooLong": "This text is over {max} characters. Paste only the coordinates or the link.",
   "spotText.several": "This text names more than one spot. Paste only the one that you want.",
+  "spotText.noPosition": "This shared parking has no position.",
   "spotText.shortLink":
     "A short link holds no coordinates. Open it, press and hold the spot, and paste the coordinates that the map shows.",
   "spotText.nameOnly":

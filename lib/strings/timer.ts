@@ -11,6 +11,7 @@ export const timer = {
   "timer.up": "Time is up",
   "timer.leaveBy": "Leave by {time}",
   "timer.late": "Leave now: you will be {span} late",
+  "timer.lastWalk": "You were last {span} away on foot",
   "timer.replace": "Set a new time",
   "timer.extendHint": "Extends or changes the timer",
   "timer.cancelled": "Timer cancelled.",

@@ -83,7 +83,7 @@ test("2 taps: extending from Guide, which says when to leave and then how late i
   await expect(shown(page, "leave-by")).toHaveText(/Leave now: you will be [34] min late/);
   await goUnderground(page);
   await tap(page, "Guide me");
-  await expect(shown(page, "timer-status")).toHaveText(/Ends at 12:30Extend$/);
+  await expect(shown(page, "timer-status")).toHaveText(/Ends at 12:30You were last 12 min away on footExtend$/);
   await standAt(page, shifted(HELSINKI, -960));
   await tapInView(shown(page, "timer-status"), button(page, "Extend by 30 min"));
   await expect(shown(page, "timer-status")).toContainText(/Ends at 13:00.*Leave by 12:48/);
@@ -105,6 +105,22 @@ test("a parking with no position gets one from the entrance, or from a place", a
   await tap(page, "Choose a place");
   await page.getByTestId("place-choice").click();
   await expect(page.getByTestId("coordinates")).toHaveText("60.17050, 24.94450");
+});
+
+test("on a small phone the entrance offer is in view, says when its fix came, and Home then names it", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.clock.install({ time: "2027-03-10T12:00:00+02:00" });
+  await launch(page, null);
+  await tap(page, "Park here", "Save without position", "One level down");
+  await startTimer(page, 60, 10);
+  await tap(page, "Save");
+  await page.clock.fastForward("04:00");
+  await standAt(page, HELSINKI);
+  await expect(text(page, /found at 12:04, 4 min after parking/)).toBeInViewport({ ratio: 1 });
+  await tapInView(button(page, "Use as entrance"));
+  await expect(card(page)).toContainText("0 mTo the entrance");
 });
 
 test("a failed Park here names its vehicle, leaves the cards in view, and is saved by locking", async ({ page }) => {

@@ -82,3 +82,29 @@ test("a shared spot replaces a parking only after the usual question", async ({ 
   await tap(page, "Cancel");
   expect(await stored(page, "select lat, status from sessions")).toEqual([[HELSINKI.lat, "active"]]);
 });
+
+test("a message pasted into Mark brings all that its link would, and is never made more exact", async ({ page }) => {
+  const paste = async (query) => {
+    await tap(page, "Mark on map");
+    await field(page, "Coordinates or link").fill(`The car is at Eliel\nIn the app: carfinder://spot?${query}`);
+  };
+  const active = () =>
+    stored(page, "select lat, accuracy_m, address, level, entrance from sessions where status = 'active'");
+  await launch(page);
+  await paste(`at=60.172,24.94&accuracy=300&level=-2&place=Eliel&until=${Math.floor(Date.now() / 1000) + 2700}`);
+  await expect(page.getByTestId("mark-caption")).toContainText("This position is only good to ±300 m");
+  await tap(page, "Confirm spot");
+  await expect(text(page, /^4[345]:\d\d left/)).toBeVisible();
+  await expect(text(page, "Accuracy ±300 m")).toBeVisible();
+  expect(await active()).toEqual([[60.172, 300, "Eliel", "-2", '{"state":"declined"}']]);
+
+  await tap(page, "Adjust pin");
+  await field(page, "Coordinates or link").fill("carfinder://spot?at=60.173,24.94&entrance=1&level=9");
+  await tap(page, "Confirm spot");
+  await expect.poll(active).toEqual([[null, null, null, "-2", expect.stringMatching(/taken.*60\.173|60\.173.*taken/)]]);
+
+  await tap(page, "End parking");
+  await paste("level=P3");
+  await tap(page, "Park My car here");
+  await expect(field(page, "Level")).toHaveValue("P3");
+});

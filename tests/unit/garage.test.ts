@@ -8,6 +8,7 @@ import { park as parkAnyWay } from "@/lib/actions/park";
 import { saveDetails } from "@/lib/actions/parking";
 import { movePin } from "@/lib/actions/pin";
 import { changeSettings } from "@/lib/actions/settings";
+import { parkingOf } from "@/lib/actions/share";
 import { extendTimer, setTimer } from "@/lib/actions/timers";
 import { followWalkBack } from "@/lib/actions/walk-back";
 import { habitsAt } from "@/lib/db/habits";
@@ -149,7 +150,7 @@ describe("the entrance", () => {
     await fix(40, 9, { afterMs: 8 * MINUTE });
     await fix(90, 4);
     expect([(await saved()).entrance, destinationOf(await saved()), gps.listeners.size]).toEqual([
-      { ...shifted(HELSINKI, 40), accuracyM: 9, state: "offered" },
+      { ...shifted(HELSINKI, 40), accuracyM: 9, state: "offered", foundAt: (await saved()).startedAt + 9 * MINUTE },
       null,
       0,
     ]);
@@ -170,6 +171,15 @@ describe("the entrance", () => {
     await fix(40, 9, { afterMs });
     expect((await saved()).entrance).toBeNull();
   });
+
+  test.each([null, { ...HELSINKI, accuracyM: 300, isEntrance: false }])(
+    "is not offered to someone who was only sent the spot %j",
+    async (at) => {
+      const { fix, saved, gps } = await underground(parkingOf({ at, place: null, level: "-2", note: null }));
+      await fix(40, 9);
+      expect([(await saved()).entrance, gps.listeners.size]).toEqual([{ state: "declined" }, 0]);
+    },
+  );
 
   test("of a rough pin can be undone, and goes once the car is marked", async () => {
     const { context, id, fix, saved } = await underground(spotByHand(HELSINKI, 200));

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { distanceM } from "@/lib/rules/geometry";
 import { check } from "@/lib/rules/refusal";
-import { MAX_SPOT_TEXT_LENGTH, readSpotText } from "@/lib/rules/spot-text";
+import { MAX_SPOT_TEXT_LENGTH, readSpotText, sharedSpotIn } from "@/lib/rules/spot-text";
 
 function expectSpot(text, lat, lng, withinM = 0.5) {
   expect(distanceM(readSpotText(text), { lat, lng }), text).toBeLessThan(withinM);
@@ -153,7 +153,7 @@ test.each([
 
 test("a text past the limit is refused", () => {
   expectSpot("60.1699, 24.9384".padEnd(MAX_SPOT_TEXT_LENGTH), 60.1699, 24.9384);
-  expect(() => readSpotText("1".repeat(MAX_SPOT_TEXT_LENGTH + 1))).toThrow("over 5,000 characters");
+  expect(() => readSpotText("1".repeat(MAX_SPOT_TEXT_LENGTH + 1))).toThrow("over 10,000 characters");
 });
 
 const points = fc.record({
@@ -194,4 +194,15 @@ test("any text gives a spot on the globe or a refusal", () => {
     return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   });
   expect(() => fc.assert(isSound, { seed: 7, numRuns: 3000 })).not.toThrow();
+});
+
+test("a position keeps the accuracy that its text gives, and the app's own link all that it shares", () => {
+  expect(readSpotText("geo:60.1699,24.9384;u=800").accuracyM).toBe(800);
+  for (const start of ["carfinder://", "https://example.com/park/#"]) {
+    const message = `Map: https://maps.apple.com/?q=60.1699,24.9384\n${start}spot?at=60.1699,24.9384&accuracy=300&level=P2.`;
+    expect(readSpotText(message).accuracyM).toBe(300);
+    expect(sharedSpotIn(message).spot.level).toBe("P2");
+    expect(() => readSpotText(`${start}spot?level=P2`)).toThrow("has no position");
+    expect(() => readSpotText(`${start}spot?at=60.1,24.9 ${start}spot?at=61.1,24.9`)).toThrow("more than one");
+  }
 });
