@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { TYPE_ICONS } from "@/components/parking-type";
@@ -26,7 +26,7 @@ interface Props {
   stay: StayName | null;
 }
 
-export function PlaceCard({ place, origin, stay }: Props): ReactElement {
+export const PlaceCard = memo(function PlaceCard({ place, origin, stay }: Props): ReactElement {
   const units = useUnits();
   const [lastVisit, price] = [lastVisitText(place), stay ? quoteText(place, stay) : placePriceText(place)];
   const subtitle = placeSubtitle(place);
@@ -71,4 +71,4 @@ export function PlaceCard({ place, origin, stay }: Props): ReactElement {
       </Touch>
     </Card>
   );
-}
+});

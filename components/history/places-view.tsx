@@ -15,6 +15,7 @@ import { PLACE_ORDERS, type PlaceOrder } from "@/lib/rules/places";
 import { STAY_NAMES, type StayName } from "@/lib/rules/rates";
 import { t } from "@/lib/strings";
 
+import { LIST_PACE } from "./list-pace";
 import { PlaceCard } from "./place-card";
 import { PlacesMap } from "./places-map";
 
@@ -30,7 +31,11 @@ export function PlacesView(): ReactElement {
   const [left, setLeft] = useState<{ view: MapView; search: string } | null>(null);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const origin = useSteadyPosition(order === "nearest");
-  const { data: places, error, refetch } = usePlaces({ order, stay, search, within, origin, limit });
+  const { data: places, error, refetch, isPlaceholderData } = usePlaces({ order, stay, search, within, origin, limit });
+  // The rows that stand in while the next are read keep the prices that they were ranked by.
+  const [pricedFor, setPricedFor] = useState<StayName | null>(null);
+  const askedFor = order === "cheapest" ? stay : null;
+  if (!isPlaceholderData && pricedFor !== askedFor) setPricedFor(askedFor);
   const lastView = left?.search === search ? left.view : undefined;
   const add = (): void => routes.open("AddPlace", { view: isMap ? left?.view : undefined });
 
@@ -97,13 +102,11 @@ export function PlacesView(): ReactElement {
           testID="place-list"
           data={places}
           keyExtractor={(place) => place.id}
-          renderItem={({ item }) => (
-            <PlaceCard place={item} origin={origin} stay={order === "cheapest" ? stay : null} />
-          )}
+          renderItem={({ item }) => <PlaceCard place={item} origin={origin} stay={pricedFor} />}
           ListHeaderComponent={header}
           ListEmptyComponent={places ? empty : <Pending error={error} refetch={refetch} />}
           onEndReached={() => places?.length === limit && setLimit(limit * 2)}
-          windowSize={7}
+          {...LIST_PACE}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow px-4"
         />

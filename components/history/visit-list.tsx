@@ -13,6 +13,7 @@ import { dotted, monthText, spendText } from "@/lib/format";
 import type { Total } from "@/lib/rules/money";
 import { t } from "@/lib/strings";
 
+import { LIST_PACE } from "./list-pace";
 import { VisitCard } from "./visit-card";
 
 function MonthHeading({ month, total }: { month: string; total: Total | undefined }): ReactElement {
@@ -84,10 +85,7 @@ export function VisitList({
       ListEmptyComponent={visits && !error ? empty : <Pending error={error} refetch={refetch} />}
       onEndReached={loadMore}
       onEndReachedThreshold={3}
-      initialNumToRender={7}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={4}
+      {...LIST_PACE}
       // Android drops the search field's focus when its header is clipped.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
