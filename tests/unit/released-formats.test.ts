@@ -36,7 +36,7 @@ describe.each(fs.readdirSync("tests/fixtures"))("release %s", (release) => {
     const file = openReader(`${folder}/backup.zip`);
     await restoreBackup(world.context, await inspectBackup(file, () => {}), () => {}).finally(file.close);
     await expectWhole(world, {
-      regions: expected.regions.map((region) => ({ ...region, state: "failed", sizeBytes: 0 })),
+      regions: expected.regions.map((region) => ({ ...region, state: "failed", sizeBytes: 0, failure: null })),
     });
     for (const { fileUri } of expected.photos)
       expect(await world.context.files.read(fileUri)).toEqual(fs.readFileSync(`${folder}/photo.jpg`));
