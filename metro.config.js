@@ -16,6 +16,8 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
 const UNUSED_IMPORTS = {
   // Translations, the schema compiler and JSON Schema.
   zod: /(locales\/index|\/(compile|(de)?serialize|(to-)?json-schema[a-z-]*))\.c?js$/,
+  // All of PostgreSQL's column types, for a relational schema that the app does not have.
+  "drizzle-orm": /pg-core\/primary-keys\.js$/,
   // Reanimated is a quarter of the bundle, and these two work without it while no class or gesture animates.
   "react-native-css-interop": /^react-native-reanimated$/,
   "react-native-gesture-handler": /^react-native-(reanimated|worklets)$/,
