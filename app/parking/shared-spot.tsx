@@ -4,8 +4,8 @@ import { vehiclePin } from "@/components/map/pins";
 import { SpotMap } from "@/components/map/spot-map";
 import { Screen } from "@/components/screen";
 import { Button } from "@/components/ui/button";
-import { Chip, ChipStrip } from "@/components/ui/chip";
 import { Fact, RowGroup } from "@/components/ui/row";
+import { VehicleChips } from "@/components/vehicle-chips";
 import type { Routes } from "@/constants/routes";
 import { routes } from "@/hooks/core/routes";
 import { useApp } from "@/hooks/core/use-app";
@@ -38,19 +38,7 @@ export function SharedSpotScreen({ path }: Routes["SharedSpot"]): ReactElement {
 
   const footer = vehicle ? (
     <>
-      {vehicles.length > 1 && (
-        <ChipStrip>
-          {vehicles.map(({ id, name }) => (
-            <Chip
-              key={id}
-              icon="directions-car"
-              label={name}
-              isChosen={id === vehicle.id}
-              onPress={() => setPickedId(id)}
-            />
-          ))}
-        </ChipStrip>
-      )}
+      <VehicleChips chosenId={vehicle.id} onChoose={setPickedId} />
       <Button
         testID="confirm"
         icon="local-parking"

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
-import { Chip, ChipStrip } from "@/components/ui/chip";
+import { VehicleChips } from "@/components/vehicle-chips";
 import { useChosenVehicle, useVehicles } from "@/hooks/core/use-overview";
 import { t } from "@/lib/strings";
 
@@ -18,19 +18,7 @@ export function ReuseBar({ originalId, isFirstTime, onReuse }: Props): ReactElem
   const vehicleId = (vehicles.find(({ id }) => id === (pickedId ?? originalId)) ?? chosen)?.id;
   return (
     <>
-      {vehicles.length > 1 && (
-        <ChipStrip>
-          {vehicles.map(({ id, name }) => (
-            <Chip
-              key={id}
-              icon="directions-car"
-              label={name}
-              isChosen={id === vehicleId}
-              onPress={() => setPickedId(id)}
-            />
-          ))}
-        </ChipStrip>
-      )}
+      <VehicleChips chosenId={vehicleId} onChoose={setPickedId} />
       <Button
         icon="local-parking"
         label={t(isFirstTime ? "place.park" : "visit.reuse")}
