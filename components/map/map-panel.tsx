@@ -39,8 +39,8 @@ export interface PanelEvents extends Pick<MapEvents, "onTap" | "onPinPress"> {
 
 export type MapHandle = Pick<MapCamera, "moveTo" | "follow">;
 
-// A short map has no room for a column of buttons, and a strip has none for zooming.
-const HEIGHT_FOR = { column: 200, zoom: 140 };
+// On a short map the offer of a source would cover the pin. A shorter has no room for a column of buttons, or to zoom.
+const HEIGHT_FOR = { offer: 300, column: 200, zoom: 140 };
 const ZOOM_STEPS = [
   { icon: "add", label: "map.zoomIn", by: 1 },
   { icon: "remove", label: "map.zoomOut", by: -1 },
@@ -155,7 +155,7 @@ function SizedMap({
             ))}
         </View>
       )}
-      {offersSource && lacksStreets && size.height >= HEIGHT_FOR.column && (
+      {offersSource && lacksStreets && size.height >= HEIGHT_FOR.offer && (
         <Chip
           icon="layers"
           label={t("map.addSource")}

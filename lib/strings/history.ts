@@ -31,7 +31,7 @@ export const history = {
   "leaving.costSaved": "Cost saved: {price}.",
   "leaving.addReceipt": "Add receipt",
   "leaving.receipt": "Receipt and photos",
-  "leaving.question": "That parking lasted {stay}. Did you leave earlier?",
+  "leaving.question": "The last parking lasted {stay}. Did you leave earlier?",
   "leaving.timer": "Timer's end",
   "leaving.usual": "Usual stay",
   "leaving.keep": "Keep the time",

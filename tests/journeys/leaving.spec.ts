@@ -75,7 +75,7 @@ test("a forgotten end is corrected in one tap, also after Undo has gone, and the
   await parkAtEliel(page);
   await passHours(page, 72);
   await tap(page, "End parking");
-  await expect(question(page)).toContainText("That parking lasted 3 d.");
+  await expect(question(page)).toContainText("The last parking lasted 3 d.");
   await expect(button(page, "Undo")).toBeHidden();
   await tap(page, /^Usual stay: Wed,? 6 Jan, 18:00$/);
   await expect(question(page)).toBeHidden();
