@@ -1,4 +1,4 @@
-import { and, count, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from "drizzle-orm";
 
 import { addToTotal, emptyTotal, priceOf, type Total } from "@/lib/rules/money";
 import type { ParkingType, Photo, Session } from "@/lib/rules/records";
@@ -93,25 +93,22 @@ export async function visitPage(
   };
 }
 
+type Group = [month: string, vehicleId: string, costCurrency: string | null, visits: number, costCents: number | null];
+
 export async function visitTotals(db: Db, filter: VisitFilter): Promise<Totals> {
-  const { month, vehicleId, costCurrency } = sessions;
-  const groups = await db
-    .select({
-      month,
-      vehicleId,
-      costCurrency,
-      visits: count(),
-      costCents: sql<number | null>`sum(${sessions.costCents})`,
-    })
-    .from(sessions)
-    .where(passes({ ...filter, vehicleId: null }))
-    .groupBy(month, vehicleId, costCurrency);
+  const keys = sql`${sessions.month}, ${sessions.vehicleId}, ${sessions.costCurrency}`;
+  // Ten years make hundreds of groups, and as plain rows they skip Drizzle's slow mapping.
+  const groups = await db.values<Group>(
+    sql`select ${keys}, count(*), sum(${sessions.costCents}) from ${sessions}
+      where ${passes({ ...filter, vehicleId: null })} group by ${keys}`,
+  );
   const totals: Totals = { all: emptyTotal(), months: {}, vehicles: {} };
-  for (const group of groups) {
-    totals.vehicles[group.vehicleId] = (totals.vehicles[group.vehicleId] ?? 0) + group.visits;
-    if (filter.vehicleId && filter.vehicleId !== group.vehicleId) continue;
-    addToTotal(totals.all, group.visits, priceOf(group));
-    addToTotal((totals.months[group.month] ??= emptyTotal()), group.visits, priceOf(group));
+  for (const [month, vehicleId, costCurrency, visits, costCents] of groups) {
+    totals.vehicles[vehicleId] = (totals.vehicles[vehicleId] ?? 0) + visits;
+    if (filter.vehicleId && filter.vehicleId !== vehicleId) continue;
+    const price = priceOf({ costCents, costCurrency });
+    addToTotal(totals.all, visits, price);
+    addToTotal((totals.months[month] ??= emptyTotal()), visits, price);
   }
   return totals;
 }
