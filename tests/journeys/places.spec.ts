@@ -78,10 +78,12 @@ test("typing a note, merging and typing on keeps both notes, and forgetting leav
   await page.getByTestId("place-choice").click();
   await confirm(page);
   await expect(text(page, "Places merged.")).toBeVisible();
+  await expect(field(page, "Lasting note")).toHaveValue("North ramp\nGate code 4711");
   await field(page, "Lasting note").press("Control+End");
   await field(page, "Lasting note").pressSequentially("#");
   await tap(page, "Back");
   await field(page, "Search").filter({ visible: true }).fill("south");
+  await expect(places(page)).toHaveText([/Mall/]);
   await places(page).click();
   await expect(field(page, "Lasting note")).toHaveValue("North ramp\nGate code 4711#");
 
