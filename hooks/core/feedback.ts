@@ -108,11 +108,6 @@ export function dropWhatWasLeft(): void {
   if (question && question.on !== showing) question.answer(null);
 }
 
-export function clearFeedback(): void {
-  dismissUndo();
-  useFeedback.setState(useFeedback.getInitialState());
-}
-
 const PROGRESS_STEP = 0.02;
 const NOTICEABLE_MS = 500;
 

@@ -1,8 +1,8 @@
 import { offerUndo } from "@/hooks/core/feedback";
 import { useCommand } from "@/hooks/core/use-command";
 import { useNow } from "@/hooks/core/use-now";
-import { takeEstimate } from "@/lib/actions/estimates";
 import type { ShownParking } from "@/lib/actions/overview";
+import { takeEstimate } from "@/lib/actions/stays";
 import { priceText } from "@/lib/format";
 import type { Price } from "@/lib/rules/money";
 import { costSoFar } from "@/lib/rules/rates";

@@ -9,6 +9,7 @@ import type { Db } from "@/lib/db/store";
 import { allVehicles, inUse } from "@/lib/db/vehicles";
 import { checkStay } from "@/lib/rules/forms";
 import { checkStart } from "@/lib/rules/leaving";
+import type { Price } from "@/lib/rules/money";
 import { estimateOf, isEstimate } from "@/lib/rules/rates";
 import { sessionRecord, type Place, type Session } from "@/lib/rules/records";
 import { refuse } from "@/lib/rules/refusal";
@@ -69,6 +70,12 @@ export const correctStart = (context: Context, id: string, startedAt: number): P
 
 export const setCost = (context: Context, id: string, cost: Cost): Promise<Undoable> =>
   correct(context, id, () => cost);
+
+/** Stores the estimate that the user saw as the cost of a parking. Its undo too goes when the parking ends. */
+export const takeEstimate = (context: Context, id: string, { cents, currency }: Price): Promise<Undoable> =>
+  correct(context, id, ({ endedAt }) =>
+    endedAt === null ? { costCents: cents, costCurrency: currency, endedAt } : refuse("error.parkingEnded"),
+  );
 
 export interface MissedVisit extends Cost, Pick<Session, "vehicleId" | "isWork" | "startedAt" | "timeZone"> {
   endedAt: number;

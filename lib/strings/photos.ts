@@ -1,5 +1,4 @@
 export const photos = {
-  "photo.title": "Photos",
   "photo.add": "Add photo",
   "photo.pick": "Choose photo",
   "photo.unreadable": "That file is not a picture that this device can read. Choose another, such as a JPEG or PNG.",

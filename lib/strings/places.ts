@@ -63,7 +63,7 @@ export const places = {
   "place.unvisited": "No visits yet",
   "place.lastNote": "Note from {date}",
   "place.saveName": "Save name",
-  "place.workBody": "Marks parkings here from now on",
+  "place.workBody": "For parkings from now on",
   "place.nameIt": "Name this place",
   "place.merging": "Merging places…",
   "place.merged": "Places merged.",

@@ -5,7 +5,7 @@ import NativeMap from "react-native-maps";
 import initSqlJs from "sql.js";
 
 import { Root } from "@/app/root";
-import { clearFeedback } from "@/hooks/core/feedback";
+import { dismissUndo, useFeedback } from "@/hooks/core/feedback";
 import { startInstance } from "@/hooks/core/instance";
 import { HELSINKI } from "@/scripts/sample/points";
 
@@ -87,7 +87,8 @@ export async function quit() {
   cleanup();
   isRunning = false;
   await jest.advanceTimersByTimeAsync(50);
-  clearFeedback();
+  dismissUndo();
+  useFeedback.setState(useFeedback.getInitialState());
   jest.clearAllTimers();
 }
 

@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 
-import { takeEstimate } from "@/lib/actions/estimates";
 import { loadOverview } from "@/lib/actions/overview";
 import { addPlace, editPlace } from "@/lib/actions/places";
+import { takeEstimate } from "@/lib/actions/stays";
 import { visitPage } from "@/lib/db/history";
 import { listPlaces } from "@/lib/db/places";
 import { coordinatesText, parkingTitle, placeSubtitle, placeText, visitSubtitle, visitTitle } from "@/lib/format";
